@@ -1,0 +1,48 @@
+// What an athlete does, by the names on the controls.
+import { randomUUID } from 'node:crypto';
+
+export const PASSWORD = 'chalk and iron 6am';
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+export const tap = (scope, name) => button(scope, name).click();
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+/** Earlier screens stay in the page, hidden, so text is looked for among what shows. */
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+/** Creates an account from the Sign-in screen and stops at Onboarding. */
+export async function createAccount(page, { name = 'Athlete', email = `${randomUUID()}@example.com` } = {}) {
+  await tap(page, 'Create account');
+  await field(page, 'Name').fill(name);
+  await field(page, 'Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await tap(page, 'Create account');
+  await button(page, 'Skip').waitFor();
+  return { email };
+}
+
+/** From nothing to an empty Today. */
+export async function signUp(page, account) {
+  await page.goto('/');
+  const created = await createAccount(page, account);
+  await tap(page, 'Skip');
+  await button(page, 'Scan').waitFor();
+  return created;
+}
+
+export async function signIn(page, { email }) {
+  await page.goto('/');
+  await field(page, 'Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await tap(page, 'Sign in');
+  await button(page, 'Scan').waitFor();
+}
+
+/** From Today to the Detail screen of a pasted workout. */
+export async function pasteWorkout(page, text) {
+  await tap(page, 'Paste text');
+  await field(page, 'Workout text').fill(text);
+  await tap(page, 'Read');
+  await tap(page, 'Save');
+  await button(page, 'Start').waitFor();
+}

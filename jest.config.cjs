@@ -1,0 +1,16 @@
+const UNTRANSPILED =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|react-redux|@reduxjs|immer';
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/(app|src)/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/shared/testing/setup.js'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@core/(.*)$': '<rootDir>/core/$1',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED}))`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

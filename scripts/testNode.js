@@ -1,0 +1,6 @@
+// Node 20's test runner has no patterns, so this finds the files. Arguments name folders or files.
+import { filesIn } from './lib/files.js';
+import { run } from './lib/run.js';
+
+const paths = process.argv.length > 2 ? process.argv.slice(2) : ['core', 'server', 'scripts', 'plugins'];
+run('node', ['--test', '--test-reporter=spec', ...filesIn(...paths).filter((file) => file.endsWith('.test.js'))]);
