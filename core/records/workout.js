@@ -1,0 +1,80 @@
+// These schemas say what can be stored. Whether a block can be timed is for blockProblems.js, because a
+// flagged workout can be saved. Unknown fields are kept, so an older app never strips a newer one's.
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { amount, count, day, id, instant, prose, title, unit } from './fields.js';
+import { FORMATS, SCORE_TYPES } from './formats.js';
+
+const anyWhole = z.number().int();
+
+const pairedFields = {
+  reps: count.nullish(),
+  distanceM: amount.nullish(),
+  calories: count.nullish(),
+  loadKg: amount.nullish(),
+  heightCm: amount.nullish(),
+};
+
+export const lineSchema = z.looseObject({
+  movement: title,
+  ...pairedFields,
+  alt: z.looseObject(pairedFields).nullish(),
+  repsHigh: count.nullish(),
+  durationSec: anyWhole.nullish(),
+  max: z.boolean().nullish(),
+  perSide: z.boolean().nullish(),
+  implements: count.nullish(),
+  loadUnit: z.string().max(10).nullish(),
+  pctLow: amount.nullish(),
+  pctHigh: amount.nullish(),
+  pctOf: title.nullish(),
+  station: count.nullish(),
+  note: prose.nullish(),
+});
+
+export const blockSchema = z.looseObject({
+  id,
+  order: anyWhole,
+  format: z.enum(FORMATS),
+  title: title.nullish(),
+  note: prose.nullish(),
+  capSec: anyWhole.nullish(),
+  workSec: anyWhole.nullish(),
+  restSec: anyWhole.nullish(),
+  everySec: anyWhole.nullish(),
+  restAfterSec: anyWhole.nullish(),
+  rounds: anyWhole.nullish(),
+  repScheme: z.array(count).nullish(),
+  ladder: z.object({ start: count, step: anyWhole }).nullish(),
+  rotate: z.boolean().nullish(),
+  linked: z.boolean().nullish(),
+  teamSize: count.nullish(),
+  scoreType: z.enum(SCORE_TYPES).nullish(),
+  flags: z.array(z.object({ field: z.string(), raw: z.string(), reason: z.string() })).nullish(),
+  lines: z.array(lineSchema).max(LIMITS.linesPerBlock),
+});
+
+/** What a session or a share freezes of a workout. */
+export const snapshotSchema = z.looseObject({
+  title,
+  blocks: z.array(blockSchema).max(LIMITS.blocksPerWorkout),
+});
+
+export const workoutSchema = snapshotSchema.extend({
+  id,
+  ownerId: id.nullish(),
+  date: day,
+  source: z.enum(['scan', 'week', 'manual', 'ai', 'link']),
+  imageUrl: z.string().max(2000).nullish(),
+  shareId: id.nullish(),
+  sourceText: prose.nullish(),
+  note: prose.nullish(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export const snapshotOf = (workout) => ({ title: workout.title, blocks: workout.blocks });
+
+/** The unit that a line's load was written in. Poods and the like read as kilograms. */
+export const writtenUnit = (line, fallback) =>
+  line.loadUnit == null ? fallback : (unit.safeParse(line.loadUnit).data ?? 'kg');

@@ -1,0 +1,31 @@
+import { formatNumber, roundTo } from './numbers.js';
+
+export const UNITS = ['kg', 'lb'];
+export const KG_PER_LB = 0.45359237;
+/** The smallest jump that a pair of ordinary plates makes. */
+export const BAR_STEP = { kg: 2.5, lb: 5 };
+
+// Records hold unrounded kilograms, so a weight reads back as entered after any number of unit switches.
+export const toKg = (value, unit) => (unit === 'lb' ? value * KG_PER_LB : value);
+
+export const fromKg = (kg, unit) => roundTo(unit === 'lb' ? kg / KG_PER_LB : kg, 6);
+
+/** The figure to show or edit: to 0.1, but quarter steps such as 61.25 stay whole. */
+export function weightIn(kg, unit) {
+  const value = fromKg(kg, unit);
+  return Number.isInteger(value * 4) ? value : roundTo(value, 1);
+}
+
+export const formatWeight = (kg, unit) => `${formatNumber(weightIn(kg, unit), 2)} ${unit}`;
+
+/** "84–96 kg", or one weight where both ends read the same. */
+export function formatWeightRange(lowKg, highKg, unit) {
+  const low = weightIn(lowKg, unit);
+  return low === weightIn(highKg, unit) ? formatWeight(lowKg, unit) : `${low}–${formatWeight(highKg, unit)}`;
+}
+
+/** The nearest load that plates can make, in kilograms. Ties round down. */
+export function roundToBar(kg, unit) {
+  const steps = roundTo(fromKg(kg, unit) / BAR_STEP[unit], 6);
+  return toKg(Math.max(0, Math.ceil(steps - 0.5)) * BAR_STEP[unit], unit);
+}
