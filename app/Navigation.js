@@ -1,0 +1,66 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { SignInScreen } from '@/features/account/screens/SignInScreen';
+import { ErrorBoundary } from '@/shared/components';
+import { colors } from '@/shared/theme';
+import { useAccount, useProfile } from '@/state';
+import { later } from './later';
+import { linking } from './linking';
+import { NoticeBar } from './NoticeBar';
+import { ATHLETE_ROUTES } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+const AthleteServices = later('AthleteServices', { background: true });
+const OnboardingScreen = later('OnboardingScreen');
+const SharedBoardScreen = later('SharedBoardScreen');
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.text,
+    background: colors.page,
+    card: colors.card,
+    border: colors.border,
+  },
+};
+const SCREEN_OPTIONS = { headerShown: false, orientation: 'portrait' };
+const OWN_OPTIONS = {
+  Timer: { orientation: 'all', gestureEnabled: false, animation: 'fade', autoHideHomeIndicator: true },
+};
+
+const athleteScreens = Object.keys(ATHLETE_ROUTES).map((name) => (
+  <Stack.Screen key={name} name={name} component={later(`${name}Screen`)} options={OWN_OPTIONS[name]} />
+));
+
+const guarded = ({ navigation, children }) => (
+  <ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : null}>{children}</ErrorBoundary>
+);
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const { status, userId } = useAccount();
+  const { onboarded } = useProfile();
+  if (status === 'loading') return null;
+
+  const stage = status === 'signedOut' ? 'signIn' : onboarded ? 'training' : 'onboarding';
+  return (
+    <NavigationContainer theme={THEME} linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
+        {stage === 'signIn' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+        {stage === 'training' && (
+          <Stack.Group navigationKey={userId}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {athleteScreens}
+          </Stack.Group>
+        )}
+        <Stack.Screen navigationKey={stage} name="SharedBoard" component={SharedBoardScreen} />
+      </Stack.Navigator>
+      {stage === 'training' && <AthleteServices key={userId} />}
+      <NoticeBar />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,24 @@
+// The second download on the web: all but Sign-in and Today. Keep it the only dynamic import, because Metro moves
+// whatever two lazy chunks share into the first download.
+import { BoardsHost } from '@/features/boards';
+import { TimerHost } from '@/features/timer';
+
+export * from '@/features/account/screens';
+export * from '@/features/boards/screens';
+export * from '@/features/capture/screens';
+export * from '@/features/log/screens';
+export * from '@/features/planner/screens';
+export * from '@/features/programming/screens';
+export * from '@/features/progress/screens';
+export * from '@/features/results/screens';
+export * from '@/features/timer/screens';
+
+/** Work that goes on whichever screen is showing. */
+export function AthleteServices() {
+  return (
+    <>
+      <TimerHost />
+      <BoardsHost />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import { Page } from '@/shared/components';
+
+export const SignInScreen = () => <Page root title="SignInScreen" />;

@@ -1,0 +1,3 @@
+import { Page } from '@/shared/components';
+
+export const TodayScreen = () => <Page root title="TodayScreen" />;

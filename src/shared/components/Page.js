@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView } from '@/platform/keyboard';
+import { colors, layoutStyles, sizes, space } from '@/shared/theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+const KEYBOARD_CLEARANCE = space.xl;
+
+function BackButton({ onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="chevronLeft" label={t('common.back')} onPress={onPress ?? (() => navigation.goBack())} />;
+}
+
+/**
+ * The frame of a screen. A `root` page (a tab, or Sign-in) has a large title and no way back.
+ * `footer` is pinned at the bottom and holds the main button. With `scroll={false}` the child is its own list.
+ */
+export function Page({ title, root, onBack, actions, footer, scroll = true, scrollRef, children }) {
+  const insets = useSafeAreaInsets();
+  const homeBar = root ? 0 : insets.bottom;
+  return (
+    <View style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={[styles.column, styles.header]}>
+        {!root && <BackButton onPress={onBack} />}
+        <View style={layoutStyles.fill}>
+          {title ? (
+            <Text variant={root ? 'display' : 'heading'} role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          contentContainerStyle={[styles.column, styles.content, { paddingBottom: space.lg + (footer ? 0 : homeBar) }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.column, styles.content, layoutStyles.fill, !footer && { paddingBottom: homeBar }]}>
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(homeBar, space.ms) }]}>
+          <View style={[styles.column, layoutStyles.stack]}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', maxWidth: sizes.pageWidth, alignSelf: 'center', paddingHorizontal: space.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 72, paddingVertical: space.sm },
+  content: { gap: space.md },
+  footer: { paddingTop: space.ms, borderTopWidth: 1, borderColor: colors.border },
+});

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
+import { colors, layoutStyles, radii, sizes, space } from '@/shared/theme';
+import { Button, IconButton } from './Button';
+import { Text } from './Text';
+
+/**
+ * A bottom sheet, open while it is rendered. iOS shows one modal for each parent, so a sheet opened from a sheet
+ * is rendered inside it. A `tall` one keeps its height while a search changes its content.
+ */
+export function Sheet({ title, onClose, footer, tall, scroll = true, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}>
+        <Pressable aria-hidden focusable={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.panel, tall && layoutStyles.fill, { paddingBottom: Math.max(insets.bottom, space.ms) }]}>
+          <View style={[layoutStyles.spread, styles.padded]}>
+            <Text variant="heading" role="heading" aria-level={2} style={layoutStyles.fill}>
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('common.close')} plain onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.padded, styles.content]}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.padded, styles.content, tall && layoutStyles.fill]}>{children}</View>
+          )}
+          {footer ? <View style={[styles.padded, layoutStyles.stack]}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** Asks before something that can't be undone. */
+export function ConfirmSheet({ title, message, confirmLabel, cancelLabel, busy, onConfirm, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text>{message}</Text>
+      <Button variant="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
+      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.pageWidth,
+    alignSelf: 'center',
+    gap: space.sm,
+    paddingTop: space.ms,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  padded: { paddingHorizontal: space.md },
+  content: { gap: space.ms, paddingBottom: space.xs },
+});

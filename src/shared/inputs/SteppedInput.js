@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { fieldStyles, IconButton } from '@/shared/components';
+import { colors, sizes, textStyles } from '@/shared/theme';
+
+/** A figure that can be typed, between a minus and a plus. `onStep` gets -1 or 1. */
+export function SteppedInput({ label, wrong, onStep, children, ...inputProps }) {
+  const { t } = useTranslation();
+  const stepper = (icon, key, direction) =>
+    onStep && (
+      <IconButton plain haptic="tick" icon={icon} label={t(key, { label })} onPress={() => onStep(direction)} />
+    );
+  return (
+    <View style={[fieldStyles.box, styles.box, wrong && fieldStyles.wrong]}>
+      {stepper('minus', 'common.inputs.less', -1)}
+      <TextInput
+        aria-label={label}
+        aria-invalid={wrong}
+        selectTextOnFocus
+        keyboardAppearance="dark"
+        returnKeyType="done"
+        maxLength={12}
+        maxFontSizeMultiplier={1.4}
+        placeholder="–"
+        placeholderTextColor={colors.muted}
+        style={[textStyles.figureSmall, styles.input]}
+        {...inputProps}
+      />
+      {children}
+      {stepper('plus', 'common.inputs.more', 1)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, width: 0, minWidth: 36, minHeight: sizes.target, padding: 0, textAlign: 'center' },
+});

@@ -1,0 +1,85 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { clamp } from '@core/numbers';
+import { buzz } from '@/platform/haptics';
+import { Text } from '@/shared/components';
+import { colors, radii, sizes, surfaceStyles } from '@/shared/theme';
+
+const ROW_PX = sizes.target;
+const ROWS_EACH_SIDE = 2;
+// The web has no event for the end of a flick, so a short silence stands for it everywhere.
+const SETTLE_MS = 120;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Picks a whole number from 0 to `max` with a thumb. */
+export function Wheel({ label, value, max, onChange, write = String }) {
+  const scroller = useRef(null);
+  const settling = useRef(null);
+  const scrollTo = (row, animated) => scroller.current?.scrollTo({ y: row * ROW_PX, animated });
+  useEffect(() => () => clearTimeout(settling.current), []);
+
+  function follow({ nativeEvent }) {
+    const row = clamp(Math.round(nativeEvent.contentOffset.y / ROW_PX), 0, max);
+    clearTimeout(settling.current);
+    settling.current = setTimeout(() => scrollTo(row, true), SETTLE_MS);
+    if (row === value) return;
+    buzz('tick');
+    onChange(row);
+  }
+
+  return (
+    <View style={[surfaceStyles.inset, styles.wheel]}>
+      <View style={styles.window} />
+      <ScrollView
+        ref={scroller}
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          scrollTo(value + (nativeEvent.actionName === 'increment' ? 1 : -1), false)
+        }
+        nestedScrollEnabled
+        snapToInterval={ROW_PX}
+        decelerationRate="fast"
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={follow}
+        onContentSizeChange={() => scrollTo(value, false)}
+        contentContainerStyle={styles.rows}
+      >
+        {Array.from({ length: max + 1 }, (_, row) => (
+          <Text
+            key={row}
+            variant="figure"
+            centered
+            color={row === value ? colors.text : colors.muted}
+            maxFontSizeMultiplier={1}
+            style={styles.row}
+            onPress={() => scrollTo(row, true)}
+          >
+            {write(row)}
+          </Text>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { height: ROW_PX * (2 * ROWS_EACH_SIDE + 1) + 2, borderRadius: radii.row, overflow: 'hidden' },
+  window: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: ROW_PX * ROWS_EACH_SIDE,
+    height: ROW_PX,
+    backgroundColor: colors.raised,
+  },
+  rows: { paddingVertical: ROW_PX * ROWS_EACH_SIDE },
+  row: { height: ROW_PX, lineHeight: ROW_PX },
+});
