@@ -1,1 +1,3 @@
+export { CueSettings } from './components/CueSettings';
+export { useStartTimer } from './hooks/useStartTimer';
 export const TimerHost = () => null;
