@@ -15,6 +15,8 @@ const Stack = createNativeStackNavigator();
 const AthleteServices = later('AthleteServices', { background: true });
 const OnboardingScreen = later('OnboardingScreen');
 const SharedBoardScreen = later('SharedBoardScreen');
+const GoogleButton = later('GoogleButton', { background: true });
+const SignIn = (props) => <SignInScreen {...props} Google={GoogleButton} />;
 
 const THEME = {
   ...DarkTheme,
@@ -49,7 +51,7 @@ export function Navigation() {
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
-        {stage === 'signIn' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {stage === 'signIn' && <Stack.Screen name="SignIn" component={SignIn} />}
         {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
         {stage === 'training' && (
           <Stack.Group navigationKey={userId}>
