@@ -1,0 +1,112 @@
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    bb: 'barbell',
+    bbj: 'burpee box jump',
+    bbjo: 'burpee box jump over',
+    bfb: 'bar-facing burpee',
+    bj: 'box jump',
+    bjo: 'box jump over',
+    bmu: 'bar muscle-up',
+    bp: 'bench press',
+    bs: 'back squat',
+    btn: 'behind-the-neck',
+    c2b: 'chest-to-bar',
+    cj: 'clean and jerk',
+    cnj: 'clean and jerk',
+    ctb: 'chest-to-bar',
+    db: 'dumbbell',
+    dbl: 'double',
+    dl: 'deadlift',
+    du: 'double-under',
+    dub: 'double-under',
+    dumbell: 'dumbbell',
+    fs: 'front squat',
+    g2oh: 'ground-to-overhead',
+    ghdsu: 'ghd sit-up',
+    ghr: 'glute-ham raise',
+    gtoh: 'ground-to-overhead',
+    hpc: 'hang power clean',
+    hps: 'hang power snatch',
+    hr: 'hand-release',
+    hrpu: 'hand-release push-up',
+    hs: 'handstand',
+    hsc: 'hang squat clean',
+    hspu: 'handstand push-up',
+    hsw: 'handstand walk',
+    k2e: 'knees-to-elbow',
+    kb: 'kettlebell',
+    kbs: 'kettlebell swing',
+    kte: 'knees-to-elbow',
+    mb: 'medicine ball',
+    med: 'medicine',
+    medball: 'medicine ball',
+    mu: 'muscle-up',
+    oh: 'overhead',
+    ohp: 'overhead press',
+    ohs: 'overhead squat',
+    ovhs: 'overhead squat',
+    pc: 'power clean',
+    pj: 'push jerk',
+    pp: 'push press',
+    pwr: 'power',
+    rdl: 'romanian deadlift',
+    rkbs: 'russian kettlebell swing',
+    rmu: 'ring muscle-up',
+    s2o: 'shoulder-to-overhead',
+    s2oh: 'shoulder-to-overhead',
+    sa: 'single-arm',
+    sb: 'sandbag',
+    scap: 'scapular',
+    sdhp: 'sumo deadlift high pull',
+    sdlhp: 'sumo deadlift high pull',
+    shspu: 'strict handstand push-up',
+    sq: 'squat',
+    sto: 'shoulder-to-overhead',
+    stoh: 'shoulder-to-overhead',
+    su: 'single-under',
+    t2b: 'toes-to-bar',
+    t2r: 'toes-to-ring',
+    tgu: 'turkish get-up',
+    ttb: 'toes-to-bar',
+    wb: 'wall ball',
+    wbs: 'wall ball',
+  }),
+);
+
+/** Short forms that mean a movement only when they are its whole name: "AB" is a bike, "ab wheel" is not. */
+const WHOLE_NAMES = new Map(Object.entries({ ab: 'assault bike', cb: 'chest-to-bar', fc: 'farmer carry' }));
+
+export function singular(word) {
+  if (word.length < 3 || /(ss|ceps|legless)$/.test(word)) return word;
+  return word
+    .replace(/(ss|ch|sh|x)es$/, '$1')
+    .replace(/([^s])s$/, '$1')
+    .replace(/(carr|fl)ie$/, '$1y');
+}
+
+const expand = (word) => ABBREVIATIONS.get(word) ?? ABBREVIATIONS.get(singular(word)) ?? word;
+
+/** A name as lower-case words, with its abbreviations spelled out. */
+export function wordsOf(name) {
+  const plain = name
+    .toLowerCase()
+    .replace(/['’]s?/g, '')
+    .replace(/\bc ?[&+] ?j(erk)?s?\b/, 'cj')
+    .replace(/&/g, ' and ')
+    .trim();
+  const words = (WHOLE_NAMES.get(plain) ?? plain).split(/[\s_.,:;/()–—-]+/).filter(Boolean);
+  return words.flatMap((word) => expand(word).split(/[ -]/));
+}
+
+/** Equal for "Pull-ups", "pull ups" and "PULLUP". */
+export const spellingKey = (words) => words.map(singular).join('');
+
+const NEVER_PLURAL =
+  /(^(row|run|walk|swim|ruck|machine)|bike|erg|carry|hold|plank|hang|sit|crawl|sled \w+|jump rope| run| walk)$/;
+
+export function plural(name) {
+  if (NEVER_PLURAL.test(name) && name !== 'wall walk') return name;
+  if (/^(toes|knees|ground|shoulder)-to-|-to-(bar|overhead)$/.test(name)) return name;
+  const [, head, tail = ''] = /^(.*?)( (?:over|to) .+)?$/.exec(name);
+  return head.replace(/(s|ch|sh|x)$/, '$1e').replace(/([^aeiou])y$/, '$1ie') + 's' + tail;
+}

@@ -1,0 +1,69 @@
+// Coaches build names from parts: "single-arm dumbbell hang snatch". The longest catalogue name inside such a
+// name says which muscles work, and the other words say with what.
+import { catalogue, movementEntry } from './catalogue.js';
+import { singular, spellingKey } from './spelling.js';
+
+const LONGEST_NAME_WORDS = 6;
+const EQUIPMENT_WORDS = new Map(
+  Object.entries({
+    barbell: 'barbell',
+    dumbbell: 'dumbbell',
+    kettlebell: 'kettlebell',
+    sandbag: 'sandbag',
+    medicine: 'medicineBall',
+    plate: 'other',
+    weighted: 'other',
+    goblet: 'kettlebell',
+  }),
+);
+const UNLOADED_WORDS = /\b(pvc|banded|band|unweighted|bodyweight)\b/;
+/** Words that change how a barbell lift is done, and not whose max its percentages are of. */
+const SAME_MAX_WORDS = /^(barbell|tempo|paused?|high|low|hang|blocks?|from|the|rack|bar|mid|knee|above|below)$/;
+const HYPHENATED = /\b(single|double|one|two|half|wide|close|strict|straight) (arm|leg|legged|kneeling|grip)\b/g;
+
+/** The longest run of words that the catalogue knows, as `{ entry, spelling, from, to }`; the last of equals. */
+export function knownPart(words) {
+  const { spellings } = catalogue();
+  const stems = words.map(singular);
+  for (let length = Math.min(words.length, LONGEST_NAME_WORDS); length > 0; length--)
+    for (let from = words.length - length; from >= 0; from--) {
+      const found = spellings.get(stems.slice(from, from + length).join(''));
+      if (found) return { ...found, from, to: from + length };
+    }
+  return null;
+}
+
+/** The words as a name: singular, and hyphenated as the catalogue does it. */
+export function nameOf(words) {
+  const part = knownPart(words);
+  if (!part) return [...words.slice(0, -1), ...words.slice(-1).map(singular)].join(' ');
+  const after = words.slice(part.to);
+  const parts = [...words.slice(0, part.from), part.spelling, ...after.slice(0, -1), ...after.slice(-1).map(singular)];
+  return parts.join(' ').replace(HYPHENATED, '$1-$2');
+}
+
+/** The catalogue's entry for the words, an entry derived from the nearest one, or null. */
+export function entryOf(words) {
+  const { spellings } = catalogue();
+  const exact = spellings.get(spellingKey(words));
+  if (exact) return exact.entry;
+  const part = knownPart(words);
+  if (!part) return null;
+
+  const base = part.entry;
+  const before = words.slice(0, part.from).map(singular);
+  const others = [...before, ...words.slice(part.to)];
+  if (base.barbell && others.join() === 'barbell') return base;
+  const name = nameOf(words);
+  const held = EQUIPMENT_WORDS.get(before.find((word) => EQUIPMENT_WORDS.has(word)));
+  const unloaded = !held && UNLOADED_WORDS.test(others.join(' ')) && base.loadable;
+  return movementEntry({
+    name,
+    variantOf: base.name,
+    lift: base.barbell && others.every((word) => SAME_MAX_WORDS.test(word)) ? base.lift : name,
+    modality: held ? 'weightlifting' : unloaded ? 'gymnastics' : base.modality,
+    equipment: held ?? (unloaded ? 'other' : base.equipment),
+    // With a weight in hand, a row is not the machine.
+    pattern: held && base.pattern === 'rowErg' ? 'row' : base.pattern,
+  });
+}

@@ -1,0 +1,132 @@
+// Records as a coach would write them. What is written here, the parser reads back as the same record.
+import { formatClock } from '../clock.js';
+import { movementLabel } from '../movements/index.js';
+import { roundTo } from '../numbers.js';
+import { clockOf, PCT_OF_BODY_WEIGHT } from '../records/formats.js';
+import { weightIn } from '../units.js';
+
+const LADDER_STEPS_SHOWN = 3;
+const CM_PER_INCH = 2.54;
+const SCORE_WORDS = { time: 'time', rounds: 'rounds and reps', load: 'load', reps: 'total reps' };
+
+const joined = (parts, separator = ' ') => parts.filter(Boolean).join(separator);
+const range = (low, high) => (high == null || high === low ? `${low}` : `${low}–${high}`);
+const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+const pair = (line, field, write = String) =>
+  [line[field], line.alt?.[field]]
+    .filter((value) => value != null)
+    .map((value) => write(value))
+    .join('/');
+
+function writeAmount(line) {
+  return joined([
+    line.durationSec != null && formatClock(line.durationSec),
+    line.max && 'Max',
+    line.reps != null && (line.repsHigh == null ? pair(line, 'reps') : range(line.reps, line.repsHigh)),
+    line.calories != null && `${pair(line, 'calories')} cal`,
+    line.distanceM != null && `${pair(line, 'distanceM', (metres) => roundTo(metres, 1))} m`,
+  ]);
+}
+
+function writeLoad(line) {
+  const unit = line.loadUnit === 'lb' ? 'lb' : 'kg';
+  const times = line.implements > 1 ? `${line.implements} × ` : '';
+  if (line.loadKg != null) return `${times}${pair(line, 'loadKg', (kg) => weightIn(kg, unit))} ${unit}`;
+  if (line.pctLow == null) return '';
+  const of = line.pctOf === PCT_OF_BODY_WEIGHT ? 'body weight' : line.pctOf;
+  return `@${range(line.pctLow, line.pctHigh)}%${of ? ` of ${of}` : ''}`;
+}
+
+function writeHeight(line) {
+  if (line.heightCm == null) return '';
+  if (Number.isInteger(line.heightCm)) return `${pair(line, 'heightCm')} cm`;
+  const inchesOf = (cm) => roundTo(cm / CM_PER_INCH, 1);
+  const inFeet = inchesOf(line.heightCm) >= 96 && inchesOf(line.heightCm) % 6 === 0;
+  return inFeet ? `${pair(line, 'heightCm', (cm) => inchesOf(cm) / 12)} ft` : `${pair(line, 'heightCm', inchesOf)} in`;
+}
+
+/** `{ amount: '21', name: 'Thruster', load: '43/30 kg', extras: 'each side, unbroken' }`; absent parts are ''. */
+export const writeLineParts = (line) => ({
+  amount: writeAmount(line),
+  name: movementLabel(line.movement),
+  load: writeLoad(line),
+  extras: joined([writeHeight(line), line.perSide && 'each side', line.note], ', '),
+});
+
+/** One line. Given its block, a line that takes turns says which turn is its own. */
+export function writeLine(line, block) {
+  const { amount, name, load, extras } = writeLineParts(line);
+  const turn = block?.rotate && block.lines.length > 1 ? block.lines.indexOf(line) + 1 : 0;
+  const slot = block?.format === 'emom' && clockOf(block).everySec === 60 ? 'Min' : 'Station';
+  return joined([turn > 0 && `${slot} ${turn}:`, amount, name, load, extras && `(${extras})`]);
+}
+
+function writeScheme({ repScheme, ladder }) {
+  if (repScheme?.length) return repScheme.join('-');
+  if (!ladder) return '';
+  return `${Array.from({ length: LADDER_STEPS_SHOWN }, (_, index) => ladder.start + ladder.step * index).join('-')}…`;
+}
+
+/** A time, or what the coach wrote where that was no possible time. */
+function timeIn(block, field) {
+  const seconds = clockOf(block)[field];
+  return block.flags?.find((flag) => flag.field === field)?.raw ?? (seconds == null ? '' : formatClock(seconds));
+}
+
+const labelled = (label, value) => value && `${label} ${value}`;
+const timesRounds = (block) => labelled('×', String(clockOf(block).rounds ?? ''));
+const every = (block) => labelled('every', timeIn(block, 'everySec'));
+const restBetween = (block, what) => timeIn(block, 'restSec') && `rest ${timeIn(block, 'restSec')} between ${what}`;
+const cap = (block) => labelled('cap', timeIn(block, 'capSec'));
+const onAndOff = (block) => `${timeIn(block, 'workSec')} on / ${timeIn(block, 'restSec')} off`;
+
+const HEADERS = {
+  amrap: (block) => [joined(['AMRAP', timeIn(block, 'capSec')])],
+  emom: (block) => [
+    timeIn(block, 'everySec') === '1:00'
+      ? joined(['EMOM', block.rounds != null && String(block.rounds)])
+      : joined(['Every', timeIn(block, 'everySec'), timesRounds(block)]),
+  ],
+  tabata: (block) => [joined(['Tabata', onAndOff(block), timesRounds(block)])],
+  intervals: (block) => [joined([timeIn(block, 'workSec') ? onAndOff(block) : 'Intervals', timesRounds(block)])],
+  fortime: (block) => [
+    block.rounds > 1 ? `${block.rounds} rounds for time` : 'For time',
+    restBetween(block, 'rounds'),
+    cap(block),
+  ],
+  deathby: (block) => ['Death by', timeIn(block, 'everySec') !== '1:00' && every(block), cap(block)],
+  racesim: (block) => ['HYROX race', cap(block)],
+  strength: (block) => [
+    block.rounds == null ? 'Strength' : counted(block.rounds, 'set'),
+    every(block),
+    restBetween(block, 'sets'),
+    cap(block),
+  ],
+  note: () => ['Note'],
+};
+
+/** "AMRAP 12:00", "EMOM 10", "For time, cap 10:00, 21-15-9". */
+export const writeBlockHeader = (block) => joined([...HEADERS[block.format](block), writeScheme(block)], ', ');
+
+const writeNote = (note) => note && note.replace(/^(?=.)/gm, 'Note: ');
+
+export function writeBlock(block) {
+  const title = block.title && `"${block.title}"`;
+  if (block.format === 'note')
+    return joined([title, ...block.lines.map((line) => writeNote(writeLine(line))), writeNote(block.note)], '\n');
+  return joined(
+    [
+      title,
+      joined([block.linked && 'Then', writeBlockHeader(block)], ', '),
+      block.teamSize > 1 && `Teams of ${block.teamSize}`,
+      ...block.lines.map((line) => writeLine(line, block)),
+      block.scoreType && `Score: ${SCORE_WORDS[block.scoreType]}`,
+      writeNote(block.note),
+      timeIn(block, 'restAfterSec') && `Rest ${timeIn(block, 'restAfterSec')} before the next part`,
+    ],
+    '\n',
+  );
+}
+
+export const writeWorkout = (workout) =>
+  joined([workout.title, ...workout.blocks.map(writeBlock), writeNote(workout.note)], '\n\n');
