@@ -1,0 +1,57 @@
+import { movementKey } from '../movements/index.js';
+import { clockOf, isRestLine } from '../records/formats.js';
+import { roundCount } from '../rounds.js';
+
+const nearest = (value, step) => (value ? Math.round(value / step) : 0);
+
+// Loads and heights are rounded so that 95 lb is 43 kg and 24 in is 60 cm. The second of a pair is left out,
+// since gyms convert it differently (65 lb is 29 or 30 kg).
+const lineFacts = (line) => [
+  movementKey(line.movement),
+  ...[line.reps, line.repsHigh, line.calories, line.durationSec, line.pctLow].map((value) => value ?? 0),
+  line.pctHigh ?? line.pctLow ?? 0,
+  nearest(line.distanceM, 1),
+  nearest(line.loadKg, 1),
+  nearest(line.heightCm, 10),
+  line.implements || 1,
+  Boolean(line.max),
+  Boolean(line.perSide),
+  line.pctOf ? movementKey(line.pctOf) : '',
+];
+
+function blockFacts(block, isLast) {
+  const { capSec, workSec, restSec, everySec } = clockOf(block);
+  const rounds = roundCount(block);
+  return [
+    block.format,
+    // A cap ends work that has no other end. On other work it changes nothing for those who finish.
+    rounds == null || block.lines.some((line) => line.max) ? capSec : null,
+    workSec,
+    restSec || 0,
+    everySec,
+    rounds,
+    isLast ? 0 : block.restAfterSec || 0,
+    block.repScheme ?? [],
+    block.ladder ? [block.ladder.start, block.ladder.step] : [],
+    Boolean(block.rotate) && block.lines.length > 1,
+    block.teamSize || 1,
+    block.lines.map(lineFacts),
+  ];
+}
+
+/** Two 32-bit FNV-style hashes: short enough to keep with every session, wide enough never to collide in one log. */
+function digest(text) {
+  let [low, high] = [0x811c9dc5, 0x9e3779b9];
+  for (let index = 0; index < text.length; index += 1) {
+    low = Math.imul(low ^ text.charCodeAt(index), 0x01000193);
+    high = Math.imul(high ^ text.charCodeAt(index), 0x5bd1e995) ^ (high >>> 15);
+  }
+  return [low, high].map((half) => (half >>> 0).toString(36)).join('');
+}
+
+/** Equal for groups that ask for the same work, whatever their ids, titles, notes or spelling. */
+export function prescriptionKey(group) {
+  // A bare clock says nothing of the work, so it matches only itself.
+  if (group.every((block) => block.lines.every(isRestLine))) return digest(`clock ${group[0].id}`);
+  return digest(JSON.stringify(group.map((block, index) => blockFacts(block, index === group.length - 1))));
+}

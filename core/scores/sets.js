@@ -1,0 +1,93 @@
+// From efforts to the sets that the log keeps.
+import { resolveLoad } from '../loads.js';
+import { liftOf, movementKey } from '../movements/index.js';
+import { roundTo } from '../numbers.js';
+import { clockOf, PCT_OF_TOP_SET } from '../records/formats.js';
+import { linesOfRound } from '../rounds.js';
+import { effortsBehind } from './tally.js';
+import { isOpen, isPaced } from './work.js';
+
+/** The time an uncounted effort took, so that a Tabata plank still shows on the muscle map. */
+function secondsAtWork({ block, round, line }) {
+  if (line.durationSec != null || !isPaced(block)) return line.durationSec;
+  const { workSec, everySec } = clockOf(block);
+  return Math.round((workSec ?? everySec ?? 0) / linesOfRound(block, round).length) || null;
+}
+
+function counted(line, count) {
+  if (line.calories != null && line.reps == null) return { reps: 0, calories: count };
+  // "10 × 10 m" is a distance, and a loaded one must not pass for ten reps of a lift.
+  return line.distanceM != null ? { reps: 0, distanceM: count * line.distanceM } : { reps: count };
+}
+
+/** The amount of each set in an effort. One that stopped part of the way through a per-side line has two. */
+function amountsOf(effort) {
+  const { line, worth, done } = effort;
+  if (done == null) {
+    const durationSec = secondsAtWork(effort);
+    return [{ reps: 0, ...(durationSec != null && { durationSec }) }];
+  }
+  if (done === 0) return [];
+  if (isOpen(effort)) return [{ reps: done }];
+  const sides = line.perSide ? { perSide: true } : {};
+  const each = line.reps ?? line.calories;
+  if (each == null) {
+    const measure = line.distanceM != null ? 'distanceM' : 'durationSec';
+    return [{ reps: 0, [measure]: line[measure], ...sides }];
+  }
+  if (done === worth) return [{ ...counted(line, each), ...sides }];
+  return [Math.min(done, each), done - each].filter((count) => count > 0).map((count) => counted(line, count));
+}
+
+/** Divides team work. Odd reps are carried from set to set, so that each movement's total is right. */
+function teamSharer() {
+  const totals = new Map();
+  return (amount, { block, line }) => {
+    if (!(block.teamSize > 1) || block.format === 'strength') return amount;
+    const share = { ...amount };
+    for (const measure of ['calories', 'distanceM', 'durationSec'])
+      if (amount[measure] != null) share[measure] = roundTo(amount[measure] / block.teamSize, 1);
+    const before = totals.get(line.movement) ?? 0;
+    const after = before + amount.reps / block.teamSize;
+    totals.set(line.movement, after);
+    share.reps = Math.round(roundTo(after, 6)) - Math.round(roundTo(before, 6));
+    return amount.reps > 0 && share.reps === 0 ? null : share;
+  };
+}
+
+/** Each set that a score implies, still without its weight, beside the line that asked for it. */
+export function impliedWork(group, score, athlete) {
+  const shareOf = teamSharer();
+  return effortsBehind(group, score, athlete).flatMap((effort) =>
+    amountsOf(effort)
+      .map((amount) => shareOf(amount, effort))
+      .filter(Boolean)
+      .map((amount) => ({ line: effort.line, amount })),
+  );
+}
+
+/** The load that a line asks for, after `lifted`, the day's earlier sets. See `resolveLoad`. */
+export function loadAfter(line, athlete, lifted) {
+  if (line.pctOf !== PCT_OF_TOP_SET) return resolveLoad(line, athlete);
+  const heaviestOf = (keyOf) => {
+    const key = keyOf(line.movement, athlete.movementMap);
+    const same = lifted.filter((set) => keyOf(set.movement, athlete.movementMap) === key);
+    return same.reduce((kg, set) => Math.max(kg, set.kg), 0);
+  };
+  return resolveLoad(line, athlete, { topSetKg: heaviestOf(movementKey) || heaviestOf(liftOf) || undefined });
+}
+
+/** A load that nobody knows yet is 0, for the athlete to fill in. */
+export const weightOf = (load) => (load?.kg > 0 ? { kg: load.kg, unit: load.unit } : { kg: 0 });
+
+export function impliedSets(group, score, athlete, earlierSets = []) {
+  const lifted = [...earlierSets];
+  for (const { line, amount } of impliedWork(group, score, athlete))
+    lifted.push({
+      movement: line.movement,
+      ...amount,
+      ...weightOf(loadAfter(line, athlete, lifted)),
+      ...(line.implements > 1 && { implements: line.implements }),
+    });
+  return lifted.slice(earlierSets.length);
+}

@@ -1,0 +1,148 @@
+// From a score to the efforts behind it. Each effort gains `done`: how much of its worth was done, or null where
+// nobody counted.
+import { sumOf } from '../numbers.js';
+import { blockLengthSec } from '../records/formats.js';
+import { scoredBlocks } from './scoreType.js';
+import {
+  effortsOfBlock,
+  effortsOfRound,
+  effortsOfRounds,
+  isOpen,
+  MAX_ROUNDS,
+  plannedRounds,
+  workLines,
+  worthOfAll,
+} from './work.js';
+
+const inFull = (efforts) => efforts.map((effort) => ({ ...effort, done: effort.worth }));
+
+/** The first `reps` of some efforts. An open effort takes all that is left. */
+function upTo(efforts, reps) {
+  const reached = [];
+  let left = reps;
+  for (const effort of efforts) {
+    if (left <= 0) break;
+    const done = Math.min(left, effort.worth ?? left);
+    reached.push({ ...effort, done });
+    left -= done;
+  }
+  return reached;
+}
+
+/** Whole numbers in proportion to `weights` that add up to `total`. */
+function apportion(total, weights) {
+  const whole = sumOf(weights);
+  let passed = 0;
+  return weights.map((weight) => {
+    const before = Math.ceil((total * passed) / whole);
+    passed += weight;
+    return Math.ceil((total * passed) / whole) - before;
+  });
+}
+
+/** How many of the rounds each scored block gave: in order where they have an end, else by their lengths. */
+function roundsByBlock(blocks, rounds) {
+  if (plannedRounds(blocks[0]) == null)
+    return apportion(
+      rounds,
+      blocks.map((block) => blockLengthSec(block) || 1),
+    );
+  let left = rounds;
+  return blocks.map((block) => {
+    const taken = Math.min(left, plannedRounds(block));
+    left -= taken;
+    return taken;
+  });
+}
+
+/** The block that the athlete was in after so many rounds, and the round of it. Null once all is done. */
+function placeAfter(blocks, rounds) {
+  const shares = roundsByBlock(blocks, rounds);
+  if (plannedRounds(blocks[0]) == null) return { block: blocks.at(-1), round: shares.at(-1) };
+  const index = blocks.findIndex((block, at) => shares[at] < plannedRounds(block));
+  return index < 0 ? null : { block: blocks[index], round: shares[index] };
+}
+
+/** The rounds that complete the group, or null where there is no end to them. */
+export function roundsInAll(group) {
+  const blocks = scoredBlocks(group);
+  return plannedRounds(blocks[0]) == null ? null : sumOf(blocks, plannedRounds);
+}
+
+/** Carries reps over into rounds: in rounds of 30, 12+34 is 13+4. */
+export function normalizeRounds(group, score, athlete) {
+  const blocks = scoredBlocks(group);
+  const most = Math.min(roundsInAll(group) ?? MAX_ROUNDS, MAX_ROUNDS);
+  let rounds = Math.min(score.rounds ?? 0, most);
+  let extraReps = score.extraReps ?? 0;
+  for (; extraReps > 0 && rounds < most; rounds += 1) {
+    const { block, round } = placeAfter(blocks, rounds);
+    const efforts = effortsOfRound(block, round, athlete);
+    const worth = worthOfAll(efforts);
+    const isRestSlot = efforts.length === 0 && workLines(block.lines).length > 0;
+    if (!isRestSlot && (efforts.some(isOpen) || worth === 0 || extraReps < worth)) break;
+    extraReps -= worth;
+  }
+  return { rounds, extraReps: rounds === roundsInAll(group) ? 0 : extraReps };
+}
+
+function effortsAfterRounds(group, { rounds, extraReps }, athlete) {
+  const blocks = scoredBlocks(group);
+  const shares = roundsByBlock(blocks, rounds);
+  const place = placeAfter(blocks, rounds);
+  const endedEarly = place != null && roundsInAll(group) != null;
+  return group.flatMap((block, index) => {
+    if (!blocks.includes(block))
+      return endedEarly && index > group.indexOf(place.block) ? [] : inFull(effortsOfBlock(block, athlete));
+    const whole = inFull(effortsOfRounds(block, shares[blocks.indexOf(block)], athlete));
+    const begun = place?.block === block ? upTo(effortsOfRound(block, place.round, athlete), extraReps ?? 0) : [];
+    return [...whole, ...begun];
+  });
+}
+
+const effortsOfGroup = (group, athlete) => group.flatMap((block) => effortsOfBlock(block, athlete));
+
+/** The efforts in which the athlete does as many as they can: what a score in reps counts, one by one. */
+export const openEfforts = (group, athlete) => effortsOfGroup(group, athlete).filter(isOpen);
+
+function effortsForReps(group, { rounds, extraReps, intervalReps }, athlete) {
+  const isCutShort = rounds != null && rounds < roundsInAll(group);
+  const efforts = isCutShort ? effortsAfterRounds(group, { rounds }, athlete) : inFull(effortsOfGroup(group, athlete));
+  const open = efforts.filter(isOpen);
+  if (open.length === 0) {
+    if (extraReps == null) return efforts;
+    return effortsAfterRounds(group, normalizeRounds(group, { extraReps }, athlete), athlete);
+  }
+  if (extraReps == null) return efforts;
+  const counts =
+    intervalReps?.length === open.length
+      ? intervalReps
+      : apportion(
+          extraReps,
+          open.map(() => 1),
+        );
+  const doneBy = new Map(open.map((effort, index) => [effort, counts[index]]));
+  return efforts.map((effort) => (doneBy.has(effort) ? { ...effort, done: doneBy.get(effort) } : effort));
+}
+
+/** What the athlete did to get a score. With no score yet it is the whole prescription, or one round of it. */
+export function effortsBehind(group, score, athlete) {
+  const { scoreType, rounds, extraReps, capped } = score;
+  if (scoreType === 'reps') return effortsForReps(group, score, athlete);
+  if (scoreType === 'time' && capped) return upTo(effortsOfGroup(group, athlete), extraReps ?? 0);
+  if (scoreType === 'time' || rounds == null) return inFull(effortsOfGroup(group, athlete));
+  return effortsAfterRounds(group, { rounds, extraReps }, athlete);
+}
+
+/** The reps in the whole prescription, or in its first `rounds` rounds. */
+export const prescribedReps = (group, athlete, rounds) =>
+  worthOfAll(rounds == null ? effortsOfGroup(group, athlete) : effortsAfterRounds(group, { rounds }, athlete));
+
+/** A score of rounds plus reps as reps alone: in rounds of 30, 12+7 is 367. Null where a round's size is unknown. */
+export function totalReps(group, { rounds, extraReps }, athlete) {
+  if (rounds == null) return null;
+  const counted = scoredBlocks(group);
+  const efforts = effortsAfterRounds(counted, { rounds, extraReps }, athlete);
+  if (prescribedReps(counted, athlete) === 0 || efforts.some((effort) => effort.done == null)) return null;
+  return sumOf(efforts, (effort) => effort.done);
+}

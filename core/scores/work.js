@@ -1,0 +1,51 @@
+// What a block asks of an athlete, as "efforts": one line of one round, done in one go.
+import { ownSide } from '../loads.js';
+import { sumOf } from '../numbers.js';
+import { isRestLine } from '../records/formats.js';
+import { linesOfRound, roundCount } from '../rounds.js';
+
+export const MAX_ROUNDS = 999;
+
+const PACED_FORMATS = ['emom', 'tabata', 'intervals'];
+
+/** Whether the clock, not the athlete, begins each round. */
+export const isPaced = (block) => PACED_FORMATS.includes(block.format);
+
+export const workLines = (lines) => lines.filter((line) => !isRestLine(line));
+
+/** How many rounds make the whole block, or null where the athlete goes on for as long as they can. */
+export function plannedRounds(block) {
+  // "4 × AMRAP 3" is stored as intervals, and its rounds are those of the lines, not of the clock.
+  if (block.format === 'intervals' && block.scoreType === 'rounds') return null;
+  const { start, step } = block.ladder ?? {};
+  const downToOne = block.format !== 'amrap' && step < 0 ? Math.ceil(start / -step) : null;
+  const count = roundCount(block) ?? downToOne;
+  return count == null ? null : Math.min(Math.max(1, count), MAX_ROUNDS);
+}
+
+/**
+ * What a line adds to a score: its reps or calories, of both sides where it says so. A distance or a hold is one
+ * rep once it is complete. Null where the athlete decides how much.
+ */
+function worthOf(line) {
+  const counted = line.reps ?? line.calories;
+  if (line.max) return null;
+  if (counted != null) return counted * (line.perSide ? 2 : 1);
+  return line.distanceM != null || line.durationSec != null ? 1 : null;
+}
+
+/** The efforts of one round, counted from 0, as `{ block, round, line, worth }`. */
+export const effortsOfRound = (block, round, athlete) =>
+  workLines(linesOfRound(block, round))
+    .map((line) => ownSide(line, athlete))
+    .map((line) => ({ block, round, line, worth: worthOf(line) }));
+
+export const effortsOfRounds = (block, count, athlete) =>
+  Array.from({ length: Math.min(count, MAX_ROUNDS) }, (_, round) => effortsOfRound(block, round, athlete)).flat();
+
+/** The whole block, or one round of it where it has no end. */
+export const effortsOfBlock = (block, athlete) => effortsOfRounds(block, plannedRounds(block) ?? 1, athlete);
+
+export const isOpen = (effort) => effort.worth == null;
+
+export const worthOfAll = (efforts) => sumOf(efforts, (effort) => effort.worth ?? 0);
