@@ -1,0 +1,46 @@
+import { TRUNK_WORK } from './exercises.js';
+
+const SLOW_SCHEMES = [
+  { rounds: 5, reps: 5, pctLow: 70, pctHigh: 77 },
+  { rounds: 5, reps: 3, pctLow: 80, pctHigh: 85 },
+  { rounds: 4, reps: 6, pctLow: 68, pctHigh: 73 },
+  { rounds: 4, reps: 4, pctLow: 75, pctHigh: 80 },
+];
+// Cleans and snatches break down with fatigue, so they get more sets of fewer reps.
+const FAST_SCHEMES = [
+  { rounds: 6, reps: 2, pctLow: 72, pctHigh: 80 },
+  { rounds: 5, reps: 3, pctLow: 68, pctHigh: 75 },
+];
+const RETURNING_PCT_CUT = 8;
+const FEWEST_SETS = 3;
+const SET_INTERVALS_SEC = [180, 150, 120];
+
+function percentWork(lift, { dice, returning }) {
+  const { rounds, reps, pctLow, pctHigh } = dice.pick(lift.fast ? FAST_SCHEMES : SLOW_SCHEMES);
+  const cut = returning ? RETURNING_PCT_CUT : 0;
+  const line = { movement: lift.movement, reps, pctLow: pctLow - cut, pctHigh: pctHigh - cut };
+  return { rounds, line, intervals: lift.fast ? [120] : SET_INTERVALS_SEC };
+}
+
+function repWork({ movement, reps, perSide, implements: held, bodyWeight }) {
+  const note = bodyWeight
+    ? 'Three seconds down; stop two reps short of failure'
+    : 'A load that leaves two reps in hand';
+  return { rounds: 4, line: { movement, reps, perSide, implements: held, note }, intervals: [120] };
+}
+
+/** Sets on a clock, so the day's length is known. Null if three sets don't fit. */
+export function liftBlock(lift, seconds, context) {
+  const { rounds, line, intervals } = lift.rank === 1 ? percentWork(lift, context) : repWork(lift);
+  const everySec = intervals.find((interval) => interval * rounds <= seconds) ?? intervals.at(-1);
+  const sets = Math.min(rounds, Math.floor(seconds / everySec));
+  return sets < FEWEST_SETS ? null : { format: 'strength', title: 'Strength', rounds: sets, everySec, lines: [line] };
+}
+
+export function trunkBlock(seconds, { dice }) {
+  const lines = dice.shuffled(TRUNK_WORK).slice(0, 3);
+  const turns = Math.min(3, Math.floor(seconds / 60 / lines.length));
+  return turns < 2
+    ? null
+    : { format: 'emom', title: 'Trunk', everySec: 60, rounds: turns * lines.length, rotate: true, lines };
+}

@@ -1,0 +1,165 @@
+import { movementLabel } from '../movements/index.js';
+import { blockLengthSec } from '../records/formats.js';
+import { intervalBlock, raceBlock, steadyBlock } from './conditioningBlocks.js';
+import { DRILLS, LIFTS, RACE_STATIONS } from './exercises.js';
+import { liftBlock, trunkBlock } from './liftBlocks.js';
+
+const MINUTE = 60;
+const CHANGE_OF_BLOCK_SEC = 2 * MINUTE;
+const SHORTEST_PIECE_SEC = 6 * MINUTE;
+// Each pair is trained on one day, which leaves the other pair fresh for the next.
+const SECOND_PATTERN = { squat: 'push', push: 'squat', hinge: 'pull' };
+
+/** The fresher first: not done yesterday, then done least this week and lately. Ties fall by chance. */
+function byFreshness(exercises, { dice, equipment, yesterday, timesDone }) {
+  const staleness = ({ movement }) =>
+    (yesterday.movements.includes(movement) ? 100 : 0) + (timesDone.get(movement) ?? 0);
+  const usable = exercises.filter(({ needs }) => needs.every((item) => equipment.includes(item)));
+  return dice.shuffled(usable).sort((a, b) => staleness(a) - staleness(b));
+}
+
+const firstOfEachPattern = (exercises) =>
+  exercises.filter((exercise) => exercises.find(({ pattern }) => pattern === exercise.pattern) === exercise);
+
+function chooseLift(patterns, day) {
+  const rested = patterns.filter((pattern) => !day.yesterday.heavyPatterns.includes(pattern));
+  const led = (pattern) => day.leadPatterns.filter((earlier) => earlier === pattern).length;
+  const [pattern] = rested.sort((a, b) => led(a) - led(b));
+  const lifts = byFreshness(LIFTS, day).filter(
+    (lift) => lift.pattern === pattern && (day.allowsFastLifts || !lift.fast),
+  );
+  return lifts.sort((a, b) => a.rank - b.rank)[0];
+}
+
+// One movement of each pattern, and no load on a pattern that was heavy today or yesterday.
+function chooseDrills(count, day) {
+  const tired = [...day.heavyPatterns, ...day.yesterday.heavyPatterns];
+  const open = byFreshness(DRILLS, day).filter(
+    (drill) => !day.movements.includes(drill.movement) && !(drill.loads && tired.includes(drill.pattern)),
+  );
+  const distinct = firstOfEachPattern(open);
+  const engine = distinct.find(({ pattern }) => pattern === 'engine');
+  const others = distinct.filter((drill) => drill !== engine);
+  const preference = (drill) => Number(day.heavyPatterns.includes(drill.pattern)) - Number(Boolean(drill.loads)) / 2;
+  return [engine, ...others.sort((a, b) => preference(a) - preference(b))].filter(Boolean).slice(0, count);
+}
+
+function chooseEngine(day) {
+  const engines = byFreshness(DRILLS, day).filter((drill) => drill.steady);
+  return engines.find(({ movement }) => !day.movements.includes(movement)) ?? engines[0];
+}
+
+function lifting(lift, seconds, day) {
+  const block = lift && liftBlock(lift, seconds, day);
+  if (block) day.heavyPatterns.push(lift.pattern);
+  return block;
+}
+
+// A part makes one block from at most so many seconds, or nothing if it can't.
+const PARTS = {
+  mainLift: (seconds, day) => lifting(chooseLift(['squat', 'hinge', 'push'], day), seconds, day),
+  secondLift: (seconds, day) => lifting(chooseLift([SECOND_PATTERN[day.heavyPatterns[0]]], day), seconds, day),
+  mixed(seconds, day) {
+    const shape = day.nextShape();
+    return { title: 'Conditioning', ...shape(chooseDrills(seconds > 16 * MINUTE ? 4 : 3, day), seconds, day) };
+  },
+  intervals: (seconds, day) => intervalBlock(chooseEngine(day), seconds, day),
+  steady: (seconds, day) => steadyBlock(chooseEngine(day), seconds),
+  race(seconds, day) {
+    const stations = firstOfEachPattern(byFreshness(RACE_STATIONS, day));
+    return raceBlock(
+      DRILLS.find(({ movement }) => movement === 'run'),
+      stations,
+      seconds,
+      day,
+    );
+  },
+  trunk: trunkBlock,
+};
+
+/** Each kind of day: its parts in order, each with the most minutes that it should take. */
+const KINDS = {
+  heavy: {
+    title: 'Strength',
+    parts: [
+      ['mainLift', 15],
+      ['secondLift', 13],
+      ['mixed', 9],
+      ['trunk', 9],
+      ['steady', 20],
+    ],
+  },
+  classic: {
+    title: 'Lift and metcon',
+    parts: [
+      ['mainLift', 15],
+      ['mixed', 15],
+      ['trunk', 9],
+      ['steady', 20],
+    ],
+  },
+  metcon: {
+    title: 'Long metcon',
+    parts: [
+      ['mixed', 25],
+      ['trunk', 9],
+      ['steady', 25],
+    ],
+  },
+  intervals: {
+    title: 'Intervals',
+    parts: [
+      ['intervals', 34],
+      ['trunk', 9],
+      ['steady', 20],
+    ],
+  },
+  aerobic: {
+    title: 'Aerobic base',
+    parts: [
+      ['steady', 60],
+      ['trunk', 9],
+    ],
+  },
+  race: {
+    title: 'Race pace',
+    parts: [
+      ['race', 45],
+      ['trunk', 9],
+      ['steady', 15],
+    ],
+  },
+};
+
+function warmUp(minutes, blocks) {
+  const { movement } = blocks[0].lines[0];
+  const ramp =
+    blocks[0].format === 'strength'
+      ? `light sets of ${movement}, building to the first working set`
+      : 'a slow rehearsal of the first piece';
+  const note = `${minutes} minutes: easy jog or machine, leg swings and arm circles, then ${ramp}.`;
+  return { format: 'note', title: 'Warm-up', note, lines: [] };
+}
+
+export const warmUpMinutes = (lengthMin) => (lengthMin < 35 ? 5 : lengthMin < 75 ? 8 : 12);
+
+/** One day's workout, with the movements and heavy patterns that the next day must allow for. */
+export function planDay(kind, lengthMin, week) {
+  const day = { ...week, movements: [], heavyPatterns: [] };
+  const blocks = [];
+  let secondsLeft = (lengthMin - warmUpMinutes(lengthMin)) * MINUTE;
+  for (const [part, mostMinutes] of KINDS[kind].parts) {
+    // A short day still gets its conditioning after the lift.
+    const reserved = kind === 'classic' && part === 'mainLift' ? SHORTEST_PIECE_SEC + CHANGE_OF_BLOCK_SEC : 0;
+    const seconds = Math.min(mostMinutes * MINUTE, secondsLeft - reserved);
+    const block = seconds >= SHORTEST_PIECE_SEC && PARTS[part](seconds, day);
+    if (!block) continue;
+    blocks.push(block);
+    day.movements.push(...block.lines.map((line) => line.movement));
+    secondsLeft -= blockLengthSec(block) + CHANGE_OF_BLOCK_SEC;
+  }
+  const [first] = blocks;
+  const title = first.format === 'strength' ? `${movementLabel(first.lines[0].movement)} day` : KINDS[kind].title;
+  const { movements, heavyPatterns } = day;
+  return { title, blocks: [warmUp(warmUpMinutes(lengthMin), blocks), ...blocks], movements, heavyPatterns };
+}
