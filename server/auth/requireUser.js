@@ -1,0 +1,26 @@
+import { entitlementOf } from '../billing/entitlement.js';
+import { ApiError } from '../errors.js';
+import { userOfToken } from './tokens.js';
+
+export const bearerTokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+export const notSignedIn = () =>
+  new ApiError(401, 'unauthorized', 'Sign in to do that.', { headers: { 'www-authenticate': 'Bearer' } });
+
+/** An onRequest hook. It sets `request.user`, whose `tier` is the one in force now. */
+export async function requireUser(request, reply) {
+  const { db, now } = request.server;
+  const token = bearerTokenOf(request);
+  const user = token && (await userOfToken(db, token));
+  if (!user) throw notSignedIn();
+  reply.header('cache-control', 'no-store');
+  const { id, email, displayName, createdAt, passwordHash } = user;
+  request.user = {
+    id,
+    email,
+    displayName,
+    createdAt,
+    hasPassword: passwordHash != null,
+    ...entitlementOf(user, now()),
+  };
+}

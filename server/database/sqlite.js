@@ -1,0 +1,31 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { SqliteAdapter, SqliteDialect } from 'kysely';
+
+export const sqliteFileIn = (dataDir) => join(dataDir, 'workout-timer-log.sqlite');
+
+// SQLite can roll a schema change back, though Kysely assumes not. A power cut then never leaves half a migration.
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class AtomicMigrationsDialect extends SqliteDialect {
+  createAdapter() {
+    return new AtomicMigrationsAdapter();
+  }
+}
+
+export function sqliteDialect(dataDir) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new Sqlite(sqliteFileIn(dataDir));
+  database.pragma('journal_mode = WAL');
+  // A phone forgets a change once the server has answered, so the answer must wait for the disk.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // A deleted account's rows are overwritten, not only unlinked.
+  database.pragma('secure_delete = ON');
+  return new AtomicMigrationsDialect({ database });
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { CREDENTIAL_PROBLEMS } from '../../core/records/credentials.js';
+import { ApiError } from '../errors.js';
+
+export const errorSchema = z
+  .object({ error: z.object({ code: z.string(), message: z.string() }) })
+  .describe('A refusal or a failure');
+
+const PROBLEMS_SHOWN = 3;
+const PROBLEM_CHARS = 200;
+const POSTGRES_REFUSED_CHARACTER = '22021';
+const CODES = { 404: 'notFound', 413: 'tooLarge', 415: 'unsupportedType' };
+
+function describeProblems({ validation, validationContext }) {
+  const describe = ({ instancePath, message }) => {
+    const field = instancePath.slice(1).replaceAll('/', '.') || validationContext;
+    const text = Object.hasOwn(CREDENTIAL_PROBLEMS, message) ? CREDENTIAL_PROBLEMS[message] : message;
+    return `${field}: ${text}`.slice(0, PROBLEM_CHARS);
+  };
+  return validation.slice(0, PROBLEMS_SHOWN).map(describe).join(' ');
+}
+
+/** The refusal that an error stands for, or null when the fault is ours. */
+function refusalOf(error, request) {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return new ApiError(400, 'invalidRequest', describeProblems(error));
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new ApiError(413, 'tooLarge', `A request can be ${request.routeOptions.bodyLimit / 1e6} MB at most.`);
+  }
+  if (error.code === POSTGRES_REFUSED_CHARACTER) {
+    return new ApiError(400, 'invalidRequest', 'Text cannot hold a null character.');
+  }
+  const status = error.statusCode;
+  return status >= 400 && status < 500 ? new ApiError(status, CODES[status] ?? 'invalidRequest', error.message) : null;
+}
+
+export function replyWithError(error, request, reply) {
+  const refusal = refusalOf(error, request);
+  // Only these fields: a database error's details can quote what an athlete typed.
+  if (!refusal) request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack }, 'Failed');
+  const { statusCode, code, message, headers } =
+    refusal ?? new ApiError(500, 'serverError', 'The server could not do that. Try again.');
+  return reply.code(statusCode).headers(headers).type('application/json').send({ error: { code, message } });
+}

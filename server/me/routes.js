@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { preferencesSchema, profileSchema } from '../../core/records/profile.js';
+import { entitlementSchema } from '../billing/entitlement.js';
+
+const meSchema = profileSchema.extend({
+  ...entitlementSchema.shape,
+  hasPassword: z.boolean().describe('False for an account made with Google'),
+});
+
+export async function meRoutes(app) {
+  app.get(
+    '/me',
+    { onRequest: app.requireUser, schema: { summary: 'The Profile', response: { 200: meSchema } } },
+    async ({ user: { id, ...account } }) => ({ ...preferencesSchema.parse({}), ...account, userId: id }),
+  );
+
+  app.delete(
+    '/me',
+    {
+      onRequest: app.requireUser,
+      schema: {
+        summary: 'Delete the account with its records, photos, boards and board entries',
+        response: { 200: z.object({}) },
+      },
+    },
+    async ({ user }) => {
+      // Every table that holds an athlete's data cascades from this row.
+      await app.db.deleteFrom('users').where('id', '=', user.id).execute();
+      return {};
+    },
+  );
+}
