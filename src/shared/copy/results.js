@@ -1,1 +1,25 @@
-export const results = {};
+export const results = {
+  muscleMap: {
+    name: 'Muscle map, front and back',
+    ranking: 'Most loaded muscles',
+    empty: 'No sets of a known movement yet.',
+  },
+  muscles: {
+    chest: 'Chest',
+    shoulders: 'Shoulders',
+    biceps: 'Biceps',
+    triceps: 'Triceps',
+    forearms: 'Forearms',
+    traps: 'Traps',
+    lats: 'Lats',
+    upperBack: 'Upper back',
+    lowerBack: 'Lower back',
+    abs: 'Abs',
+    obliques: 'Obliques',
+    hipFlexors: 'Hip flexors',
+    glutes: 'Glutes',
+    quads: 'Quads',
+    hamstrings: 'Hamstrings',
+    calves: 'Calves',
+  },
+};
