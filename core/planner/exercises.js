@@ -77,18 +77,18 @@ export const DRILLS = [
   drill('v-up', 'core', [], 2.8),
   drill('row', 'engine', ['rower'], 4, { counts: 'calories', steady: true }),
   drill('bike', 'engine', ['bike'], 4, { counts: 'calories', steady: true }),
-  drill('ski', 'engine', ['ski erg'], 4.5, { counts: 'calories', steady: true }),
+  drill('ski erg', 'engine', ['ski erg'], 4.5, { counts: 'calories', steady: true }),
   drill('run', 'engine', [], 0.3, { counts: 'distanceM', steady: true }),
   drill('double-under', 'engine', ['jump rope'], 1),
 ];
 
 export const RACE_STATIONS = [
-  drill('ski', 'engine', ['ski erg'], 0.27, { counts: 'distanceM' }),
+  drill('ski erg', 'engine', ['ski erg'], 0.27, { counts: 'distanceM' }),
   drill('row', 'engine', ['rower'], 0.26, { counts: 'distanceM' }),
   drill('sled push', 'squat', ['sled'], 3.6, { counts: 'distanceM', ...loads([125, 85], [275, 185]) }),
   drill('sled pull', 'pull', ['sled'], 4.5, { counts: 'distanceM', ...loads([85, 65], [185, 145]) }),
   drill('burpee broad jump', 'push', [], 3.6, { counts: 'distanceM' }),
-  drill('farmers carry', 'core', ['kettlebell'], 0.75, { counts: 'distanceM', ...KETTLEBELL, implements: 2 }),
+  drill('farmer carry', 'core', ['kettlebell'], 0.75, { counts: 'distanceM', ...KETTLEBELL, implements: 2 }),
   drill('sandbag lunge', 'squat', ['sandbag'], 2.7, { counts: 'distanceM', ...loads([20, 10], [45, 25]) }),
   drill('walking lunge', 'squat', [], 2.2, { counts: 'distanceM' }),
   { ...WALL_BALL, ...loads([6, 4], [14, 10]) },

@@ -17,6 +17,11 @@ const KINDS_BY_GOAL = {
 
 const REST_DAY = { title: 'Rest day', blocks: [], movements: [], heavyPatterns: [] };
 
+function inTurn(items) {
+  let taken = 0;
+  return () => items[taken++ % items.length];
+}
+
 /**
  * Seven days from `startDay`, each `{ date, title, blocks }`; a rest day has no blocks.
  * `sessions` are the athlete's latest, and `seed` decides every free choice.
@@ -24,18 +29,17 @@ const REST_DAY = { title: 'Rest day', blocks: [], movements: [], heavyPatterns: 
 export function planWeek({ goal, days, equipment, lengthMin, startDay, unit }, { sessions, seed }) {
   const dice = seededDice(seed);
   const recent = recentTraining(sessions, startDay);
-  const shapes = dice.shuffled(MIXED_SHAPES);
-  let shapesUsed = 0;
   const week = {
     dice,
     unit,
     equipment,
     returning: recent.returning,
     yesterday: recent.yesterday,
-    allowsFastLifts: goal === 'general',
+    goal,
     timesDone: new Map(recent.lastWeekMovements.map((movement) => [movement, 0.5])),
     leadPatterns: [],
-    nextShape: () => shapes[shapesUsed++ % shapes.length],
+    nextShape: inTurn(dice.shuffled(MIXED_SHAPES)),
+    nextFinisher: inTurn(dice.shuffled(['trunk', 'accessory'])),
   };
 
   return Array.from({ length: 7 }, (_, offset) => {

@@ -37,10 +37,14 @@ export function liftBlock(lift, seconds, context) {
   return sets < FEWEST_SETS ? null : { format: 'strength', title: 'Strength', rounds: sets, everySec, lines: [line] };
 }
 
-export function trunkBlock(seconds, { dice }) {
-  const lines = dice.shuffled(TRUNK_WORK).slice(0, 3);
+function finisherBlock(title, lines, seconds) {
   const turns = Math.min(3, Math.floor(seconds / 60 / lines.length));
-  return turns < 2
-    ? null
-    : { format: 'emom', title: 'Trunk', everySec: 60, rounds: turns * lines.length, rotate: true, lines };
+  return turns < 2 ? null : { format: 'emom', title, everySec: 60, rounds: turns * lines.length, rotate: true, lines };
+}
+
+export const trunkBlock = (seconds, { dice }) => finisherBlock('Trunk', dice.shuffled(TRUNK_WORK).slice(0, 3), seconds);
+
+export function accessoryBlock(lifts, seconds, { dice }) {
+  const lines = lifts.map((lift) => ({ ...repWork(lift).line, note: 'Light and controlled' }));
+  return finisherBlock('Accessory', [...lines, dice.pick(TRUNK_WORK)], seconds);
 }

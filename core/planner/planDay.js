@@ -2,11 +2,18 @@ import { movementLabel } from '../movements/index.js';
 import { blockLengthSec } from '../records/formats.js';
 import { intervalBlock, raceBlock, steadyBlock } from './conditioningBlocks.js';
 import { DRILLS, LIFTS, RACE_STATIONS } from './exercises.js';
-import { liftBlock, trunkBlock } from './liftBlocks.js';
+import { accessoryBlock, liftBlock, trunkBlock } from './liftBlocks.js';
 
 const MINUTE = 60;
 const CHANGE_OF_BLOCK_SEC = 2 * MINUTE;
 const SHORTEST_PIECE_SEC = 6 * MINUTE;
+const SHORTEST_STEADY_SEC = 10 * MINUTE;
+const COOL_DOWN = {
+  format: 'note',
+  title: 'Cool-down',
+  note: 'Walk until your breathing settles, then stretch what worked hardest.',
+  lines: [],
+};
 // Each pair is trained on one day, which leaves the other pair fresh for the next.
 const SECOND_PATTERN = { squat: 'push', push: 'squat', hinge: 'pull' };
 
@@ -25,10 +32,18 @@ function chooseLift(patterns, day) {
   const rested = patterns.filter((pattern) => !day.yesterday.heavyPatterns.includes(pattern));
   const led = (pattern) => day.leadPatterns.filter((earlier) => earlier === pattern).length;
   const [pattern] = rested.sort((a, b) => led(a) - led(b));
-  const lifts = byFreshness(LIFTS, day).filter(
-    (lift) => lift.pattern === pattern && (day.allowsFastLifts || !lift.fast),
-  );
+  // A strength week deadlifts once, and a second hinge day is for power. Endurance athletes skip the technical lifts.
+  const allowsFast = day.goal === 'general' || (day.goal === 'strength' && led('hinge') > 0);
+  const lifts = byFreshness(LIFTS, day).filter((lift) => lift.pattern === pattern && (allowsFast || !lift.fast));
   return lifts.sort((a, b) => a.rank - b.rank)[0];
+}
+
+function chooseAccessories(day) {
+  const open = byFreshness(LIFTS, day).filter(
+    ({ rank, movement, pattern }) =>
+      rank > 1 && !day.movements.includes(movement) && !day.yesterday.heavyPatterns.includes(pattern),
+  );
+  return firstOfEachPattern(open.sort((a, b) => a.rank - b.rank)).slice(0, 2);
 }
 
 // One movement of each pattern, and no load on a pattern that was heavy today or yesterday.
@@ -64,7 +79,7 @@ const PARTS = {
     return { title: 'Conditioning', ...shape(chooseDrills(seconds > 16 * MINUTE ? 4 : 3, day), seconds, day) };
   },
   intervals: (seconds, day) => intervalBlock(chooseEngine(day), seconds, day),
-  steady: (seconds, day) => steadyBlock(chooseEngine(day), seconds),
+  steady: (seconds, day) => seconds >= SHORTEST_STEADY_SEC && steadyBlock(chooseEngine(day), seconds),
   race(seconds, day) {
     const stations = firstOfEachPattern(byFreshness(RACE_STATIONS, day));
     return raceBlock(
@@ -74,7 +89,10 @@ const PARTS = {
       day,
     );
   },
-  trunk: trunkBlock,
+  finisher(seconds, day) {
+    const lifts = day.nextFinisher() === 'accessory' ? chooseAccessories(day) : [];
+    return lifts.length > 0 ? accessoryBlock(lifts, seconds, day) : trunkBlock(seconds, day);
+  },
 };
 
 /** Each kind of day: its parts in order, each with the most minutes that it should take. */
@@ -85,7 +103,7 @@ const KINDS = {
       ['mainLift', 15],
       ['secondLift', 13],
       ['mixed', 9],
-      ['trunk', 9],
+      ['finisher', 9],
       ['steady', 20],
     ],
   },
@@ -94,7 +112,7 @@ const KINDS = {
     parts: [
       ['mainLift', 15],
       ['mixed', 15],
-      ['trunk', 9],
+      ['finisher', 9],
       ['steady', 20],
     ],
   },
@@ -102,7 +120,7 @@ const KINDS = {
     title: 'Long metcon',
     parts: [
       ['mixed', 25],
-      ['trunk', 9],
+      ['finisher', 9],
       ['steady', 25],
     ],
   },
@@ -110,7 +128,7 @@ const KINDS = {
     title: 'Intervals',
     parts: [
       ['intervals', 34],
-      ['trunk', 9],
+      ['finisher', 9],
       ['steady', 20],
     ],
   },
@@ -118,14 +136,14 @@ const KINDS = {
     title: 'Aerobic base',
     parts: [
       ['steady', 60],
-      ['trunk', 9],
+      ['finisher', 9],
     ],
   },
   race: {
     title: 'Race pace',
     parts: [
       ['race', 45],
-      ['trunk', 9],
+      ['finisher', 9],
       ['steady', 15],
     ],
   },
@@ -159,7 +177,13 @@ export function planDay(kind, lengthMin, week) {
     secondsLeft -= blockLengthSec(block) + CHANGE_OF_BLOCK_SEC;
   }
   const [first] = blocks;
-  const title = first.format === 'strength' ? `${movementLabel(first.lines[0].movement)} day` : KINDS[kind].title;
+  const title = first.lines[0].pctLow != null ? `${movementLabel(first.lines[0].movement)} day` : KINDS[kind].title;
   const { movements, heavyPatterns } = day;
-  return { title, blocks: [warmUp(warmUpMinutes(lengthMin), blocks), ...blocks], movements, heavyPatterns };
+  const coolDown = secondsLeft > 0 ? [COOL_DOWN] : [];
+  return {
+    title,
+    blocks: [warmUp(warmUpMinutes(lengthMin), blocks), ...blocks, ...coolDown],
+    movements,
+    heavyPatterns,
+  };
 }

@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { compressFolder } from './compress.js';
 import { filesIn, fingerprint } from './files.js';
 import { ROOT, run } from './run.js';
 
@@ -28,5 +29,6 @@ export async function buildWebIfStale() {
   });
   const { writeServiceWorker } = await import('./serviceWorker.js');
   await writeServiceWorker(DIST);
+  await compressFolder('dist');
   writeFileSync(STAMP, sources);
 }

@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { findMovement } from '../movements/index.js';
+import { sumOf } from '../numbers.js';
+import { canStart } from '../records/blockProblems.js';
+import { blockLengthSec, isRestLine, isTimed } from '../records/formats.js';
+import { snapshotSchema } from '../records/workout.js';
+import { DRILLS, LIFTS, RACE_STATIONS, TRUNK_WORK } from './exercises.js';
+import { planWeek } from './index.js';
+import { warmUpMinutes } from './planDay.js';
+import { EQUIPMENT, GOALS } from './request.js';
+
+const EXERCISES = [...LIFTS, ...DRILLS, ...RACE_STATIONS, ...TRUNK_WORK];
+const USUAL = { goal: 'general', days: 5, equipment: EQUIPMENT, lengthMin: 60, startDay: '2027-01-04', unit: 'kg' };
+
+const plan = (request, { sessions = [], seed = 1 } = {}) => planWeek({ ...USUAL, ...request }, { sessions, seed });
+const liftsOf = (day) => day.blocks.filter((block) => block.format === 'strength').flatMap((block) => block.lines);
+const heavyPatternsOf = (day) =>
+  liftsOf(day).map((line) => LIFTS.find((lift) => lift.movement === line.movement).pattern);
+const minutesOf = (blocks) => sumOf(blocks, (block) => blockLengthSec(block) ?? 0) / 60;
+
+function assertSound(request, seed) {
+  const week = plan(request, { seed });
+  assert.equal(week.length, 7);
+  assert.equal(week.filter((day) => day.blocks.length > 0).length, request.days);
+  week.forEach((day, index) => {
+    if (day.blocks.length === 0) return;
+    snapshotSchema.parse(day);
+    assert.ok(canStart(day), day.title);
+    const timed = day.blocks.filter(isTimed);
+    assert.ok(timed.every((block) => block.lines.length > 0 && blockLengthSec(block) > 0));
+    const minutes = warmUpMinutes(request.lengthMin) + minutesOf(timed) + 2 * (timed.length - 1);
+    assert.ok(minutes <= request.lengthMin, `${day.title} takes ${minutes} minutes`);
+    assert.ok(minutes >= 0.6 * Math.min(request.lengthMin, 75), `${day.title} takes only ${minutes} minutes`);
+    for (const line of timed.flatMap((block) => block.lines).filter((line) => !isRestLine(line))) {
+      const { needs = [] } = EXERCISES.find((exercise) => exercise.movement === line.movement);
+      assert.deepEqual(
+        needs.filter((item) => !request.equipment.includes(item)),
+        [],
+        line.movement,
+      );
+    }
+    const yesterday = index > 0 ? heavyPatternsOf(week[index - 1]) : [];
+    assert.deepEqual(
+      heavyPatternsOf(day).filter((pattern) => yesterday.includes(pattern)),
+      [],
+    );
+  });
+}
+
+for (const goal of GOALS) {
+  test(`${goal}: every day count and equipment set gives playable days that fit the time and the gym`, () => {
+    for (const days of [2, 3, 4, 5, 6]) {
+      for (const equipment of [[], EQUIPMENT, ...EQUIPMENT.map((item) => [item])])
+        assertSound({ goal, days, equipment, lengthMin: 45 }, days);
+      fc.assert(
+        fc.property(fc.subarray(EQUIPMENT), fc.integer({ min: 20, max: 120 }), fc.nat(), (equipment, lengthMin, seed) =>
+          assertSound({ goal, days, equipment, lengthMin }, seed),
+        ),
+        { seed: days, numRuns: 100 },
+      );
+    }
+  });
+}
+
+test('every movement that the planner writes is in the catalogue under that name', () => {
+  const strangers = EXERCISES.filter(({ movement }) => findMovement(movement)?.name !== movement);
+  assert.deepEqual(strangers, []);
+});
+
+test('the goal shapes the mix', () => {
+  const liftingMinutes = (goal) =>
+    minutesOf(plan({ goal }).flatMap((day) => day.blocks.filter((block) => block.format === 'strength')));
+  assert.ok(liftingMinutes('strength') > 1.5 * liftingMinutes('general'));
+  assert.ok(liftingMinutes('general') > 1.5 * liftingMinutes('endurance'));
+  const [race] = plan({ goal: 'hyrox' })[0].blocks.filter(isTimed);
+  assert.deepEqual(
+    race.lines.map((line) => line.movement === 'run'),
+    [true, false, true, false, true, false],
+  );
+});
+
+test('with a barbell, the main lift of a strength day is a percentage', () => {
+  const mainLifts = plan({ goal: 'strength', days: 4, equipment: ['barbell'] }).flatMap((day) =>
+    liftsOf(day).slice(0, 1),
+  );
+  assert.equal(mainLifts.length, 4);
+  assert.ok(mainLifts.every((line) => line.pctLow >= 60 && line.pctHigh <= 85));
+});
+
+test('fixed loads are round numbers in the athlete’s unit', () => {
+  const loaded = plan({ unit: 'lb' })
+    .flatMap((day) => day.blocks.flatMap((block) => block.lines))
+    .filter((line) => line.loadKg);
+  assert.ok(loaded.length > 0);
+  assert.ok(loaded.every((line) => line.loadUnit === 'lb'));
+});
+
+test('another seed gives another week', () => {
+  const weeks = Array.from({ length: 20 }, (_, seed) => JSON.stringify(plan({}, { seed })));
+  assert.equal(new Set(weeks).size, 20);
+});
+
+const lifted = (day, movement) => ({
+  day,
+  state: 'finished',
+  blockResults: [{ scoreType: 'load', sets: [{ movement, reps: 5, kg: 100 }] }],
+});
+
+test('heavy squats yesterday keep squats off the first day', () => {
+  assert.deepEqual(heavyPatternsOf(plan({})[0]), ['squat']);
+  for (let seed = 0; seed < 20; seed++) {
+    const [first] = plan({ goal: 'strength' }, { seed, sessions: [lifted('2027-01-03', 'back squat')] });
+    assert.ok(!heavyPatternsOf(first).includes('squat'));
+  }
+});
+
+test('last week’s back squat becomes a front squat, and a layoff lowers the percentages', () => {
+  assert.equal(liftsOf(plan({}, { sessions: [lifted('2026-12-30', 'back squat')] })[0])[0].movement, 'front squat');
+  const [usual, afterLayoff] = [[], [lifted('2026-12-16', 'deadlift')]].map(
+    (sessions) => liftsOf(plan({}, { sessions })[0])[0],
+  );
+  assert.equal(afterLayoff.pctLow, usual.pctLow - 8);
+});
