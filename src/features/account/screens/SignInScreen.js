@@ -1,3 +1,81 @@
-import { Page } from '@/shared/components';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { registrationSchema, signInSchema } from '@core/records/credentials';
+import { Button, Page, Text, TextField } from '@/shared/components';
+import { layoutStyles } from '@/shared/theme';
+import { FailureCallout } from '../components/FailureCallout';
+import { PasswordField } from '../components/PasswordField';
+import { Wordmark } from '../components/Wordmark';
+import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useServerCall } from '../hooks/useServerCall';
+import { authenticate } from '../services/authentication';
 
-export const SignInScreen = () => <Page root title="SignInScreen" />;
+const BLANK = { displayName: '', email: '', password: '' };
+
+/** `Google` is the Google button. It comes as a prop because on the web it arrives with the second download. */
+export function SignInScreen({ navigation, Google }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const [creating, setCreating] = useState(false);
+  const form = useSchemaForm(creating ? registrationSchema : signInSchema, BLANK);
+  const { busy, failure, run, clearFailure } = useServerCall();
+
+  function submit() {
+    const credentials = form.validate();
+    if (credentials) run(() => dispatch(authenticate(creating ? '/auth/register' : '/auth/login', credentials)));
+    else clearFailure();
+  }
+
+  function switchForm() {
+    clearFailure();
+    setCreating(!creating);
+  }
+
+  return (
+    <Page root={!navigation.canGoBack()}>
+      <Wordmark />
+      {creating && (
+        <TextField
+          label={t('account.fields.name')}
+          hint={t('account.fields.nameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+          {...form.field('displayName')}
+          {...form.leadsTo('email')}
+        />
+      )}
+      <TextField
+        label={t('account.fields.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('email')}
+        {...form.leadsTo('password')}
+      />
+      <PasswordField
+        label={t('account.fields.password')}
+        isNew={creating}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+        {...form.field('password')}
+      />
+      <FailureCallout failure={failure} />
+      {failure?.code === 'wrongCredentials' && <Text variant="small">{t('account.signIn.forgot')}</Text>}
+      <View style={[layoutStyles.stack, { paddingBottom: insets.bottom }]}>
+        <Button label={t(creating ? 'account.signIn.create' : 'account.signIn.submit')} busy={busy} onPress={submit} />
+        <Button
+          variant="secondary"
+          label={t(creating ? 'account.signIn.haveAccount' : 'account.signIn.create')}
+          disabled={busy}
+          onPress={switchForm}
+        />
+        {Google && <Google />}
+      </View>
+    </Page>
+  );
+}

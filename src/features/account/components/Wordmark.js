@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/shared/components';
+import { colors, formatColors, radii, space } from '@/shared/theme';
+
+// A workout's timeline: a stretch of each format's colour.
+const STRETCHES = { amrap: 5, fortime: 3, emom: 4, intervals: 2, strength: 3, deathby: 1 };
+
+export function Wordmark() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.wordmark}>
+      <Text variant="figureLarge" role="heading" maxFontSizeMultiplier={1} style={styles.name}>
+        {t('common.appName')}
+      </Text>
+      <View aria-hidden style={styles.timeline}>
+        {Object.entries(STRETCHES).map(([format, flex]) => (
+          <View key={format} style={[styles.stretch, { flex, backgroundColor: formatColors[format] }]} />
+        ))}
+      </View>
+      <Text color={colors.muted}>{t('account.signIn.tagline')}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { gap: space.ms, paddingBottom: space.md },
+  name: { textTransform: 'uppercase', lineHeight: 56, maxWidth: 260 },
+  timeline: { flexDirection: 'row', gap: space.xs },
+  stretch: { height: space.sm, borderRadius: radii.round },
+});

@@ -1,0 +1,2 @@
+// A browser tells only its language, and US English is used all over the world, so it suggests nothing.
+export const regionalPreferences = () => ({});
