@@ -1,0 +1,56 @@
+import { sumOf } from '../numbers.js';
+import { byHeaviest } from './sets.js';
+import { workIn } from './work.js';
+
+const rowsOf = (work) => work.flatMap(({ rows }) => rows);
+
+export const workBetween = (work, { from, to }) =>
+  work.filter(({ session }) => session.day >= from && session.day <= to);
+
+export function totalsOf(work) {
+  const rows = rowsOf(work);
+  return {
+    sessions: work.length,
+    timeSec: sumOf(rows, (row) => row.sec),
+    tonnageKg: sumOf(rows, (row) => row.tonnageKg),
+  };
+}
+
+/** Whole percentages that add up to 100: what rounding down leaves goes to the largest remainders. */
+function withPercents(parts) {
+  const floored = parts.map((part) => ({ ...part, percent: Math.floor(part.share * 100) }));
+  const remainder = (part) => part.share * 100 - part.percent;
+  const spare = 100 - sumOf(floored, (part) => part.percent);
+  const raised = [...floored].sort((a, b) => remainder(b) - remainder(a)).slice(0, spare);
+  return floored.map((part) => (raised.includes(part) ? { ...part, percent: part.percent + 1 } : part));
+}
+
+/** Shares of training time by `field`, 'modality' or 'format': `{ name, sec, share, percent }`, largest first. */
+export function mixBy(work, field) {
+  const seconds = new Map();
+  for (const row of rowsOf(work))
+    if (row[field] != null && row.sec > 0) seconds.set(row[field], (seconds.get(row[field]) ?? 0) + row.sec);
+  const totalSec = sumOf([...seconds.values()]);
+  const parts = [...seconds].map(([name, sec]) => ({ name, sec, share: sec / totalSec }));
+  return withPercents(parts.sort((a, b) => b.sec - a.sec));
+}
+
+/** The mix of some sessions by modality. */
+export const mixOf = (sessions, { movementMap } = {}) => mixBy(workIn(sessions, { movementMap }), 'modality');
+
+/** `{ movement, set, session }` for each loaded movement, heaviest first. Of equal sets, the first done stands. */
+export function heaviestLifts(work) {
+  const best = new Map();
+  for (const { session, rows } of work)
+    for (const { movement, heaviest: set } of rows)
+      if (set && (!best.has(movement) || byHeaviest(set, best.get(movement).set) < 0))
+        best.set(movement, { movement, set, session });
+  return [...best.values()].sort((a, b) => byHeaviest(a.set, b.set));
+}
+
+/** The movements or the formats trained, the most often first. */
+export function trainedValues(work, field) {
+  const counts = new Map();
+  for (const row of rowsOf(work)) if (row[field] != null) counts.set(row[field], (counts.get(row[field]) ?? 0) + 1);
+  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
+}

@@ -1,0 +1,91 @@
+// Every figure of a range is a sum over "work": one row for each movement of each scored block of a session.
+// A filter keeps some rows, so the figures agree with each other however the range is cut.
+import { sumOf } from '../numbers.js';
+import { isRestLine } from '../records/formats.js';
+import { isOwnLift, namerFor } from './naming.js';
+import { isFinished, resultsWithBlocks } from './sessionResults.js';
+import { byHeaviest, isLifted, setTonnageKg } from './sets.js';
+import { effortSec, resultSec, sessionDurationSec } from './time.js';
+
+const cache = new WeakMap();
+
+function guessModality(item) {
+  if (item.kg > 0 || item.loadKg > 0 || item.pctLow > 0) return 'weightlifting';
+  return item.distanceM > 0 || item.calories > 0 ? 'cardio' : 'gymnastics';
+}
+
+/** Splits `totalSec` in proportion to the weights, and evenly where all are 0. */
+function shareOut(totalSec, weights) {
+  const whole = sumOf(weights);
+  return weights.map((weight) => totalSec * (whole > 0 ? weight / whole : 1 / weights.length));
+}
+
+function rowsOfResult({ result, group, format }, sec, nameOf) {
+  const logged = result.sets?.length > 0;
+  const items = logged ? result.sets : group.flatMap((block) => block.lines).filter((line) => !isRestLine(line));
+  const blank = { result, format, movement: null, modality: null, sets: [], sec, tonnageKg: 0, heaviest: null };
+  const byMovement = new Map();
+  for (const item of items) {
+    const { key } = nameOf(item.movement);
+    if (!byMovement.has(key)) byMovement.set(key, []);
+    byMovement.get(key).push(item);
+  }
+  if (byMovement.size === 0) return [blank];
+
+  const rows = [...byMovement].map(([movement, own]) => {
+    const name = nameOf(own[0].movement);
+    const modality = name.entry?.modality ?? guessModality(own[0]);
+    const sets = logged ? own : [];
+    return {
+      ...blank,
+      movement,
+      modality,
+      sets,
+      sec: sumOf(own, (item) => effortSec(item, modality)),
+      tonnageKg: sumOf(sets, setTonnageKg),
+      heaviest: sets.filter((set) => isLifted(set) && isOwnLift(set, name)).sort(byHeaviest)[0] ?? null,
+    };
+  });
+  const shares = shareOut(
+    sec,
+    rows.map((row) => row.sec),
+  );
+  return rows.map((row, index) => ({ ...row, sec: shares[index] }));
+}
+
+/** `{ session, rows }`, the same object for as long as the session and the athlete's names are. */
+export function workOf(session, movementMap) {
+  const nameOf = namerFor(movementMap);
+  if (cache.get(session)?.nameOf !== nameOf) {
+    const scored = resultsWithBlocks(session);
+    const shares = shareOut(sessionDurationSec(session), scored.map(resultSec));
+    const rows = scored.flatMap((each, index) => rowsOfResult(each, shares[index], nameOf));
+    cache.set(session, { nameOf, work: { session, rows } });
+  }
+  return cache.get(session).work;
+}
+
+export const NO_FILTER = { movement: null, format: null, rx: null };
+
+export const isFiltering = (filter) => Object.values(filter).some((value) => value != null);
+
+const passes = (row, { movement, format, rx }) =>
+  (movement == null || row.movement === movement) &&
+  (format == null || row.format === format) &&
+  (rx == null || row.result.rx === rx);
+
+/** The work of the finished sessions, less whatever the filter leaves out. */
+export function workIn(sessions, { movementMap, filter = NO_FILTER } = {}) {
+  const all = sessions.filter(isFinished).map((session) => workOf(session, movementMap));
+  if (!isFiltering(filter)) return all;
+  return all
+    .map(({ session, rows }) => ({ session, rows: rows.filter((row) => passes(row, filter)) }))
+    .filter(({ rows }) => rows.length > 0);
+}
+
+/** The session as if only this work had been done. */
+export function narrowedSession({ session, rows }) {
+  const setsOf = (result) => rows.filter((row) => row.result === result).flatMap((row) => row.sets);
+  const results = [...new Set(rows.map((row) => row.result))];
+  return { ...session, blockResults: results.map((result) => ({ ...result, sets: setsOf(result) })) };
+}

@@ -1,0 +1,1 @@
+export { useAttempts, useLiftHistory, usePersonalRecords } from './hooks';
