@@ -20,7 +20,7 @@ export const preferencesSchema = z.looseObject({
 });
 
 /** The fields that only the server writes. */
-export const ACCOUNT_FIELDS = ['userId', 'email', 'tier', 'trialEndsAt', 'createdAt'];
+export const ACCOUNT_FIELDS = ['userId', 'email', 'hasPassword', 'tier', 'trialEndsAt', 'tierAfterTrial', 'createdAt'];
 
 export const profileSchema = preferencesSchema.extend({
   userId: id.optional(),

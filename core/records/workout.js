@@ -54,10 +54,13 @@ export const blockSchema = z.looseObject({
   lines: z.array(lineSchema).max(LIMITS.linesPerBlock),
 });
 
-/** What a session or a share freezes of a workout. */
+/** What a session freezes of a workout. */
 export const snapshotSchema = z.looseObject({
   title,
   blocks: z.array(blockSchema).max(LIMITS.blocksPerWorkout),
+  shareId: id.nullish(),
+  // The prescription key of each block as it was shared, by block id, which shows whether it has been edited since.
+  sharedKeys: z.record(id, z.string()).nullish(),
 });
 
 export const workoutSchema = snapshotSchema.extend({
@@ -66,14 +69,17 @@ export const workoutSchema = snapshotSchema.extend({
   date: day,
   source: z.enum(['scan', 'week', 'manual', 'ai', 'link']),
   imageUrl: z.string().max(2000).nullish(),
-  shareId: id.nullish(),
   sourceText: prose.nullish(),
   note: prose.nullish(),
   createdAt: instant,
   updatedAt: instant,
 });
 
-export const snapshotOf = (workout) => ({ title: workout.title, blocks: workout.blocks });
+export const snapshotOf = ({ title, blocks, shareId, sharedKeys }) => ({
+  title,
+  blocks,
+  ...(shareId && { shareId, sharedKeys }),
+});
 
 /** The unit that a line's load was written in. Poods and the like read as kilograms. */
 export const writtenUnit = (line, fallback) =>
