@@ -1,10 +1,27 @@
-import { configureStore } from '@reduxjs/toolkit';
-import { profileSchema } from '@core/records/profile';
-
-const profile = profileSchema.parse({ onboarded: true });
-export const createAppStore = () => configureStore({ reducer: { started: () => true } });
-export const startApp = () => () => {};
-export const useAccount = () => ({ status: 'signedIn', userId: 'me' });
-export const useProfile = () => profile;
-export const useNotice = () => null;
-export const dismissNotice = () => ({ type: 'notices/dismissed' });
+// All of this is in the web build's first download.
+export { eraseAccount, signedIn, signOut, startApp, syncNow } from './account';
+export { callApi } from './api';
+export { accountFetched, enqueue, setLocal } from './documents';
+export * from './hooks';
+export {
+  deleteMax,
+  deleteSession,
+  deleteWorkout,
+  loadSession,
+  loadWorkout,
+  saveMax,
+  saveSession,
+  saveWorkouts,
+  updateProfile,
+} from './records';
+export {
+  selectAccount,
+  selectAthlete,
+  selectLocal,
+  selectMaxes,
+  selectOnline,
+  selectProfile,
+  selectQueue,
+} from './selectors';
+export { dismissNotice, notify, sessionChanged } from './slices';
+export { createAppStore } from './store';

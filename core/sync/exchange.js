@@ -1,0 +1,47 @@
+import { readChange } from './changes.js';
+
+// A character takes up to three bytes, and a request may have 2 MB.
+const REQUEST_CHARS = 600_000;
+const TOO_LARGE = 413;
+
+/**
+ * Pushes what is unsent and pulls what is new, page by page, until both sides agree. Any request may be lost or
+ * repeated. Resolves to {ok: true}, or to the failed answer of `send`.
+ *
+ * `replica` is the device's copy (src/storage/replica.js), and `send(body)` posts to /sync. `focus`, {from, to}, names
+ * the days wanted ahead of the rest. `onPage` follows each stored page, and `onRefused` gets the changes turned down.
+ */
+export async function exchange({ replica, send, focus, onPage, onRefused }) {
+  let chars = REQUEST_CHARS;
+
+  async function refuse(changes) {
+    if (!changes.length) return;
+    await replica.refuse(changes.map(({ version }) => version));
+    onRefused?.(changes);
+  }
+
+  for (;;) {
+    const { cursor, changes, more } = await replica.outgoing(chars);
+    const answer = await send({ cursor, changes, focus: cursor ? undefined : focus });
+
+    // A proxy may allow less than the server does. Smaller requests get through, or single out the one that can't.
+    if (answer.status === TOO_LARGE && changes.length) {
+      if (changes.length === 1) await refuse(changes);
+      else chars /= 2;
+      continue;
+    }
+    if (!answer.ok) return answer;
+
+    const page = answer.data;
+    const refusedAt = new Set(page.refused.map(({ index }) => index));
+    const stored = await replica.accept(cursor, {
+      ...page,
+      changes: page.changes.flatMap((value) => readChange(value).change ?? []),
+      confirmed: changes.filter((_, index) => !refusedAt.has(index)).map(({ version }) => version),
+    });
+    if (!stored) continue;
+    await refuse(changes.filter((_, index) => refusedAt.has(index)));
+    onPage?.();
+    if (cursor && !more && !page.more && !page.reset) return { ok: true };
+  }
+}

@@ -1,0 +1,16 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+export const network = {
+  /** Calls back with whether there is a connection, now and on each change. Returns the way to stop. */
+  watch(onChange) {
+    // Left alone, NetInfo polls a third party's server. Our own calls show whether ours can be reached.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+  },
+
+  watchForeground(onForeground) {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && onForeground());
+    return () => subscription?.remove();
+  },
+};

@@ -1,0 +1,39 @@
+import { createStore, update } from 'idb-keyval';
+import { newId } from './ids';
+
+const LEASE_MS = 15_000;
+const LEASE_RETRY_MS = 50;
+
+const channel = new BroadcastChannel('workout-timer-log');
+const leases = createStore('workout-timer-log-leases', 'leases');
+
+// Web Locks need HTTPS, and a gym's screen may reach the server over plain HTTP. A lease lapses if its tab closes.
+async function withLease(name, task) {
+  const holder = newId();
+  for (let held = false; !held;) {
+    const claim = (lease) => {
+      held = !lease || Math.abs(Date.now() - lease.since) > LEASE_MS;
+      return held ? { holder, since: Date.now() } : lease;
+    };
+    await update(name, claim, leases);
+    if (!held) await new Promise((resolve) => setTimeout(resolve, LEASE_RETRY_MS));
+  }
+  try {
+    return await task();
+  } finally {
+    await update(name, (lease) => (lease?.holder === holder ? null : lease), leases);
+  }
+}
+
+export const tabs = {
+  /** Runs the task while no other tab runs one of the same name. */
+  exclusive: (name, task) => (navigator.locks ? navigator.locks.request(name, task) : withLease(name, task)),
+
+  tell: (message) => channel.postMessage(message),
+
+  listen(onMessage) {
+    const listener = ({ data }) => onMessage(data);
+    channel.addEventListener('message', listener);
+    return () => channel.removeEventListener('message', listener);
+  },
+};

@@ -1,0 +1,111 @@
+import { localDay, shiftDay } from '@core/days';
+import { backOffMs } from '@core/sync/backOff';
+import { exchange } from '@core/sync/exchange';
+import { i18n } from '@/shared/copy';
+import { KEYS } from '@/storage';
+import { accountFetched } from './documents';
+import { callRemoved, notify, phaseChanged, tokenRefused } from './slices';
+
+const SYNC_TIMEOUT_MS = 60_000;
+const FOCUS_DAYS = 7;
+// A refusal that time will cure.
+const RETRIED_STATUSES = [408, 429];
+
+/** Empties the queue whenever it is woken: the calls in order, then the records. After a failure it backs off. */
+export function createCourier({ ledger, disk, dispatch, getState, services, token, onPage }) {
+  let running = null;
+  let wokenAgain = false;
+  let stopped = false;
+  let failures = 0;
+  let retry;
+
+  async function send(call) {
+    if (stopped) return { ok: false, kind: 'cancelled' };
+    const answer = await services.request({ ...call, token });
+    if (answer.kind === 'unauthorized') dispatch(tokenRefused());
+    return answer;
+  }
+
+  const isQueued = (call) => !stopped && getState().queue.calls.some(({ id }) => id === call.id);
+
+  async function sendCalls() {
+    let allSent = true;
+    for (const call of getState().queue.calls) {
+      if (!isQueued(call)) continue;
+      const answer = await send({ method: call.method, path: call.path, body: call.body });
+      const dropped = answer.kind === 'refused' && !RETRIED_STATUSES.includes(answer.status);
+      if (!answer.ok && !dropped) {
+        allSent = false;
+        // A call that the server stumbles on keeps its place, but does not hold up the others.
+        if (answer.kind === 'server') continue;
+        break;
+      }
+      if (!isQueued(call)) continue;
+      disk.putValue(KEYS.queue + call.key, null);
+      dispatch(callRemoved(call.key));
+      if (dropped) {
+        const reason = answer.message ?? i18n.t('storage.noReason');
+        dispatch(notify({ message: i18n.t('storage.callDropped', { label: call.label, reason }), sticky: true }));
+      }
+    }
+    return allSent;
+  }
+
+  async function sendRecords() {
+    const today = localDay(services.now());
+    const { ok } = await exchange({
+      replica: ledger.replica,
+      send: (body) => send({ method: 'POST', path: '/sync', body, timeoutMs: SYNC_TIMEOUT_MS }),
+      focus: { from: shiftDay(today, -FOCUS_DAYS), to: shiftDay(today, FOCUS_DAYS) },
+      onPage,
+      onRefused: (changes) =>
+        dispatch(notify({ message: i18n.t('storage.refused', { count: changes.length }), sticky: true })),
+    });
+    return ok;
+  }
+
+  async function refreshAccount() {
+    const answer = await send({ path: '/me' });
+    if (answer.ok && !stopped) dispatch(accountFetched(answer.data));
+  }
+
+  async function deliver() {
+    const callsSent = await sendCalls();
+    // A device that can't store the answer has lost nothing: the cursor stays, and the page is asked for again.
+    const recordsSent = await sendRecords().catch(() => false);
+    if (recordsSent) await refreshAccount();
+    return callsSent && recordsSent;
+  }
+
+  async function run() {
+    dispatch(phaseChanged('sending'));
+    let delivered;
+    do {
+      wokenAgain = false;
+      delivered = await deliver();
+    } while (wokenAgain && canSend());
+    running = null;
+    failures = delivered ? 0 : failures + 1;
+    if (!delivered && !stopped) retry = setTimeout(wake, backOffMs(failures));
+    onPage();
+    dispatch(phaseChanged(delivered ? 'idle' : 'waiting'));
+    return delivered;
+  }
+
+  const canSend = () => !stopped && getState().device.online && !getState().account.expired;
+
+  /** Resolves to whether everything got through. */
+  async function wake() {
+    clearTimeout(retry);
+    if (!canSend()) return false;
+    wokenAgain = true;
+    return (running ??= Promise.resolve().then(run));
+  }
+
+  function stop() {
+    stopped = true;
+    clearTimeout(retry);
+  }
+
+  return { wake, stop, refreshAccount };
+}

@@ -1,0 +1,82 @@
+import { useEffect, useMemo } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { monthsBetween } from '@core/days';
+import { dayOfChange } from '@core/sync/changes';
+import { loadIndex, loadMonths, loadRecord } from './records';
+import {
+  selectAccount,
+  selectAthlete,
+  selectIndex,
+  selectLocal,
+  selectMaxes,
+  selectOnline,
+  selectProfile,
+  selectQueue,
+  selectRecord,
+} from './selectors';
+
+export const useAccount = () => useSelector(selectAccount);
+export const useProfile = () => useSelector(selectProfile);
+export const useMaxes = () => useSelector(selectMaxes);
+export const useAthlete = () => useSelector(selectAthlete);
+export const useOnline = () => useSelector(selectOnline);
+export const useNotice = () => useSelector((state) => state.notice);
+export const useLocal = (key) => useSelector((state) => selectLocal(state, key));
+/** What waits to be sent: {calls, records, phase}. */
+export const useQueue = () => useSelector(selectQueue);
+export const useWritesFailing = () => useSelector((state) => state.device.writesFailing);
+
+const useUserId = () => useSelector((state) => state.account.userId);
+
+function useRecordsBetween(kind, field, from, to) {
+  const dispatch = useDispatch();
+  const userId = useUserId();
+  const names = useMemo(() => monthsBetween(from, to), [from, to]);
+  const months = useSelector((state) => names.map((name) => state[kind].months[name]), shallowEqual);
+
+  useEffect(() => {
+    dispatch(loadMonths(kind, names));
+  }, [dispatch, kind, names, userId]);
+
+  return useMemo(() => {
+    const inRange = (record) => dayOfChange({ kind, record }) >= from && dayOfChange({ kind, record }) <= to;
+    return {
+      [field]: months.flatMap((month) => month?.records.filter(inRange) ?? []),
+      ready: months.every((month) => month?.ready),
+    };
+  }, [kind, field, months, from, to]);
+}
+
+export const useWorkoutsBetween = (from, to) => useRecordsBetween('workout', 'workouts', from, to);
+export const useSessionsBetween = (from, to) => useRecordsBetween('session', 'sessions', from, to);
+
+function useRecord(kind, id) {
+  const dispatch = useDispatch();
+  const userId = useUserId();
+  const record = useSelector((state) => selectRecord(state, kind, id));
+  const missing = useSelector((state) => state[kind].missing.includes(id));
+  // While history is still arriving on a new device, a record that was missing may turn up in any month.
+  const phase = useSelector((state) => (record || id == null ? null : state.queue.phase));
+
+  useEffect(() => {
+    if (phase) dispatch(loadRecord(kind, id));
+  }, [dispatch, kind, id, phase, userId]);
+
+  const ready = record !== null || missing || id == null || userId === null;
+  return useMemo(() => ({ [kind]: record, ready }), [kind, record, ready]);
+}
+
+export const useWorkout = (id) => useRecord('workout', id);
+export const useSession = (id) => useRecord('session', id);
+
+function useIndex(kind) {
+  const dispatch = useDispatch();
+  const userId = useUserId();
+  useEffect(() => {
+    dispatch(loadIndex(kind));
+  }, [dispatch, kind, userId]);
+  return useSelector((state) => selectIndex(state, kind));
+}
+
+export const useSessionIndex = () => useIndex('session');
+export const useWorkoutIndex = () => useIndex('workout');

@@ -1,0 +1,93 @@
+// The athlete's records. A save shows at once and returns whether the record was valid; the write and the sync follow.
+import { ownedBy } from '@core/sync/changes';
+import { preferenceEdits } from '@core/sync/preferences';
+import { i18n } from '@/shared/copy';
+import { InvalidRecordError } from '@/storage';
+import { selectRecord } from './selectors';
+import { notify, recordMissing, sessionChanged } from './slices';
+
+const save =
+  (kind, edits) =>
+  (dispatch, _getState, { open }) => {
+    if (!open) return false;
+    try {
+      open.ledger.save(
+        kind,
+        edits.map(({ id, record }) => ({ id, record: ownedBy(open.userId, kind, record) })),
+      );
+    } catch (error) {
+      if (!(error instanceof InvalidRecordError)) throw error;
+      dispatch(notify({ message: i18n.t('storage.invalid', { problem: error.message }), sticky: true }));
+      return false;
+    }
+    if (edits.length) open.courier.wake();
+    return true;
+  };
+
+const editOf = (record) => ({ id: record.id, record });
+
+/** Reads from a shelf. If the device refuses, the athlete is told and can try again. */
+const reading = (kind, read) =>
+  async function attempt(dispatch, _getState, { open }) {
+    try {
+      if (open) await read(open.ledger.shelves[kind]);
+      return true;
+    } catch {
+      const action = { label: i18n.t('common.tryAgain'), onPress: () => dispatch(attempt) };
+      dispatch(notify({ message: i18n.t('storage.readFailed'), action, sticky: true }));
+      return false;
+    }
+  };
+
+export const loadMonths = (kind, months) => reading(kind, (shelf) => shelf.loadMonths(months));
+export const loadIndex = (kind) => reading(kind, (shelf) => shelf.loadIndex());
+
+/** Resolves to the record, or to null if there is none. */
+export const loadRecord = (kind, id) => async (dispatch, getState) => {
+  if (id == null) return null;
+  const searched = selectRecord(getState(), kind, id) || (await dispatch(reading(kind, (shelf) => shelf.locate(id))));
+  const record = selectRecord(getState(), kind, id);
+  if (searched && !record && !getState()[kind].missing.includes(id)) dispatch(recordMissing({ kind, id }));
+  return record;
+};
+
+export const loadWorkout = (id) => loadRecord('workout', id);
+export const loadSession = (id) => loadRecord('session', id);
+
+/** Resolves to the record that was deleted, which is what Undo saves again. */
+const deleteRecord = (kind, id) => async (dispatch, getState) => {
+  const before = selectRecord(getState(), kind, id) ?? (await dispatch(loadRecord(kind, id)));
+  if (!before) return null;
+  dispatch(recordMissing({ kind, id }));
+  dispatch(save(kind, [{ id, record: null }]));
+  if (kind === 'session') dispatch(sessionChanged({ before, after: null }));
+  return before;
+};
+
+export const deleteWorkout = (id) => deleteRecord('workout', id);
+export const deleteSession = (id) => deleteRecord('session', id);
+
+export const saveWorkouts =
+  (workouts) =>
+  (dispatch, getState, { now }) => {
+    // A millisecond apart, so that workouts saved together keep their order within a day.
+    const stamped = workouts.map((workout, index) => {
+      const updatedAt = new Date(now() + index).toISOString();
+      const createdAt = workout.createdAt ?? selectRecord(getState(), 'workout', workout.id)?.createdAt ?? updatedAt;
+      return { ...workout, createdAt, updatedAt };
+    });
+    return dispatch(save('workout', stamped.map(editOf)));
+  };
+
+export const saveSession = (session) => (dispatch, getState) => {
+  const before = selectRecord(getState(), 'session', session.id);
+  const saved = dispatch(save('session', [editOf(session)]));
+  if (saved) dispatch(sessionChanged({ before, after: selectRecord(getState(), 'session', session.id) }));
+  return saved;
+};
+
+export const saveMax = (max) => save('max', [editOf(max)]);
+export const deleteMax = (id) => save('max', [{ id, record: null }]);
+
+export const updateProfile = (patch) => (dispatch, getState) =>
+  dispatch(save('preference', preferenceEdits(getState().profile.preferences, patch)));

@@ -1,0 +1,38 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+export const selectAccount = (state) => state.account;
+export const selectProfile = (state) => state.profile.whole;
+export const selectMaxes = (state) => state.maxes;
+export const selectLocal = (state, key) => state.local[key];
+export const selectOnline = (state) => state.device.online;
+export const selectQueue = (state) => state.queue;
+
+const preference = (field) => (state) => selectProfile(state)[field];
+
+export const selectAthlete = createSelector(
+  [preference('unit'), preference('bodyWeightKg'), preference('pairSide'), preference('movementMap'), selectMaxes],
+  (unit, bodyWeightKg, pairSide, movementMap, maxes) => ({ unit, bodyWeightKg, pairSide, movementMap, maxes }),
+);
+
+const lookups = new WeakMap();
+
+/** A workout or a session, if its month is in memory. */
+export function selectRecord(state, kind, id) {
+  const { months } = state[kind];
+  if (!lookups.has(months)) {
+    const records = Object.values(months).flatMap((month) => month.records);
+    lookups.set(months, new Map(records.map((record) => [record.id, record])));
+  }
+  return lookups.get(months).get(id) ?? null;
+}
+
+export const selectIndex = createSelector([(state, kind) => state[kind].index], (byMonth) => ({
+  ready: byMonth !== null,
+  byMonth: byMonth ?? {},
+  summaries: Object.values(byMonth ?? {}).flat(),
+}));
+
+/** A timer is running, or its result is yet to be saved. */
+export const selectIsMidWorkout = (state) =>
+  selectLocal(state, 'run') != null ||
+  Object.values(selectLocal(state, 'resultDrafts') ?? {}).some((draft) => draft?.fromRun);

@@ -1,0 +1,113 @@
+import { combineReducers, createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { profileFrom } from '@core/sync/preferences';
+
+export const accountOpened = createAction('account/opened');
+export const accountClosed = createAction('account/closed');
+export const tokenRefused = createAction('account/tokenRefused');
+export const accountFieldsChanged = createAction('account/fieldsChanged');
+export const preferencesChanged = createAction('records/preferencesChanged');
+export const maxesChanged = createAction('records/maxesChanged');
+export const monthsChanged = createAction('records/monthsChanged');
+export const recordMissing = createAction('records/missing');
+/** After the athlete saves or deletes a session on this device: {before, after}, either of which may be null. */
+export const sessionChanged = createAction('records/sessionChanged');
+export const localChanged = createAction('local/changed');
+
+// The reducers that hold records are written without immer, which would walk and freeze years of history.
+
+function account(state = { status: 'loading', userId: null, token: null, expired: false }, action) {
+  if (accountOpened.match(action)) return { ...action.payload, status: 'signedIn', expired: false };
+  if (accountClosed.match(action)) return { status: 'signedOut', userId: null, token: null, expired: false };
+  return tokenRefused.match(action) ? { ...state, expired: true } : state;
+}
+
+const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+function profile(state = { fields: {}, preferences: [], whole: profileFrom({}, []) }, action) {
+  if (!isAnyOf(accountFieldsChanged, preferencesChanged)(action)) return state;
+  const next = { ...state, [accountFieldsChanged.match(action) ? 'fields' : 'preferences']: action.payload };
+  const whole = profileFrom(next.fields, next.preferences);
+  // Whatever is derived from an unchanged part stays memoised.
+  for (const group of ['cues', 'movementMap'])
+    if (sameValue(whole[group], state.whole[group])) whole[group] = state.whole[group];
+  return { ...next, whole: sameValue(whole, state.whole) ? state.whole : whole };
+}
+
+const maxes = (state = [], action) =>
+  maxesChanged.match(action) && !sameValue(state, action.payload) ? action.payload : state;
+
+/** `months` maps a month to {records, ready}. `index` maps it to summaries, and is null until first wanted. */
+const shelfOf =
+  (kind) =>
+  (state = { months: {}, index: null, missing: [] }, action) => {
+    if (action.payload?.kind !== kind) return state;
+    if (recordMissing.match(action)) return { ...state, missing: [...state.missing, action.payload.id] };
+    if (!monthsChanged.match(action)) return state;
+    const { months, summaries } = action.payload;
+    const index =
+      summaries &&
+      Object.entries({ ...state.index, ...summaries })
+        .filter(([, rows]) => rows.length)
+        .sort(([a], [b]) => (a < b ? -1 : 1));
+    return { ...state, months: { ...state.months, ...months }, index: index ? Object.fromEntries(index) : state.index };
+  };
+
+function local(state = {}, action) {
+  if (!localChanged.match(action)) return state;
+  return Object.fromEntries(Object.entries({ ...state, ...action.payload }).filter(([, value]) => value != null));
+}
+
+const queueSlice = createSlice({
+  name: 'queue',
+  // `calls` wait in order; `records` counts the unsent ones by kind. `phase` is idle, sending or waiting.
+  initialState: { calls: [], records: {}, phase: 'idle' },
+  reducers: {
+    callQueued(state, { payload }) {
+      state.calls = [...state.calls.filter(({ key }) => key !== payload.key), payload].sort(
+        (a, b) => a.order - b.order,
+      );
+    },
+    callRemoved(state, { payload }) {
+      state.calls = state.calls.filter(({ key }) => key !== payload);
+    },
+    unsentCounted(state, { payload }) {
+      Object.assign(state.records, payload);
+    },
+    phaseChanged(state, { payload }) {
+      state.phase = payload;
+    },
+  },
+});
+export const { callQueued, callRemoved, unsentCounted, phaseChanged } = queueSlice.actions;
+
+const deviceSlice = createSlice({
+  name: 'device',
+  initialState: { online: true, writesFailing: false },
+  reducers: { deviceChanged: (state, { payload }) => void Object.assign(state, payload) },
+});
+export const { deviceChanged } = deviceSlice.actions;
+
+let noticeCount = 0;
+export const notify = createAction('notice/shown', (notice) => ({ payload: { id: ++noticeCount, ...notice } }));
+export const dismissNotice = createAction('notice/dismissed');
+
+function notice(state = null, action) {
+  if (notify.match(action)) return action.payload;
+  return dismissNotice.match(action) && state?.id === action.payload ? null : state;
+}
+
+const combined = combineReducers({
+  account,
+  profile,
+  maxes,
+  workout: shelfOf('workout'),
+  session: shelfOf('session'),
+  local,
+  queue: queueSlice.reducer,
+  device: deviceSlice.reducer,
+  notice,
+});
+
+/** Closing an account leaves nothing of it in memory, not even an Undo. */
+export const reducer = (state, action) =>
+  combined(accountClosed.match(action) ? { device: state.device } : state, action);

@@ -1,0 +1,58 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { request } from '@/platform/http';
+import { keyValue } from '@/platform/keyValue';
+import { network } from '@/platform/network';
+import { keepAppOffline } from '@/platform/offlineShell';
+import { secrets } from '@/platform/secrets';
+import { tabs } from '@/platform/tabs';
+import { i18n } from '@/shared/copy';
+import { createDeviceStore } from '@/storage';
+import { leaveAccount } from './account';
+import { selectIsMidWorkout } from './selectors';
+import { deviceChanged, dismissNotice, notify, reducer } from './slices';
+
+const WRITE_NOTICE_ID = 'writes-failing';
+
+const reportWrites = (failing) => (dispatch, _getState, services) => {
+  dispatch(deviceChanged({ writesFailing: failing }));
+  if (!failing) return dispatch(dismissNotice(WRITE_NOTICE_ID));
+  const tryAgain = async () => (await services.device.flush()) || dispatch(reportWrites(true));
+  const action = { label: i18n.t('common.tryAgain'), onPress: tryAgain };
+  dispatch(notify({ id: WRITE_NOTICE_ID, message: i18n.t('storage.writeFailed'), action, sticky: true }));
+};
+
+const mustSignInAgain = (state) => state.account.expired && !selectIsMidWorkout(state);
+
+/** `device` replaces any of the platform's services, for tests. Thunks get them, with the `open` account. */
+export function createAppStore(device) {
+  const services = { keyValue, secrets, network, tabs, request, keepAppOffline, now: () => Date.now(), ...device };
+  services.device = createDeviceStore({ ...services, onTrouble: (failing) => store.dispatch(reportWrites(failing)) });
+  services.open = null;
+
+  const listeners = createListenerMiddleware({ extra: services });
+  listeners.startListening({
+    predicate: (_action, state, previous) => mustSignInAgain(state) && !mustSignInAgain(previous),
+    async effect(_action, { dispatch, getState }) {
+      // Whatever else the same tap saves comes first.
+      await services.device.flush();
+      if (mustSignInAgain(getState())) dispatch(leaveAccount(i18n.t('storage.signInAgain')));
+    },
+  });
+  // A notice that replaces the warning must not hide for good that nothing is being stored.
+  listeners.startListening({
+    predicate: (action, state) =>
+      dismissNotice.match(action) && action.payload !== WRITE_NOTICE_ID && state.device.writesFailing,
+    effect: (_action, { dispatch }) => void dispatch(reportWrites(true)),
+  });
+
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    // Both checks walk the whole state on every action, which years of history make too slow.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).prepend(
+        listeners.middleware,
+      ),
+  });
+  return store;
+}

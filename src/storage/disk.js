@@ -1,0 +1,51 @@
+import { checksum, seal, unseal } from './encoding';
+import { KEYS, namesIn } from './keys';
+
+/** One account's corner of the device. Its keys are relative, so nothing above it can reach another account's. */
+export function createDisk({ keyValue, writer, tabs, prefix, onDamage }) {
+  let erased = false;
+  const absolute = (key) => `${prefix}${key}`;
+  const keys = async () => namesIn(prefix, await writer.keys());
+  const read = (wanted) => writer.read(wanted.map(absolute));
+
+  /** Never fails: it is retried until the device takes it. */
+  function put(key, text, options) {
+    if (!erased) writer.put(absolute(key), text, options);
+  }
+
+  /** Rejects if the device refuses. For work that can be done again. */
+  async function write(entries) {
+    if (erased || !entries.length) return;
+    await keyValue.write(entries.map(([key, text]) => [absolute(key), text]));
+    tabs.tell({ written: entries.map(([key]) => absolute(key)) });
+  }
+
+  const asideEntry = (key, text) => [`${KEYS.damaged}${checksum(`${key}${text}`)}`, `${key}\n${text}`];
+
+  /** Moves a value that can't be read out of the way, whole. */
+  function setAside(key, text) {
+    put(...asideEntry(key, text), { vital: true });
+    put(key, null);
+    onDamage(key);
+  }
+
+  /** The value under each key, or undefined. A damaged one is set aside. */
+  async function readValues(wanted, decode = unseal) {
+    return (await read(wanted)).map((text, index) => {
+      const value = text === null ? undefined : decode(text);
+      if (text !== null && value === undefined) setAside(wanted[index], text);
+      return value;
+    });
+  }
+
+  async function erase() {
+    erased = true;
+    writer.forget(prefix);
+    await writer.flush();
+    await keyValue.write((await keys()).map((key) => [absolute(key), null]));
+  }
+
+  const putValue = (key, value, options) => put(key, value == null ? null : seal(value), options);
+
+  return { keys, read, readValues, put, putValue, write, asideEntry, erase };
+}

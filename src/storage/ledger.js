@@ -1,0 +1,130 @@
+import { KINDS, readChange } from '@core/sync/changes';
+import { nextVersion } from '@core/sync/versions';
+import { newId } from '@/platform/ids';
+import { createJournal } from './journal';
+import { KEYS } from './keys';
+import { createParts } from './parts';
+import { createReplica } from './replica';
+import { createShelf } from './shelf';
+import { UNDATED } from './summaries';
+
+// The most that start-up reads from the journal, and the number of saves that share one rewrite of a month.
+const JOURNAL_ENTRIES = 40;
+const FILED_AT_ONCE = 250;
+
+export class InvalidRecordError extends Error {}
+
+/** One account's synced records on this device. */
+export function createLedger({ disk, lock, now, onChange, onDamage }) {
+  let turn = Promise.resolve();
+  let revision = null;
+  let revised = false;
+
+  async function beforeChange() {
+    if (revised) return;
+    const next = newId();
+    await disk.write([[KEYS.revision, next]]);
+    [revision, revised] = [next, true];
+  }
+
+  async function beforeLoss() {
+    await replica.rewind();
+    onDamage(KEYS.records);
+  }
+
+  const journal = createJournal(disk);
+  const parts = createParts({ disk, beforeChange, beforeLoss });
+  const shelves = Object.fromEntries(
+    KINDS.map((kind) => [kind, createShelf({ kind, parts, journal, exclusive, onChange })]),
+  );
+
+  const ofKind = (kind, changes) => changes.filter((change) => change.kind === kind);
+  const show = (changes) => KINDS.forEach((kind) => shelves[kind].noteRecent(ofKind(kind, changes)));
+
+  async function file(changes) {
+    for (const kind of KINDS) if (ofKind(kind, changes).length) await shelves[kind].file(ofKind(kind, changes));
+  }
+
+  const replica = createReplica({ disk, parts, journal, shelves, exclusive, file, now });
+
+  function inTurn(task) {
+    const result = turn.then(() =>
+      lock(() => {
+        revised = false;
+        return task();
+      }),
+    );
+    turn = result.catch(() => {});
+    return result;
+  }
+
+  /** Runs a task alone, on an up-to-date view of the archive. */
+  function exclusive(task) {
+    return inTurn(async () => {
+      const [stored] = await disk.read([KEYS.revision]);
+      if (stored !== revision) {
+        await parts.survey(await disk.keys());
+        for (const kind of KINDS) await shelves[kind].reload();
+        if (!revised) revision = stored;
+      }
+      return task();
+    });
+  }
+
+  async function fileJournal() {
+    if (journal.size() < JOURNAL_ENTRIES) return;
+    const changes = journal.changes();
+    await file(changes);
+    journal.remove(changes);
+  }
+
+  function changeFor(kind, { id, record }, stamp) {
+    const version = nextVersion(shelves[kind].versionOf(id), { now: stamp, deleted: !record, randomId: newId() });
+    const { change, problem } = readChange({ kind, id, version, record });
+    if (problem) throw new InvalidRecordError(problem);
+    return change;
+  }
+
+  return {
+    shelves,
+    replica,
+
+    /** Reads the journal, the preferences and the maxes. Resolves to the account's keys. */
+    open: () =>
+      inTurn(async () => {
+        const [keys, [stored]] = await Promise.all([disk.keys(), disk.read([KEYS.revision]), replica.readProgress()]);
+        revision = stored;
+        const [recent] = await Promise.all([journal.read(keys), parts.survey(keys)]);
+        show(recent);
+        await Promise.all([shelves.preference.readMonths([UNDATED]), shelves.max.readMonths([UNDATED])]);
+        return keys;
+      }),
+
+    /** Has the next sync fetch every record, to replace one that was damaged. */
+    pullAgain: () => exclusive(replica.rewind).catch(() => {}),
+
+    /** Catches up with keys that another tab wrote. */
+    async follow(keys) {
+      show(await journal.read(keys));
+      if (keys.includes(KEYS.revision)) await exclusive(() => {});
+    },
+
+    /** Takes edits, {id, record}, with a null record to delete. They show at once; an invalid one throws, saving none. */
+    save(kind, edits) {
+      const changes = edits.map((edit) => changeFor(kind, edit, replica.serverNow()));
+      changes.forEach(journal.add);
+      shelves[kind].noteRecent(changes);
+      // If filing fails, the changes are still in the journal, and the next save tries again.
+      if (journal.size() >= JOURNAL_ENTRIES) exclusive(fileJournal).catch(() => {});
+    },
+
+    /** Adds many records straight to the archive. They rank below any edit of the same records made elsewhere. */
+    async addMany(kind, records, onProgress) {
+      for (let start = 0; start < records.length; start += FILED_AT_ONCE) {
+        const batch = records.slice(start, start + FILED_AT_ONCE);
+        await exclusive(() => file(batch.map((record) => changeFor(kind, { id: record.id, record }, 0))));
+        onProgress?.(batch.length);
+      }
+    },
+  };
+}

@@ -1,0 +1,119 @@
+// The archive's three keys for a part, and the order of writes that lets a kill fall between any two.
+import { decodeChange, encodeChange, seal, unseal } from './encoding';
+import { KEYS, namesIn } from './keys';
+import { INDEX_STAMP, indexRow } from './summaries';
+
+/** A part is named "kind/month/number". */
+export const kindOfPart = (part) => part.split('/')[0];
+export const monthOfPart = (part) => part.split('/')[1];
+
+const recordsEntry = (part, lines) => [
+  KEYS.records + part,
+  lines.length ? lines.map(({ text }) => text).join('\n') : null,
+];
+const indexEntry = (part, rows) => [KEYS.index + part, rows.length ? seal({ stamp: INDEX_STAMP, rows }) : null];
+const unsentEntry = (part, versions) => [KEYS.unsent + part, versions.size ? seal([...versions]) : null];
+
+export const lineOf = ({ sent, ...change }) => ({ change, text: encodeChange(change) });
+
+/** Every function here runs inside the account's lock. `beforeChange` and `beforeLoss` are awaited ahead of a write. */
+export function createParts({ disk, beforeChange, beforeLoss }) {
+  let names = new Set();
+  const indexes = new Map();
+  const unsent = new Map();
+
+  async function write(entries) {
+    if (!entries.length) return;
+    await beforeChange();
+    await disk.write(entries);
+  }
+
+  async function dropIndexes(parts) {
+    await write(parts.map((part) => [KEYS.index + part, null]));
+    parts.forEach((part) => indexes.delete(part));
+  }
+
+  /** Replaces whole parts: a Map of part to lines. Their indexes must have been dropped. */
+  async function writeLines(contents) {
+    // Known before it is written, so that a write that half succeeds is still read.
+    for (const part of contents.keys()) names.add(part);
+    await write([...contents].map(([part, lines]) => recordsEntry(part, lines)));
+    for (const [part, lines] of contents) if (!lines.length) names.delete(part);
+  }
+
+  async function repair(part, lines, damagedTexts) {
+    await disk.write(damagedTexts.map((text) => disk.asideEntry(KEYS.records + part, text)));
+    await beforeLoss();
+    await dropIndexes([part]);
+    await writeLines(new Map([[part, lines]]));
+  }
+
+  /** A Map of each part to its sound lines, {change, text}. With `toRewrite`, it rejects unless damage is set aside. */
+  async function readLines(parts, { toRewrite = false } = {}) {
+    const texts = await disk.read(parts.map((part) => KEYS.records + part));
+    const contents = new Map();
+    for (const [index, part] of parts.entries()) {
+      const read = (texts[index]?.split('\n') ?? []).map((text) => ({ text, change: decodeChange(text) }));
+      const isSound = ({ change }) => change?.kind === kindOfPart(part);
+      const damaged = read.filter((line) => !isSound(line)).map(({ text }) => text);
+      contents.set(part, read.filter(isSound));
+      if (!damaged.length) continue;
+      const repairing = repair(part, contents.get(part), damaged);
+      await (toRewrite ? repairing : repairing.catch(() => {}));
+    }
+    return contents;
+  }
+
+  /** Takes a Map of part to index rows. An index is derived, so a failure to store it costs only time. */
+  async function writeIndexes(rowsByPart) {
+    for (const [part, rows] of rowsByPart) indexes.set(part, rows);
+    await disk.write([...rowsByPart].map(([part, rows]) => indexEntry(part, rows))).catch(() => {});
+  }
+
+  async function readIndexes(parts) {
+    const missing = parts.filter((part) => !indexes.has(part));
+    const texts = await disk.read(missing.map((part) => KEYS.index + part));
+    for (const [position, part] of missing.entries()) {
+      const stored = unseal(texts[position]);
+      if (stored?.stamp === INDEX_STAMP) {
+        indexes.set(part, stored.rows);
+      } else {
+        const lines = (await readLines([part])).get(part);
+        await writeIndexes(new Map([[part, lines.map(({ change }) => indexRow(change))]]));
+      }
+    }
+  }
+
+  /** Takes a Map of part to the Set of its unsent versions. */
+  async function writeUnsent(versionsByPart) {
+    await write([...versionsByPart].map(([part, versions]) => unsentEntry(part, versions)));
+    for (const [part, versions] of versionsByPart) {
+      if (versions.size) unsent.set(part, versions);
+      else unsent.delete(part);
+    }
+  }
+
+  /** Starts again from a listing of the account's keys. */
+  async function survey(keys) {
+    names = new Set(namesIn(KEYS.records, keys));
+    indexes.clear();
+    const marked = namesIn(KEYS.unsent, keys);
+    const texts = await disk.read(marked.map((part) => KEYS.unsent + part));
+    unsent.clear();
+    for (const [position, part] of marked.entries()) {
+      // Sending a record twice is harmless, so a damaged list means all of its part.
+      const everyVersion = async () => (await readLines([part])).get(part).map(({ change }) => change.version);
+      unsent.set(part, new Set(unseal(texts[position]) ?? (await everyVersion())));
+    }
+    const vanished = namesIn(KEYS.index, keys).filter((part) => !names.has(part));
+    if (vanished.length) {
+      await beforeLoss()
+        .then(() => dropIndexes(vanished))
+        .catch(() => {});
+    }
+  }
+
+  const named = (prefix) => [...names].filter((part) => part.startsWith(prefix));
+
+  return { named, indexes, unsent, survey, readLines, readIndexes, dropIndexes, writeLines, writeIndexes, writeUnsent };
+}
