@@ -1,0 +1,11 @@
+const PHOTO_LONG_SIDE_PX = 2400;
+const SCREENSHOT_SHORT_SIDE_PX = 1080;
+const LONGEST_SIDE_PX = 16_000;
+
+/** The size at which a picture is sent and read. A long screenshot keeps its width, or its text would be lost. */
+export function readableSize({ width, height }) {
+  const long = Math.max(width, height);
+  const wanted = Math.max(PHOTO_LONG_SIDE_PX / long, SCREENSHOT_SHORT_SIDE_PX / Math.min(width, height));
+  const scale = Math.min(1, wanted, LONGEST_SIDE_PX / long);
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}

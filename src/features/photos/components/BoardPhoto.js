@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Loading, Text } from '@/shared/components';
+import { colors, space, surfaceStyles } from '@/shared/theme';
+import { useStoredPhoto } from '../hooks/useStoredPhoto';
+import { ZoomFrame } from './ZoomFrame';
+
+const FRAME_HEIGHT = 220;
+// A restored backup can name any address, and the token goes to our own server only.
+const STORED_PHOTO_PATH = /^\/images\/[\w-]+$/;
+
+function StoredPhoto({ path, height }) {
+  const { t } = useTranslation();
+  const { photo, failed, retry } = useStoredPhoto(path);
+  const [frame, setFrame] = useState(null);
+
+  if (failed) {
+    return (
+      <View style={[surfaceStyles.row, styles.missing]}>
+        <Text variant="small" style={styles.reason}>
+          {t('capture.photo.unavailable')}
+        </Text>
+        <Button compact variant="secondary" label={t('capture.photo.load')} onPress={retry} />
+      </View>
+    );
+  }
+  // A screen that is covered by another measures as nothing on the web.
+  const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout);
+  return (
+    <View style={[surfaceStyles.row, styles.frame, { height }]} onLayout={measure}>
+      {photo && frame ? <ZoomFrame photo={photo} frame={frame} /> : <Loading />}
+    </View>
+  );
+}
+
+/** The picture that a workout was read from, zoomable. Nothing is shown for a workout without one. */
+export function BoardPhoto({ imageUrl, height = FRAME_HEIGHT }) {
+  return STORED_PHOTO_PATH.test(imageUrl) ? <StoredPhoto key={imageUrl} path={imageUrl} height={height} /> : null;
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.black },
+  missing: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
+  reason: { flex: 1, paddingLeft: space.sm },
+});

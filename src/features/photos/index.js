@@ -1,0 +1,1 @@
+export { BoardPhoto } from './components/BoardPhoto';
