@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '../core/limits.js';
+import { googleRoutes } from './auth/google/routes.js';
 import { requireUser } from './auth/requireUser.js';
 import { authRoutes } from './auth/routes.js';
 import { billingRoutes } from './billing/routes.js';
@@ -20,6 +21,7 @@ import { webRoutes } from './web/routes.js';
 const ROUTES = {
   healthRoutes,
   authRoutes,
+  googleRoutes,
   meRoutes,
   billingRoutes,
   syncRoutes,

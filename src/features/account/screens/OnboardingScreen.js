@@ -10,7 +10,7 @@ import { Button, Page, Section, Text } from '@/shared/components';
 import { MovementPicker } from '@/shared/inputs';
 import { colors, layoutStyles } from '@/shared/theme';
 import { updateProfile, useMaxes, useProfile } from '@/state';
-import { UnitChoice } from '../components/UnitChoice';
+import { UnitChoice } from '../components/LabelledChoice';
 import { BodyWeightField, MaxField } from '../components/WeightInputs';
 import { enterMax } from '../services/maxes';
 

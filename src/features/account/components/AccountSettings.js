@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { ConfirmSheet, Row, Section } from '@/shared/components';
+import { colors } from '@/shared/theme';
+import { signOut, useProfile } from '@/state';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { PasswordSheet } from './PasswordSheet';
+
+export function AccountSettings() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { hasPassword } = useProfile();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  return (
+    <Section title={t('account.settings.account')}>
+      {hasPassword !== false && (
+        <Row icon="lock" title={t('account.settings.changePassword')} onPress={() => setSheet('password')} />
+      )}
+      <Row icon="logOut" title={t('account.settings.signOut')} onPress={() => setSheet('signOut')} />
+      <Row icon="trash" color={colors.bad} title={t('account.settings.delete')} onPress={() => setSheet('delete')} />
+      {sheet === 'password' && <PasswordSheet onClose={close} />}
+      {sheet === 'signOut' && (
+        <ConfirmSheet
+          title={t('account.settings.signOutTitle')}
+          message={t('account.settings.signOutDetail')}
+          confirmLabel={t('account.settings.signOutConfirm')}
+          onConfirm={() => dispatch(signOut())}
+          onClose={close}
+        />
+      )}
+      {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
+    </Section>
+  );
+}

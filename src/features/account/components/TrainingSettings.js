@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { maxesOnFile } from '@core/maxes';
+import { formatWeight } from '@core/units';
+import { Card, Row, Section } from '@/shared/components';
+import { space } from '@/shared/theme';
+import { updateProfile, useMaxes, useProfile } from '@/state';
+import { BodyWeightSheet } from './BodyWeightSheet';
+import { LabelledChoice, UnitChoice } from './LabelledChoice';
+
+export function TrainingSettings() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const liftCount = maxesOnFile(useMaxes(), { movementMap: profile.movementMap }).size;
+  const [weighing, setWeighing] = useState(false);
+
+  const boundTo = (name) => ({ value: profile[name], onChange: (value) => dispatch(updateProfile({ [name]: value })) });
+  const bodyWeight =
+    profile.bodyWeightKg == null ? t('account.settings.notSet') : formatWeight(profile.bodyWeightKg, profile.unit);
+
+  return (
+    <Section title={t('account.settings.training')}>
+      <Row
+        icon="dumbbell"
+        title={t('account.maxes.title')}
+        label={t('account.maxes.title')}
+        detail={t('account.maxes.count', { count: liftCount })}
+        onPress={() => navigation.navigate('Maxes')}
+      />
+      <Row
+        icon="chartLine"
+        title={t('account.fields.bodyWeight')}
+        detail={bodyWeight}
+        onPress={() => setWeighing(true)}
+      />
+      <Card style={styles.choices}>
+        <UnitChoice {...boundTo('unit')} />
+        <LabelledChoice
+          label={t('account.settings.pairSide')}
+          options={[
+            { value: 'first', label: t('account.settings.pairFirst') },
+            { value: 'second', label: t('account.settings.pairSecond') },
+          ]}
+          {...boundTo('pairSide')}
+        />
+        <LabelledChoice
+          label={t('account.settings.weekStart')}
+          options={[
+            { value: 1, label: t('account.settings.monday') },
+            { value: 0, label: t('account.settings.sunday') },
+          ]}
+          {...boundTo('weekStart')}
+        />
+      </Card>
+      {weighing && <BodyWeightSheet onClose={() => setWeighing(false)} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: space.md },
+});
