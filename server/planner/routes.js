@@ -1,1 +1,47 @@
-export async function plannerRoutes() {}
+import { randomInt } from 'node:crypto';
+import { z } from 'zod';
+import { shiftDay } from '../../core/days.js';
+import { planWeek } from '../../core/planner/index.js';
+import { RECENT_DAYS } from '../../core/planner/recentTraining.js';
+import { weekRequestSchema } from '../../core/planner/request.js';
+import { day } from '../../core/records/fields.js';
+import { snapshotSchema } from '../../core/records/workout.js';
+import { tierCovers } from '../../core/tiers.js';
+import { ApiError } from '../errors.js';
+import { readPreferences } from '../sync/preferences.js';
+
+async function readSessionsBetween(db, userId, from, to) {
+  const rows = await db
+    .selectFrom('records')
+    .select('change')
+    .where('userId', '=', userId)
+    .where('kind', '=', 'session')
+    .where('day', '>=', from)
+    .where('day', '<=', to)
+    .execute();
+  return rows.flatMap(({ change }) => JSON.parse(change).record ?? []);
+}
+
+async function requirePro({ user }) {
+  if (!tierCovers(user.tier, 'pro')) throw new ApiError(403, 'tierTooLow', 'AI Week is part of Pro.');
+}
+
+export async function plannerRoutes(app) {
+  app.post(
+    '/ai/week',
+    {
+      onRequest: [app.requireUser, requirePro],
+      schema: {
+        summary: 'Plan seven days by coaching rules; a rest day has no blocks',
+        body: weekRequestSchema,
+        response: { 200: z.object({ workouts: z.array(snapshotSchema.extend({ date: day })) }) },
+      },
+    },
+    async ({ user, body }) => {
+      const startDay = body.startDay ?? new Date(app.now()).toISOString().slice(0, 10);
+      const unit = body.unit ?? (await readPreferences(app.db, user.id)).unit;
+      const sessions = await readSessionsBetween(app.db, user.id, shiftDay(startDay, -RECENT_DAYS), startDay);
+      return { workouts: planWeek({ ...body, startDay, unit }, { sessions, seed: randomInt(2 ** 32) }) };
+    },
+  );
+}

@@ -1,1 +1,1 @@
-export const BoardsHost = () => null;
+export { BoardsHost } from './components/BoardsHost';

@@ -1,1 +1,3 @@
-export {};
+export { OpenLinkScreen } from './OpenLinkScreen';
+export { SharedBoardScreen } from './SharedBoardScreen';
+export { ShareScreen } from './ShareScreen';

@@ -1,1 +1,1 @@
-export {};
+export { AiWeekScreen } from './AiWeekScreen';

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shareIdIn } from '@core/boards/links';
+import { Button, Page, TextField } from '@/shared/components';
+
+export function OpenLinkScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [refused, setRefused] = useState(false);
+
+  function open() {
+    const shareId = shareIdIn(text);
+    if (shareId) navigation.replace('SharedBoard', { shareId });
+    else setRefused(true);
+  }
+
+  function edit(next) {
+    setText(next);
+    setRefused(false);
+  }
+
+  return (
+    <Page title={t('boards.openLink')} footer={<Button label={t('boards.open')} onPress={open} />}>
+      <TextField
+        autoFocus
+        label={t('boards.linkLabel')}
+        hint={t('boards.linkHint')}
+        error={refused && t('boards.notALink')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        value={text}
+        onChangeText={edit}
+        onSubmitEditing={open}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EQUIPMENT, GOALS, SESSION_MINUTES, TRAINING_DAYS } from '@core/planner/request';
+import { Chip, ChipChoice, Field, Segmented, Text } from '@/shared/components';
+import { DayField, NumberField } from '@/shared/inputs';
+import { layoutStyles } from '@/shared/theme';
+
+const DAY_OPTIONS = Array.from({ length: TRAINING_DAYS.max - TRAINING_DAYS.min + 1 }, (_, index) => {
+  const value = TRAINING_DAYS.min + index;
+  return { value, label: String(value) };
+});
+
+export function WeekForm({ wishes, onChange }) {
+  const { t } = useTranslation();
+  const { goal, days, lengthMin, equipment, startDay } = wishes;
+  const toggle = (item) =>
+    onChange({
+      equipment: equipment.includes(item) ? equipment.filter((kept) => kept !== item) : [...equipment, item],
+    });
+  return (
+    <>
+      <Text variant="small">{t('planner.about')}</Text>
+      <Field label={t('planner.goal')}>
+        <ChipChoice
+          label={t('planner.goal')}
+          options={GOALS.map((value) => ({ value, label: t(`planner.goals.${value}`) }))}
+          value={goal}
+          onChange={(value) => onChange({ goal: value })}
+        />
+      </Field>
+      <Field label={t('planner.days')}>
+        <Segmented
+          label={t('planner.days')}
+          options={DAY_OPTIONS}
+          value={days}
+          onChange={(value) => onChange({ days: value })}
+        />
+      </Field>
+      <NumberField
+        label={t('planner.length')}
+        {...SESSION_MINUTES}
+        step={5}
+        start={60}
+        value={lengthMin}
+        onChange={(value) => onChange({ lengthMin: value })}
+      />
+      <Field label={t('planner.equipment')} hint={t('planner.equipmentHint')}>
+        <View style={layoutStyles.wrap}>
+          {EQUIPMENT.map((item) => (
+            <Chip
+              key={item}
+              role="checkbox"
+              label={t(`planner.kit.${item}`)}
+              selected={equipment.includes(item)}
+              onPress={() => toggle(item)}
+            />
+          ))}
+        </View>
+      </Field>
+      <DayField label={t('planner.startDay')} value={startDay} onChange={(value) => onChange({ startDay: value })} />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { hasPlanner } from '@core/tiers';
+import { newId } from '@/platform/ids';
+import { Button, Callout, Empty, Page } from '@/shared/components';
+import { useToday } from '@/shared/hooks/useToday';
+import { layoutStyles } from '@/shared/theme';
+import { callApi, notify, saveWorkouts, setLocal, useLocal, useProfile } from '@/state';
+import { WeekForm } from '../components/WeekForm';
+import { WeekPreview } from '../components/WeekPreview';
+
+const FIRST_WISHES = {
+  goal: 'general',
+  days: 4,
+  lengthMin: 60,
+  equipment: ['barbell', 'dumbbell', 'kettlebell', 'pull-up bar'],
+};
+
+function Planner({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const today = useToday();
+  const { unit } = useProfile();
+  const lastWishes = useLocal('weekWishes');
+  const [wishes, setWishes] = useState({ ...FIRST_WISHES, ...lastWishes, startDay: today });
+  const [{ week, busy, failure }, setOutcome] = useState({});
+
+  async function generate() {
+    setOutcome({ week, busy: true });
+    dispatch(setLocal('weekWishes', wishes));
+    const answer = await dispatch(callApi({ method: 'POST', path: '/ai/week', body: { ...wishes, unit } }));
+    if (answer.ok) return setOutcome({ week: answer.data.workouts });
+    if (answer.status !== 403)
+      return setOutcome({ week, failure: answer.kind === 'offline' ? 'common.needsConnection' : 'planner.failed' });
+    setOutcome({ week });
+    navigation.navigate('Paywall');
+  }
+
+  function accept() {
+    const workouts = week.filter((day) => day.blocks.length > 0).map((day) => ({ ...day, id: newId(), source: 'ai' }));
+    dispatch(saveWorkouts(workouts));
+    dispatch(notify({ message: t('planner.added', { count: workouts.length }) }));
+    navigation.popTo('Tabs', { screen: 'Today' });
+  }
+
+  const secondary = { compact: true, variant: 'secondary', style: layoutStyles.fill };
+  const footer = (
+    <>
+      {failure && <Callout tone="error" message={t(failure)} />}
+      {week ? (
+        <>
+          <View style={layoutStyles.columns}>
+            <Button {...secondary} label={t('planner.change')} onPress={() => setOutcome({})} />
+            <Button {...secondary} label={t('planner.another')} busy={busy} onPress={generate} />
+          </View>
+          <Button label={t('planner.accept')} onPress={accept} />
+        </>
+      ) : (
+        <Button
+          label={t(failure ? 'common.tryAgain' : 'planner.generate')}
+          busy={busy}
+          disabled={wishes.lengthMin == null}
+          onPress={generate}
+        />
+      )}
+    </>
+  );
+  return (
+    <Page key={week ? 'preview' : 'form'} title={t('planner.title')} footer={footer}>
+      {week ? (
+        <WeekPreview week={week} />
+      ) : (
+        <WeekForm wishes={wishes} onChange={(change) => setWishes({ ...wishes, ...change })} />
+      )}
+    </Page>
+  );
+}
+
+function Locked({ navigation }) {
+  const { t } = useTranslation();
+  useEffect(() => navigation.navigate('Paywall'), [navigation]);
+  return (
+    <Page
+      title={t('planner.title')}
+      footer={<Button label={t('planner.seePlans')} onPress={() => navigation.navigate('Paywall')} />}
+    >
+      <Empty icon="lock" title={t('planner.locked')} detail={t('planner.about')} />
+    </Page>
+  );
+}
+
+export function AiWeekScreen({ navigation }) {
+  const [openedAt] = useState(Date.now);
+  const Content = hasPlanner(useProfile(), openedAt) ? Planner : Locked;
+  return <Content navigation={navigation} />;
+}

@@ -1,0 +1,2 @@
+// The navigator reads the address bar by itself.
+export const incomingLinks = { prefixes: [] };
