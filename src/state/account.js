@@ -5,6 +5,7 @@ import { accountFetched } from './documents';
 import { openAccount } from './openAccount';
 import { selectProfile } from './selectors';
 import { accountClosed, accountOpened, deviceChanged, notify } from './slices';
+import { waitAtMost } from './waitAtMost';
 
 const FIRST_PAGE_WAIT_MS = 10_000;
 const LAST_SYNC_WAIT_MS = 2000;
@@ -17,12 +18,6 @@ async function readCredentials(secrets) {
   } catch {
     return null;
   }
-}
-
-async function waitAtMost(ms, promise) {
-  let timeout;
-  await Promise.race([promise, new Promise((resolve) => (timeout = setTimeout(resolve, ms)))]);
-  clearTimeout(timeout);
 }
 
 function close(dispatch, _getState, services) {

@@ -98,6 +98,8 @@ export function createShelf({ kind, parts, journal, exclusive, onChange }) {
     isOpen: (month) => openMonths.has(month),
     versionOf: (id) => newest.get(id)?.version,
     loadVersions: () => loadIndexUntil(() => false),
+    /** To be trusted only once the versions are loaded. */
+    isEmpty: () => [...newest.values()].every(({ month }) => month === DELETED),
     hasIndex: () => indexWanted,
 
     noteRecent: (changes) => announce(changes.flatMap((change) => note(change, monthOfChange(change)))),

@@ -1,0 +1,87 @@
+import { LIMITS } from '../limits.js';
+import { preferencesSchema } from '../records/profile.js';
+import { describeProblem, RECORD_SCHEMAS } from '../sync/changes.js';
+import { completed } from './completed.js';
+
+const FORMAT = 'workout-timer-log';
+const VERSION = 1;
+const CHECKED_BETWEEN_PAUSES = 500;
+// What a decoder puts in place of bytes that are not UTF-8.
+const UNDECODABLE = '\ufffd';
+
+/** A backup's lists, and the kind of record in each. Sessions come last, because one may refer to its workout. */
+export const BACKUP_LISTS = { maxes: 'max', workouts: 'workout', sessions: 'session' };
+
+/** JSON with one record a line, so that an editor can open it. */
+export function writeBackup({ profile, ...lists }) {
+  const head = JSON.stringify({ format: FORMAT, version: VERSION, profile }).slice(0, -1);
+  const listed = (name) => `"${name}":[\n${lists[name].map((record) => JSON.stringify(record)).join(',\n')}\n]`;
+  return `${[head, ...Object.keys(BACKUP_LISTS).map(listed)].join(',\n')}}\n`.replaceAll(UNDECODABLE, '\\ufffd');
+}
+
+const refusal = (reason, details) => ({ problem: { reason, ...details } });
+
+export const sizeProblem = (bytes) =>
+  bytes > LIMITS.backupBytes ? { reason: 'tooLarge', megabytes: LIMITS.backupBytes / 1e6 } : null;
+
+const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+
+function parse(text) {
+  // Also drops a byte-order mark, which counts as white space.
+  const json = text.trim();
+  if (!json) return refusal('empty');
+  if (json.includes(UNDECODABLE) || json.includes('\0')) return refusal('notText');
+  let file;
+  try {
+    file = JSON.parse(json);
+  } catch {
+    return refusal(json.includes(`"${FORMAT}"`) ? 'cutShort' : 'notABackup');
+  }
+  if (file?.format !== FORMAT) return refusal('notABackup');
+  if (file.version === VERSION) return { file };
+  return refusal(Number.isInteger(file.version) && file.version > VERSION ? 'newer' : 'noVersion');
+}
+
+/** Only the preferences that the file states. Its name, tier and trial belong to the account it came from. */
+function readPreferences(profile) {
+  if (!isObject(profile)) return refusal('badProfile', { detail: 'Not an object' });
+  const isStated = (field) => profile[field] != null && !['displayName', 'onboarded'].includes(field);
+  const fields = Object.keys(preferencesSchema.shape).filter(isStated);
+  const preferences = Object.fromEntries(fields.map((field) => [field, profile[field]]));
+  const cues = isObject(preferences.cues) && { cues: { ...preferencesSchema.parse({}).cues, ...preferences.cues } };
+  const { error, data } = preferencesSchema.safeParse({ ...preferences, ...cues });
+  return error
+    ? refusal('badProfile', { detail: describeProblem(error) })
+    : { preferences: Object.fromEntries(fields.map((field) => [field, data[field]])) };
+}
+
+/**
+ * Checks a whole file before anything is stored. Resolves to {backup: {preferences, maxes, workouts, sessions}}, or to
+ * {problem: {reason, …}}. `pause` is awaited now and then, so that a screen stays alive through years of records.
+ */
+export async function readBackup(text, { pause } = {}) {
+  const { file, problem } = parse(text);
+  if (problem) return { problem };
+  const profile = readPreferences(file.profile ?? {});
+  if (profile.problem) return profile;
+
+  const byId = {};
+  for (const [list, kind] of Object.entries(BACKUP_LISTS)) {
+    const values = file[list] ?? [];
+    if (!Array.isArray(values)) return refusal('notAList', { list });
+    byId[list] = new Map();
+    for (const [index, value] of values.entries()) {
+      const { data, error } = RECORD_SCHEMAS[kind].safeParse(
+        isObject(value) ? completed(kind, value, byId.workouts) : value,
+      );
+      const place = { list, number: index + 1 };
+      if (error) return refusal('badRecord', { ...place, detail: describeProblem(error) });
+      const twin = byId[list].get(data.id);
+      if (twin && JSON.stringify(twin) !== JSON.stringify(data)) return refusal('sharedId', place);
+      byId[list].set(data.id, data);
+      if (place.number % CHECKED_BETWEEN_PAUSES === 0) await pause?.();
+    }
+  }
+  const lists = Object.entries(byId).map(([list, records]) => [list, [...records.values()]]);
+  return { backup: { preferences: profile.preferences, ...Object.fromEntries(lists) } };
+}

@@ -1,0 +1,65 @@
+import Papa from 'papaparse';
+import { formatClock } from '../clock.js';
+import { roundTo, sumOf } from '../numbers.js';
+import { formatScore } from '../scores/index.js';
+import { isFinished, resultsWithBlocks } from '../statistics/sessionResults.js';
+import { setTonnageKg } from '../statistics/sets.js';
+import { formatWeight, fromKg } from '../units.js';
+
+// Without the mark, Excel reads UTF-8 as a legacy code page.
+const BYTE_ORDER_MARK = '\ufeff';
+// Papa's own pattern misses a formula that follows a space or holds a line break, and the full-width signs.
+const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+
+function describeSet(set, unit) {
+  const amounts = [
+    set.reps > 0 && `${set.reps}${set.perSide ? '/side' : ''}`,
+    set.distanceM && `${set.distanceM} m`,
+    set.calories && `${set.calories} cal`,
+    set.durationSec && formatClock(set.durationSec),
+  ];
+  const load =
+    set.kg > 0 && `@ ${set.implements > 1 ? `${set.implements} × ` : ''}${formatWeight(set.kg, set.unit ?? unit)}`;
+  return [...amounts, set.movement, load].filter(Boolean).join(' ');
+}
+
+/** Equal sets are counted, not repeated: "12 × 5 pull-up | 12 × 10 push-up". */
+function describeSets(sets, unit) {
+  const counts = new Map();
+  for (const text of sets.map((set) => describeSet(set, unit))) counts.set(text, (counts.get(text) ?? 0) + 1);
+  return [...counts].map(([text, count]) => (count > 1 ? `${count} × ${text}` : text)).join(' | ');
+}
+
+// A spreadsheet would take a bare 24:10 for 24 hours and 10 minutes.
+const scoreText = (result, unit) =>
+  formatScore(result, unit)
+    .replace(/^\d+:\d\d$/, '$& min')
+    .replace(/^[\d:]{7,}$/, '$& h');
+
+const columnsIn = (unit) => ({
+  Date: ({ session }) => session.day,
+  Workout: ({ session }) => session.workoutSnapshot.title,
+  Block: ({ group }) => group.find((block) => block.title)?.title,
+  Format: ({ format }) => format,
+  Score: ({ result }) => result && scoreText(result, unit),
+  RX: ({ result }) => result && (result.rx ? 'RX' : 'Scaled'),
+  'Time (s)': ({ result }) => result?.timeSec,
+  Rounds: ({ result }) => result?.rounds,
+  Reps: ({ result }) => result?.extraReps,
+  [`Tonnage (${unit})`]: ({ result }) => result && roundTo(fromKg(sumOf(result.sets, setTonnageKg), unit), 1),
+  Sets: ({ result }) => result && describeSets(result.sets, unit),
+  'Splits (s)': ({ result }) => result?.splitsSec.join(' | '),
+  RPE: ({ session }) => session.rpe,
+  Note: ({ session }) => session.note,
+});
+
+/** One row for each result of each finished session, and one for a session that has none. */
+export function writeResultsCsv(sessions, { unit }) {
+  const columns = columnsIn(unit);
+  const rows = sessions.filter(isFinished).flatMap((session) => {
+    const scored = session.blockResults.length ? resultsWithBlocks(session) : [{ group: [] }];
+    return scored.map((entry) => Object.values(columns).map((cell) => cell({ ...entry, session })));
+  });
+  const quotes = (value) => typeof value === 'string';
+  return `${BYTE_ORDER_MARK}${Papa.unparse([Object.keys(columns), ...rows], { escapeFormulae: FORMULA, quotes })}\r\n`;
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Callout, Row, Section } from '@/shared/components';
+import { colors } from '@/shared/theme';
+import { SyncStatus } from './SyncStatus';
+import { useDataTasks } from './useDataTasks';
+
+const TASKS = [
+  { name: 'exportBackup', icon: 'download' },
+  { name: 'exportResults', icon: 'fileText' },
+  { name: 'restoreBackup', icon: 'upload' },
+];
+
+export function DataSettings() {
+  const { t } = useTranslation();
+  const { running, share, outcome, start } = useDataTasks();
+  const progress = share == null ? t('storage.working') : t('storage.restoring', { percent: Math.floor(share * 100) });
+  return (
+    <Section title={t('storage.title')}>
+      <SyncStatus />
+      {TASKS.map(({ name, icon }) => (
+        <Row
+          key={name}
+          icon={icon}
+          title={t(`storage.${name}.title`)}
+          label={t(`storage.${name}.title`)}
+          detail={running === name ? progress : t(`storage.${name}.detail`)}
+          trailing={running === name ? <ActivityIndicator color={colors.brand} aria-hidden /> : undefined}
+          aria-busy={running === name}
+          disabled={running !== null}
+          onPress={() => start(name)}
+        />
+      ))}
+      {outcome && <Callout {...outcome} />}
+    </Section>
+  );
+}

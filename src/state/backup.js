@@ -1,0 +1,66 @@
+// Not exported from index.js, which is in the web build's first download.
+import { BACKUP_LISTS } from '@core/backup/backupFile';
+import { ownedBy } from '@core/sync/changes';
+import { preferenceEdits } from '@core/sync/preferences';
+import { isDeletion } from '@core/sync/versions';
+import { selectProfile } from './selectors';
+import { waitAtMost } from './waitAtMost';
+
+const SYNC_WAIT_MS = 10_000;
+
+/** Resolves to every record of a kind, oldest first. */
+export const readAllOf =
+  (kind) =>
+  (_dispatch, _getState, { open }) =>
+    open.ledger.shelves[kind].readAll();
+
+/** Resolves to {profile, maxes, workouts, sessions}. */
+export const readEverything = () => async (dispatch, getState) => {
+  const content = { profile: selectProfile(getState()) };
+  for (const [list, kind] of Object.entries(BACKUP_LISTS)) content[list] = await dispatch(readAllOf(kind));
+  return content;
+};
+
+/**
+ * Adds the records of a checked backup that the log lacks, deleted ones included, and changes none that it has.
+ * Resolves to {added: {maxes, workouts, sessions}, kept, preferencesApplied}. If it rejects, doing it again finishes it.
+ */
+export const mergeBackup =
+  (backup, onProgress) =>
+  async (_dispatch, getState, { open }) => {
+    const { ledger, courier, userId } = open;
+    // To learn what other devices have added or deleted, so that the report is true.
+    await waitAtMost(SYNC_WAIT_MS, courier.wake());
+
+    const missing = {};
+    for (const [list, kind] of Object.entries(BACKUP_LISTS)) {
+      await ledger.shelves[kind].loadVersions();
+      const isMissing = (version) => !version || isDeletion(version);
+      missing[list] = backup[list].filter(({ id }) => isMissing(ledger.shelves[kind].versionOf(id)));
+    }
+
+    // An athlete with no results yet is moving in, and wants the old settings. Anyone else keeps what they chose.
+    const { preferences } = getState().profile;
+    const isMovingIn = ledger.shelves.session.isEmpty();
+    const fillsAGap = ({ id }) => !preferences.some((chosen) => chosen.id === id && chosen.value != null);
+    const edits = preferenceEdits(preferences, backup.preferences).filter(
+      (edit) => edit.record && (isMovingIn || fillsAGap(edit)),
+    );
+    ledger.save('preference', edits);
+
+    const countIn = (lists) => Object.keys(BACKUP_LISTS).reduce((sum, list) => sum + lists[list].length, 0);
+    let done = 0;
+    try {
+      for (const [list, kind] of Object.entries(BACKUP_LISTS)) {
+        const records = missing[list].map((record) => ownedBy(userId, kind, record));
+        await ledger.addMany(kind, records, (count) => onProgress?.((done += count) / countIn(missing)));
+      }
+    } finally {
+      courier.wake();
+    }
+    return {
+      added: Object.fromEntries(Object.entries(missing).map(([list, records]) => [list, records.length])),
+      kept: countIn(backup) - countIn(missing),
+      preferencesApplied: edits.length > 0,
+    };
+  };
