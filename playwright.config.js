@@ -3,6 +3,11 @@ import { launchOptions } from './scripts/lib/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  // Installing the package takes minutes, so it has a command of its own.
+  projects: [
+    { name: 'app', testIgnore: 'package.spec.js' },
+    { name: 'package', testMatch: 'package.spec.js' },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
