@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { preferencesSchema, profileSchema } from '../../core/records/profile.js';
+import { profileSchema } from '../../core/records/profile.js';
 import { entitlementSchema } from '../billing/entitlement.js';
+import { readPreferences } from '../sync/preferences.js';
 
 const meSchema = profileSchema.extend({
   ...entitlementSchema.shape,
@@ -11,7 +12,7 @@ export async function meRoutes(app) {
   app.get(
     '/me',
     { onRequest: app.requireUser, schema: { summary: 'The Profile', response: { 200: meSchema } } },
-    async ({ user: { id, ...account } }) => ({ ...preferencesSchema.parse({}), ...account, userId: id }),
+    async ({ user: { id, ...account } }) => ({ ...(await readPreferences(app.db, id)), ...account, userId: id }),
   );
 
   app.delete(

@@ -12,7 +12,14 @@ export function AccountSettings() {
   const dispatch = useDispatch();
   const { hasPassword } = useProfile();
   const [sheet, setSheet] = useState(null);
+  const [leaving, setLeaving] = useState(false);
   const close = () => setSheet(null);
+
+  function leave() {
+    setLeaving(true);
+    dispatch(signOut());
+  }
+
   return (
     <Section title={t('account.settings.account')}>
       {hasPassword !== false && (
@@ -26,7 +33,8 @@ export function AccountSettings() {
           title={t('account.settings.signOutTitle')}
           message={t('account.settings.signOutDetail')}
           confirmLabel={t('account.settings.signOutConfirm')}
-          onConfirm={() => dispatch(signOut())}
+          busy={leaving}
+          onConfirm={leave}
           onClose={close}
         />
       )}
