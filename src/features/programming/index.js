@@ -1,1 +1,2 @@
-export {};
+export { BlockCard } from './components/BlockCard';
+export { useAssignWeek, useOpenEditor } from './hooks/useOpenEditor';

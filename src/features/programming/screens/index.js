@@ -1,1 +1,1 @@
-export {};
+export { WorkoutDetailScreen } from './WorkoutDetailScreen';

@@ -1,3 +1,81 @@
-import { Page } from '@/shared/components';
+import { useTranslation } from 'react-i18next';
+import { shiftDay, weekRange } from '@core/days';
+import { Button, Empty, Loading, Page, Row, Section } from '@/shared/components';
+import { formatDay } from '@/shared/copy/dates';
+import { useToday } from '@/shared/hooks/useToday';
+import { useProfile } from '@/state';
+import { MissedWorkouts } from '../components/MissedWorkouts';
+import { Unfinished } from '../components/Unfinished';
+import { MainWays, OtherWays } from '../components/WaysToAdd';
+import { WeekGlance } from '../components/WeekGlance';
+import { WorkoutCard } from '../components/WorkoutCard';
+import { usePlan } from '../hooks/usePlan';
 
-export const TodayScreen = () => <Page root title="TodayScreen" />;
+// Six days each way also covers the calendar week, whichever day it starts on.
+const DAYS_AROUND = 6;
+
+const entriesOf = (days) => days.flatMap((day) => day.entries);
+
+function TodaysWorkouts({ entries, today, hasLater }) {
+  const { t } = useTranslation();
+  if (entries.length === 0 && !hasLater)
+    return <Empty icon="dumbbell" title={t('today.empty')} detail={t('today.emptyDetail')} />;
+  const toDo = entries.filter(({ status }) => status !== 'done');
+  const done = entries.filter(({ status }) => status === 'done');
+  return (
+    <Section title={formatDay(today, 'medium')}>
+      {entries.length === 0 && <Row title={t('today.nothingToday')} detail={t('today.nothingTodayDetail')} />}
+      {[...toDo, ...done].map((entry) => (
+        <WorkoutCard key={entry.workout.id} entry={entry} large={entry.status !== 'done'} />
+      ))}
+    </Section>
+  );
+}
+
+export function TodayScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { weekStart } = useProfile();
+  const { days, ready } = usePlan(shiftDay(today, -DAYS_AROUND), shiftDay(today, DAYS_AROUND));
+
+  const week = weekRange(today, weekStart);
+  const later = ready ? entriesOf(days.filter(({ day }) => day > today)) : [];
+  const missed = ready ? entriesOf(days).filter(({ status }) => status === 'missed') : [];
+  const library = (
+    <Button
+      compact
+      variant="secondary"
+      icon="libraryBig"
+      label={t('today.library')}
+      onPress={() => navigation.navigate('Library')}
+    />
+  );
+
+  return (
+    <Page root title={t('today.title')} actions={library} footer={<MainWays />}>
+      <Unfinished />
+      <WeekGlance days={days.filter(({ day }) => day >= week.from && day <= week.to)} today={today} />
+      {ready ? (
+        <TodaysWorkouts entries={days[DAYS_AROUND].entries} today={today} hasLater={later.length > 0} />
+      ) : (
+        <Loading />
+      )}
+      <OtherWays />
+      {later.length > 0 && (
+        <Section title={t('today.comingUp')}>
+          {later.map((entry) => (
+            <WorkoutCard key={entry.workout.id} dated entry={entry} />
+          ))}
+        </Section>
+      )}
+      <MissedWorkouts entries={missed} today={today} />
+      <Row
+        icon="sparkles"
+        label={t('today.aiWeek')}
+        title={t('today.aiWeek')}
+        detail={t('today.aiWeekDetail')}
+        onPress={() => navigation.navigate('AiWeek')}
+      />
+    </Page>
+  );
+}

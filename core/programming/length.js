@@ -1,0 +1,48 @@
+// Where a clock fixes a block's length, that is its length. Elsewhere it is a guess at an ordinary athlete's pace.
+import { sumOf } from '../numbers.js';
+import { blockProblems } from '../records/blockProblems.js';
+import { blockLengthSec, isTimed } from '../records/formats.js';
+import { clockGroups, linesOfRound, roundCount } from '../rounds.js';
+
+const SEC_PER = { reps: 3.5, calories: 4.5, distanceM: 0.3 };
+const UNMEASURED_LINE_SEC = 45;
+const RACE_STATION_SEC = 300;
+const REST_BETWEEN_SETS_SEC = 120;
+const OPEN_ENDED_SEC = 720;
+const SETS_TO_BUILD_UP = 5;
+const MOST_ROUNDS_WALKED = 200;
+
+function lineSec(line) {
+  const countedSec = sumOf(Object.entries(SEC_PER), ([field, pace]) => (line[field] ?? 0) * pace);
+  return line.durationSec ?? (countedSec * (line.perSide ? 2 : 1) || UNMEASURED_LINE_SEC);
+}
+
+function guessedSec(block) {
+  const rounds = roundCount(block);
+  if (rounds == null || block.lines.length === 0) return OPEN_ENDED_SEC;
+  if (block.format === 'racesim') return block.lines.length * RACE_STATION_SEC;
+
+  const walked = Math.min(rounds, MOST_ROUNDS_WALKED);
+  const lines = Array.from({ length: walked }, (_, index) => linesOfRound(block, index)).flat();
+  const workSec = (sumOf(lines, lineSec) * rounds) / walked;
+  if (block.format !== 'strength') return workSec + (block.restSec ?? 0) * (rounds - 1);
+  const sets = rounds > 1 ? rounds : lines.length > 1 ? lines.length : SETS_TO_BUILD_UP;
+  return workSec + (block.restSec ?? REST_BETWEEN_SETS_SEC) * (sets - 1);
+}
+
+function lengthOfGroup(group) {
+  const fixed = group.map(blockLengthSec);
+  // A buy-in or cash-out with no clock of its own happens inside the time of the piece that it is joined to.
+  if (fixed.some((sec) => sec != null)) return { sec: sumOf(fixed, (sec) => sec ?? 0), exact: true };
+  return { sec: sumOf(group, guessedSec), exact: false };
+}
+
+/** `{ minutes, exact }` for a day's timed blocks and the rests between them. Null if there are none or one is flagged. */
+export function estimateLength(blocks) {
+  const timed = blocks.filter(isTimed);
+  if (timed.length === 0 || timed.some((block) => blockProblems(block).length > 0)) return null;
+  const lengths = clockGroups(blocks).map(lengthOfGroup);
+  const restSec = sumOf(timed.slice(0, -1), (block) => block.restAfterSec ?? 0);
+  const totalSec = sumOf(lengths, ({ sec }) => sec) + restSec;
+  return { minutes: Math.max(1, Math.round(totalSec / 60)), exact: lengths.every(({ exact }) => exact) };
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { blockProblems } from '@core/records/blockProblems';
+import { isTimed } from '@core/records/formats';
+import { Card, Text } from '@/shared/components';
+import { colors, formatColors, layoutStyles, space } from '@/shared/theme';
+import { useAthlete } from '@/state';
+import { BlockHeading } from './BlockHeading';
+import { PrescribedLine } from './detail/PrescribedLine';
+import { ProblemNote } from './ProblemNote';
+
+/**
+ * A block as the coach wrote it, with the athlete's own loads. It holds no control unless it is `interactive`,
+ * which adds the plates and the way to set a missing max. `index` gives its letter.
+ */
+export function BlockCard({ block, index, interactive, children }) {
+  const athlete = useAthlete();
+  const accent = formatColors[block.format];
+  return (
+    <Card accent={isTimed(block) ? accent : null}>
+      <BlockHeading block={block} index={index} />
+      {blockProblems(block).map((problem) => (
+        <ProblemNote key={problem.field} problem={problem} />
+      ))}
+      {block.lines.map((line, at) => (
+        <View key={at} style={[layoutStyles.columns, styles.line]}>
+          {block.rotate && block.lines.length > 1 && (
+            <Text variant="figureSmall" color={colors.muted}>{`${at + 1}.`}</Text>
+          )}
+          <PrescribedLine line={line} athlete={athlete} accent={accent} interactive={interactive} />
+        </View>
+      ))}
+      {block.note ? <Text variant="small">{block.note}</Text> : null}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
+});

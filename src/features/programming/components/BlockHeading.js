@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '@core/clock';
+import { writeBlockHeader } from '@core/notation/write';
+import { blockLetter } from '@core/programming/outline';
+import { isTimed } from '@core/records/formats';
+import { Disc, Text } from '@/shared/components';
+import { formatColors, layoutStyles, space } from '@/shared/theme';
+
+function remarksOn(block, t) {
+  return [
+    block.linked && t('programming.block.linked'),
+    block.rotate && block.lines.length > 1 && t('programming.block.inTurn'),
+    block.teamSize > 1 && t('programming.block.team', { count: block.teamSize }),
+    block.scoreType && t('programming.block.scoredBy', { score: t(`programming.scoreTypes.${block.scoreType}`) }),
+    block.restAfterSec > 0 && t('programming.block.restAfter', { time: formatClock(block.restAfterSec) }),
+  ].filter(Boolean);
+}
+
+/** A block's letter, title and clock. `index` is its place among the timed blocks. */
+export function BlockHeading({ block, index, style, children }) {
+  const { t } = useTranslation();
+  const accent = formatColors[block.format];
+  const timed = isTimed(block);
+  const remarks = timed ? remarksOn(block, t) : [];
+  return (
+    <View style={[styles.heading, style]}>
+      <Disc size={36} color={accent} {...(timed ? { label: blockLetter(index ?? 0) } : { icon: 'fileText' })} />
+      <View style={layoutStyles.fill}>
+        {timed && block.title ? <Text variant="label">{block.title}</Text> : null}
+        <Text variant={timed ? 'figureSmall' : 'strong'} color={timed ? accent : undefined}>
+          {timed ? writeBlockHeader(block) : block.title || t('common.formats.note')}
+        </Text>
+        {remarks.length > 0 && <Text variant="small">{remarks.join(' · ')}</Text>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+});

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Empty, Loading, Page } from '@/shared/components';
+
+/** Stands in for a screen whose record is still being read, or is gone. */
+export function MissingPage({ ready, title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!ready)
+    return (
+      <Page>
+        <Loading />
+      </Page>
+    );
+  return (
+    <Page>
+      <Empty icon="info" title={title ?? t('programming.gone')} detail={title ? null : t('programming.goneDetail')}>
+        <Button label={t('programming.toToday')} onPress={() => navigation.popTo('Tabs', { screen: 'Today' })} />
+      </Empty>
+    </Page>
+  );
+}

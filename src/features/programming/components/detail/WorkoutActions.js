@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { EDITOR_DRAFTS } from '@core/programming/drafts';
+import { Button, Row } from '@/shared/components';
+import { layoutStyles } from '@/shared/theme';
+import { deleteWorkout, notify, saveWorkouts } from '@/state';
+import { useDrafts } from '../../hooks/useDrafts';
+import { useRepeatToday } from '../../hooks/useRepeatToday';
+import { RescheduleSheet } from '../plan/RescheduleSheet';
+
+export function WorkoutActions({ workout }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const drafts = useDrafts(EDITOR_DRAFTS);
+  const repeatToday = useRepeatToday();
+  const [rescheduling, setRescheduling] = useState(false);
+
+  function remove() {
+    const draft = drafts.get(workout.id);
+    const restore = () => {
+      dispatch(saveWorkouts([workout]));
+      if (draft) drafts.put(workout.id, draft);
+    };
+    navigation.goBack();
+    dispatch(deleteWorkout(workout.id));
+    if (draft) drafts.remove(workout.id);
+    dispatch(
+      notify({ message: t('programming.detail.deleted'), action: { label: t('common.undo'), onPress: restore } }),
+    );
+  }
+
+  return (
+    <View style={layoutStyles.stack}>
+      <Row icon="repeat" title={t('programming.detail.repeatToday')} onPress={() => repeatToday(workout)} />
+      <Row icon="calendarDays" title={t('programming.detail.reschedule')} onPress={() => setRescheduling(true)} />
+      <Button variant="danger" icon="trash" label={t('common.delete')} onPress={remove} />
+      {rescheduling && <RescheduleSheet workouts={[workout]} onClose={() => setRescheduling(false)} />}
+    </View>
+  );
+}

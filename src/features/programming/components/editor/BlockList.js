@@ -1,0 +1,86 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { blankBlock, hasRoomForBlock, insertBlock, moveBlock } from '@core/programming/blockEdits';
+import { timedIndexes } from '@core/programming/outline';
+import { withRace } from '@core/programming/race';
+import { newId } from '@/platform/ids';
+import { Button, Section, Sheet, Text } from '@/shared/components';
+import { LIMITS } from '@core/limits';
+import { BlockOrder } from './BlockOrder';
+import { EditableBlock } from './EditableBlock';
+import { EditorSheets } from './EditorSheets';
+import { FormatList } from './FormatList';
+
+export function BlockList({ workout, edit }) {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState(null);
+  const [ordering, setOrdering] = useState(false);
+  const { blocks } = workout;
+  const indexes = timedIndexes(blocks);
+
+  const editBlocks = useCallback(
+    (change, stepName) => edit((current) => ({ blocks: change(current.blocks) }), stepName),
+    [edit],
+  );
+  const editBlock = useCallback(
+    (id, change, stepName) =>
+      editBlocks(
+        (current) => current.map((block) => (block.id === id ? change(block) : block)),
+        stepName && id + stepName,
+      ),
+    [editBlocks],
+  );
+
+  function addBlock(format) {
+    const blank = { ...blankBlock(format), id: newId() };
+    const block = format === 'racesim' ? withRace(blank, {}) : blank;
+    editBlocks((current) => insertBlock(current, current.length, block));
+    setSheet({ kind: 'block', blockId: block.id });
+  }
+
+  if (blocks.length === 0)
+    return (
+      <Section title={t('programming.editor.firstBlock')}>
+        <FormatList onPick={addBlock} />
+      </Section>
+    );
+
+  const folded = ordering && blocks.length > 1;
+  const reorder = blocks.length > 1 && (
+    <Button
+      compact
+      variant="quiet"
+      label={t(folded ? 'programming.editor.stopReordering' : 'programming.editor.reorder')}
+      onPress={() => setOrdering(!folded)}
+    />
+  );
+  return (
+    <Section title={t('programming.editor.blocks')} action={reorder}>
+      {folded ? (
+        <BlockOrder blocks={blocks} onMove={(from, to) => editBlocks((current) => moveBlock(current, from, to))} />
+      ) : (
+        blocks.map((block, at) => (
+          <EditableBlock key={block.id} block={block} index={indexes[at]} onOpen={setSheet} onEditBlock={editBlock} />
+        ))
+      )}
+      {hasRoomForBlock(blocks) ? (
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('programming.editor.addBlock')}
+          onPress={() => setSheet({ kind: 'addBlock' })}
+        />
+      ) : (
+        <Text variant="small">{t('programming.editor.full', LIMITS)}</Text>
+      )}
+      {sheet?.kind === 'addBlock' && (
+        <Sheet title={t('programming.editor.addBlock')} onClose={() => setSheet(null)}>
+          <FormatList onPick={addBlock} />
+        </Sheet>
+      )}
+      {sheet?.blockId && (
+        <EditorSheets sheet={sheet} workout={workout} editBlocks={editBlocks} editBlock={editBlock} onOpen={setSheet} />
+      )}
+    </Section>
+  );
+}

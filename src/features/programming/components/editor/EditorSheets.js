@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { hasRoomForBlock, insertBlock, moveBlock, removeBlock } from '@core/programming/blockEdits';
+import { addLine, duplicateLine, hasRoomForLine, moveLine, removeLine } from '@core/programming/lineEdits';
+import { timedIndexes } from '@core/programming/outline';
+import { REST } from '@core/records/formats';
+import { newId } from '@/platform/ids';
+import { MovementPicker } from '@/shared/inputs';
+import { blockName } from './blockName';
+import { BlockSheet } from './BlockSheet';
+import { LineSheet } from './LineSheet';
+
+/** The sheet that `sheet`, `{ kind, blockId, lineIndex }`, asks for. */
+export function EditorSheets({ sheet, workout: { blocks, imageUrl }, editBlocks, editBlock, onOpen }) {
+  const { t } = useTranslation();
+  const at = blocks.findIndex((block) => block.id === sheet.blockId);
+  const block = blocks[at];
+  if (!block) return null;
+
+  const { lineIndex } = sheet;
+  const index = timedIndexes(blocks)[at];
+  const close = () => onOpen(null);
+  const openLine = (line) => onOpen({ kind: 'line', blockId: block.id, lineIndex: line });
+  const onEdit = (change, stepName) => editBlock(block.id, change, stepName);
+  const thenClose = (act) => () => {
+    close();
+    act();
+  };
+
+  if (sheet.kind === 'addLine') {
+    const used = blocks.flatMap(({ lines }) => lines.map((line) => line.movement)).filter(Boolean);
+    const pick = (movement) => {
+      onEdit((current) => addLine(current, movement));
+      openLine(block.lines.length);
+    };
+    return <MovementPicker allowOwn suggested={block.rotate ? [...used, REST] : used} onPick={pick} onClose={close} />;
+  }
+
+  if (sheet.kind === 'line') {
+    const move = (to) => {
+      onEdit((current) => moveLine(current, lineIndex, to));
+      openLine(to);
+    };
+    return (
+      <LineSheet
+        title={t('programming.editor.lineName', {
+          block: blockName(index, t),
+          number: lineIndex + 1,
+          count: block.lines.length,
+        })}
+        block={block}
+        index={lineIndex}
+        imageUrl={imageUrl}
+        onEdit={onEdit}
+        onMove={move}
+        onDuplicate={
+          hasRoomForLine(block) ? thenClose(() => onEdit((current) => duplicateLine(current, lineIndex))) : null
+        }
+        onDelete={thenClose(() => onEdit((current) => removeLine(current, lineIndex)))}
+        onClose={close}
+      />
+    );
+  }
+
+  const duplicate = () => editBlocks((current) => insertBlock(current, at + 1, { ...block, id: newId() }));
+  return (
+    <BlockSheet
+      title={blockName(index, t)}
+      block={block}
+      index={at}
+      count={blocks.length}
+      canLink={index > 0}
+      imageUrl={imageUrl}
+      onEdit={onEdit}
+      onMove={(to) => editBlocks((current) => moveBlock(current, at, to))}
+      onDuplicate={hasRoomForBlock(blocks) ? thenClose(duplicate) : null}
+      onDelete={thenClose(() => editBlocks((current) => removeBlock(current, at)))}
+      onClose={close}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@core/limits';
+import { lineValue, PAIRED_FIELDS } from '@core/programming/lineEdits';
+import { SwitchRow, TextField } from '@/shared/components';
+import { DurationField, NumberField } from '@/shared/inputs';
+
+const NUMBERS = {
+  reps: { start: 10 },
+  repsHigh: { start: 12 },
+  distanceM: { decimal: true, step: 50, start: 200, max: 999_999 },
+  calories: { start: 10 },
+  heightCm: { decimal: true, step: 5, start: 60, max: 2000 },
+  pctLow: { decimal: true, step: 2.5, start: 70, max: 500 },
+  pctHigh: { decimal: true, step: 2.5, start: 80, max: 500 },
+  implements: { min: 1, max: 4, start: 2 },
+  station: { min: 1, max: 99 },
+};
+export const SWITCHES = ['max', 'perSide'];
+
+/** The fields that a control is needed for: one, or with `paired` its second value too. */
+export const withSecond = (field, paired) =>
+  paired && PAIRED_FIELDS.includes(field) ? [field, `alt.${field}`] : [field];
+
+export function labelOf(path, t) {
+  const field = t(`programming.fields.${path.replace('alt.', '')}`);
+  return path.startsWith('alt.') ? t('programming.fields.second', { field }) : field;
+}
+
+/** The control for one field of a line. `form` is `{ line, paired, problemOf, change }`. */
+export function LineField({ form: { line, paired, problemOf, change }, field, style }) {
+  const { t } = useTranslation();
+  const label = labelOf(field, t);
+  if (SWITCHES.includes(field))
+    return <SwitchRow title={label} value={line[field]} onChange={(on) => change(field, on)} />;
+  if (field === 'note')
+    return (
+      <TextField
+        label={label}
+        maxLength={LIMITS.pastedTextChars}
+        value={line.note ?? ''}
+        onChangeText={(text) => change(field, text)}
+      />
+    );
+
+  return withSecond(field, paired).map((path) => {
+    const props = {
+      label: labelOf(path, t),
+      value: lineValue(line, path),
+      problem: problemOf(path),
+      onChange: (value, found) => change(path, value, found),
+      style,
+    };
+    if (field === 'durationSec') return <DurationField key={path} {...props} step={5} start={30} bare="seconds" />;
+    const hint = field === 'implements' ? t('programming.fields.implementsHint') : null;
+    return (
+      <NumberField key={path} {...props} {...NUMBERS[field]} start={line[field] ?? NUMBERS[field].start} hint={hint} />
+    );
+  });
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { lineFieldPath, lineOf, placeOf } from '@core/programming/flags';
+import {
+  changeMeasure,
+  flagLineField,
+  keepLoadKind,
+  lineValue,
+  MEASURES,
+  PAIRED_FIELDS,
+  setLineFields,
+} from '@core/programming/lineEdits';
+import { blockProblems } from '@core/records/blockProblems';
+import { Segmented, SwitchRow } from '@/shared/components';
+import { formatColors } from '@/shared/theme';
+import { ItemSheet } from './ItemSheet';
+import { LineField, SWITCHES } from './LineField';
+import { LoadFields } from './LoadFields';
+import { MovementField } from './MovementField';
+import { OptionalFields } from './OptionalFields';
+import { StrayFlags } from './StrayFlags';
+
+const SECONDS_OF_PAIRS = PAIRED_FIELDS.map((field) => `alt.${field}`);
+const EXTRAS = ['pair', 'repsHigh', ...SWITCHES, 'implements', 'heightCm', 'note'];
+const FIELDS_WITH_CONTROLS = [
+  'movement',
+  'loadKg',
+  'pctLow',
+  'pctHigh',
+  'station',
+  ...MEASURES,
+  ...EXTRAS,
+  ...SECONDS_OF_PAIRS,
+];
+
+function formOf(block, index, onEdit) {
+  const line = block.lines[index];
+  const problems = blockProblems(block).filter(({ field }) => lineOf(field, block) === index);
+  const problemOf = (field) => problems.find((problem) => problem.field === lineFieldPath(index, field));
+  const set = (values, stepName) =>
+    onEdit((current) => setLineFields(current, index, values), stepName && lineFieldPath(index, stepName));
+  return {
+    line,
+    problemOf,
+    set,
+    stray: problems.filter(({ field }) => !FIELDS_WITH_CONTROLS.includes(placeOf(field).field)),
+    isHeld: (field) => Boolean(problemOf(field)) || (lineValue(line, field) ?? false) !== false,
+    change: (field, value, found) =>
+      found
+        ? onEdit((current) => flagLineField(current, index, field, found), lineFieldPath(index, field))
+        : set({ [field]: value }, field),
+  };
+}
+
+/** Every field of one line. `onEdit(change, stepName)` changes its block; the other props are ItemSheet's. */
+export function LineSheet({ block, index, onEdit, ...sheet }) {
+  const { t } = useTranslation();
+  const held = formOf(block, index, onEdit);
+  const [paired, setPaired] = useState(SECONDS_OF_PAIRS.some(held.isHeld));
+  const [measure, setMeasure] = useState(MEASURES.find(held.isHeld) ?? 'reps');
+  const form = { ...held, paired };
+  const station = block.format === 'racesim' || form.isHeld('station') ? ['station'] : [];
+
+  function chooseMeasure(next) {
+    if (next !== measure) onEdit((current) => changeMeasure(current, index, measure, next));
+    setMeasure(next);
+  }
+
+  function switchPair(on) {
+    setPaired(on);
+    if (!on) form.set(Object.fromEntries(SECONDS_OF_PAIRS.map((field) => [field, null])));
+  }
+
+  return (
+    <ItemSheet accent={formatColors[block.format]} index={index} count={block.lines.length} {...sheet}>
+      <StrayFlags flags={form.stray} onEdit={onEdit} />
+      <MovementField form={form} />
+      <Segmented
+        label={t('programming.fields.measure')}
+        options={MEASURES.map((value) => ({ value, label: t(`programming.measures.${value}`) }))}
+        value={measure}
+        onChange={chooseMeasure}
+      />
+      <LineField key={measure} form={form} field={measure} />
+      <LoadFields form={form} onKeepKind={(kind) => onEdit((current) => keepLoadKind(current, index, kind))} />
+      <OptionalFields
+        key={`besides ${measure}`}
+        fields={[...station, ...EXTRAS, ...MEASURES.filter((other) => other !== measure)]}
+        isHeld={(field) => (field === 'pair' ? paired : form.isHeld(field))}
+        onAdd={(field) => (field === 'pair' ? switchPair(true) : SWITCHES.includes(field) && form.change(field, true))}
+        render={(field) =>
+          field === 'pair' ? (
+            <SwitchRow title={t('programming.fields.pair')} value={paired} onChange={switchPair} />
+          ) : (
+            <LineField form={form} field={field} />
+          )
+        }
+      />
+    </ItemSheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@core/limits';
+import { suggestDates } from '@core/notation/dayLabels';
+import { Chip, TextField } from '@/shared/components';
+import { formatDay } from '@/shared/copy/dates';
+import { useToday } from '@/shared/hooks/useToday';
+import { DayField } from '@/shared/inputs';
+import { useProfile } from '@/state';
+
+/** The title and the date. A day that the text names is offered, not assumed: athletes paste old posts too. */
+export function WorkoutFields({ workout, dayLabel, suggestedTitle, edit }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { weekStart } = useProfile();
+  const [namedDay] = dayLabel ? suggestDates([dayLabel], { today, weekStart }) : [];
+  return (
+    <>
+      <TextField
+        label={t('programming.editor.title')}
+        placeholder={suggestedTitle}
+        maxLength={LIMITS.titleChars}
+        value={workout.title}
+        onChangeText={(title) => edit(() => ({ title }), 'title')}
+      />
+      <DayField
+        label={t('programming.date')}
+        value={workout.date}
+        onChange={(date) => edit(() => ({ date }), 'date')}
+      />
+      {namedDay > today && namedDay !== workout.date && (
+        <Chip
+          icon="calendar"
+          label={t('programming.editor.textSays', { label: dayLabel, day: formatDay(namedDay) })}
+          onPress={() => edit(() => ({ date: namedDay }))}
+        />
+      )}
+    </>
+  );
+}

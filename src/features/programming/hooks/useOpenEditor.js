@@ -1,0 +1,51 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { suggestDates } from '@core/notation/dayLabels';
+import { EDITOR_DRAFTS, WEEK_DRAFTS } from '@core/programming/drafts';
+import { newWorkout } from '@core/programming/plan';
+import { newId } from '@/platform/ids';
+import { useToday } from '@/shared/hooks/useToday';
+import { useProfile } from '@/state';
+import { useDrafts } from './useDrafts';
+
+// The screen that read the workout has done its job, so the next one takes its place and Back skips it.
+function useGoOn() {
+  const navigation = useNavigation();
+  return (name, params) => {
+    const { type, index } = navigation.getState() ?? {};
+    navigation.dispatch(StackActions[type === 'stack' && index > 0 ? 'replace' : 'push'](name, params));
+  };
+}
+
+/** `openEditor({ title, blocks, sourceText, source, date?, dayLabel?, imageUrl? })` keeps it as a draft and shows it. */
+export function useOpenEditor() {
+  const goOn = useGoOn();
+  const today = useToday();
+  const drafts = useDrafts(EDITOR_DRAFTS);
+  return (content) => {
+    const base = newWorkout({ ...content, date: content.date ?? today }, newId);
+    const isBlank = base.blocks.length === 0 && !base.title && !base.imageUrl && !base.sourceText;
+    if (isBlank) return goOn('WorkoutEditor', { date: base.date });
+    drafts.put(base.id, { base, changes: {}, dayLabel: content.dayLabel });
+    return goOn('WorkoutEditor', { workoutId: base.id });
+  };
+}
+
+/** `assignWeek([{ dayLabel, title, sourceText, blocks, imageUrl? }], { source, from? })` proposes a date for each day. */
+export function useAssignWeek() {
+  const goOn = useGoOn();
+  const today = useToday();
+  const { weekStart } = useProfile();
+  const drafts = useDrafts(WEEK_DRAFTS);
+  return (contents, { source = 'week', from = today } = {}) => {
+    const labels = contents.map((content) => content.dayLabel);
+    const dates = suggestDates(labels, { today: from, weekStart });
+    const days = contents.map((content, at) => ({
+      dayLabel: content.dayLabel,
+      included: true,
+      workout: newWorkout({ ...content, source, date: content.date ?? dates[at] }, newId),
+    }));
+    const draftId = newId();
+    drafts.put(draftId, { days });
+    goOn('AssignWeek', { draftId });
+  };
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { placeOf } from '@core/programming/flags';
+
+/** Gives a problem in words, with what was written: `Time cap “12:75”: Seconds go from 0 to 59.` */
+export function useProblemText() {
+  const { t, i18n } = useTranslation();
+  const known = (key, fallback) => t(i18n.exists(key) ? key : fallback);
+  return ({ field: path, raw, reason }) => {
+    const name = placeOf(path).field.replace('alt.', '');
+    const field = known(`programming.fields.${name}`, 'programming.block.unnamedField');
+    // The usual words for this one name the range, which only the field itself knows.
+    const why =
+      reason === 'outOfRange'
+        ? t('programming.block.outOfRange')
+        : known(`common.problems.${reason}`, 'programming.block.outOfRange');
+    return t(raw ? 'programming.block.problemAsWritten' : 'programming.block.problem', { field, raw, reason: why });
+  };
+}

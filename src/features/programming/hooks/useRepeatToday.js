@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { copyWorkout } from '@core/programming/plan';
+import { newId } from '@/platform/ids';
+import { useToday } from '@/shared/hooks/useToday';
+import { notify, saveWorkouts } from '@/state';
+
+/** `repeatToday(workout)` plans a copy for today and shows it, ready to start. */
+export function useRepeatToday() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const today = useToday();
+  return (workout) => {
+    const copy = copyWorkout(workout, today, newId);
+    dispatch(saveWorkouts([copy]));
+    dispatch(notify({ message: t('programming.detail.repeated') }));
+    navigation.navigate('WorkoutDetail', { workoutId: copy.id });
+  };
+}

@@ -1,0 +1,79 @@
+import * as Clipboard from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { LIMITS } from '@core/limits';
+import { Button, Page, TextField } from '@/shared/components';
+import { setLocal, useLocal, useProfile } from '@/state';
+import { useDayParam } from '../hooks/useDayParam';
+import { useAssignWeek, useOpenEditor } from '../hooks/useOpenEditor';
+import { useReadText } from '../hooks/useReadText';
+
+const UNREAD_TEXT = 'pasteDraft';
+
+export function PasteTextScreen({ route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { unit } = useProfile();
+  const date = useDayParam(route.params?.date);
+  const [text, setText] = useState(useLocal(UNREAD_TEXT) ?? '');
+  const [error, setError] = useState(null);
+  const read = useReadText();
+  const openEditor = useOpenEditor();
+  const assignWeek = useAssignWeek();
+
+  function change(next) {
+    setText(next);
+    setError(null);
+    if (next.length <= LIMITS.pastedTextChars) dispatch(setLocal(UNREAD_TEXT, next || null));
+  }
+
+  async function addClipboard() {
+    const copied = await Clipboard.getStringAsync().catch(() => '');
+    if (copied.trim() === '') setError(t('programming.paste.clipboardEmpty'));
+    else change(text.trim() === '' ? copied : `${text}\n\n${copied}`);
+  }
+
+  function submit() {
+    const { days, error: refusal } = read(text);
+    if (refusal) return setError(refusal);
+    if (days.length > 1) assignWeek(days, { from: date });
+    else openEditor({ ...days[0], date });
+    return dispatch(setLocal(UNREAD_TEXT, null));
+  }
+
+  const clear = text !== '' && (
+    <Button compact variant="quiet" label={t('programming.paste.clear')} onPress={() => change('')} />
+  );
+  return (
+    <Page
+      title={t('today.pasteText')}
+      actions={clear}
+      footer={<Button label={t('programming.paste.read')} onPress={submit} />}
+    >
+      <Button
+        variant="secondary"
+        icon="clipboardPaste"
+        label={t('programming.paste.clipboard')}
+        onPress={addClipboard}
+      />
+      <TextField
+        multiline
+        label={t('programming.paste.field')}
+        placeholder={t('programming.paste.example')}
+        hint={t('programming.paste.hint', { unit })}
+        error={error}
+        autoCorrect={false}
+        autoCapitalize="none"
+        inputStyle={styles.text}
+        value={text}
+        onChangeText={change}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { height: 320 },
+});

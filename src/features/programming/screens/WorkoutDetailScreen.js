@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EDITOR_DRAFTS } from '@core/programming/drafts';
+import { canStart } from '@core/records/blockProblems';
+import { isTimed, leadFormat } from '@core/records/formats';
+import { BoardPhoto } from '@/features/photos';
+import { useStartTimer } from '@/features/timer';
+import { Button, Callout, IconButton, Page, Sheet, Text } from '@/shared/components';
+import { colors, formatColors, layoutStyles } from '@/shared/theme';
+import { useLocal, useWorkout } from '@/state';
+import { WorkoutActions } from '../components/detail/WorkoutActions';
+import { WorkoutBlocks } from '../components/detail/WorkoutBlocks';
+import { WorkoutHero } from '../components/detail/WorkoutHero';
+import { MissingPage } from '../components/MissingPage';
+import { draftIn } from '../hooks/useDrafts';
+
+function SourceButton({ text }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="fileText" label={t('programming.asWritten')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('programming.asWritten')} onClose={() => setOpen(false)}>
+          <Text selectable tabIndex={0}>
+            {text}
+          </Text>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function Detail({ workout, navigation }) {
+  const { t } = useTranslation();
+  const start = useStartTimer();
+  const workoutId = workout.id;
+  const draft = draftIn(useLocal(EDITOR_DRAFTS), workoutId);
+  const accent = formatColors[leadFormat(workout.blocks)];
+  const startable = canStart(workout);
+  const hasClock = workout.blocks.some(isTimed);
+  const edit = () => navigation.navigate('WorkoutEditor', { workoutId });
+
+  const actions = (
+    <>
+      {workout.sourceText ? <SourceButton text={workout.sourceText} /> : null}
+      <IconButton
+        icon="share2"
+        label={t('programming.detail.share')}
+        onPress={() => navigation.navigate('Share', { workoutId })}
+      />
+      <Button compact variant="secondary" icon="pencil" label={t('common.edit')} onPress={edit} />
+    </>
+  );
+  const footer = (
+    <>
+      {!startable && (
+        <View style={layoutStyles.row}>
+          <Text variant="small" role="status" color={hasClock ? colors.bad : undefined} style={layoutStyles.fill}>
+            {t(hasClock ? 'programming.detail.fixFirst' : 'programming.detail.nothingToTime')}
+          </Text>
+          {hasClock && <Button compact variant="danger" label={t('programming.detail.fix')} onPress={edit} />}
+        </View>
+      )}
+      <View style={layoutStyles.columns}>
+        <Button
+          variant="secondary"
+          label={t('programming.detail.logResult')}
+          disabled={!hasClock}
+          onPress={() => navigation.navigate('LogResult', { workoutId })}
+        />
+        <Button
+          icon="play"
+          accent={accent}
+          label={t('programming.detail.start')}
+          disabled={!startable}
+          style={styles.start}
+          onPress={() => start(workout)}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Page actions={actions} footer={footer}>
+      <WorkoutHero workout={workout} accent={accent} />
+      {draft && (
+        <Callout tone="warning" message={t('programming.detail.unsavedEdits')}>
+          <Button compact variant="secondary" label={t('programming.detail.continueEditing')} onPress={edit} />
+        </Callout>
+      )}
+      {workout.note ? <Text>{workout.note}</Text> : null}
+      <WorkoutBlocks blocks={workout.blocks} onStartBlock={(blockId) => start(workout, { blockId })} />
+      <BoardPhoto imageUrl={workout.imageUrl} />
+      <WorkoutActions workout={workout} />
+    </Page>
+  );
+}
+
+export function WorkoutDetailScreen({ route, navigation }) {
+  const { workout, ready } = useWorkout(route.params.workoutId);
+  return workout ? (
+    <Detail key={workout.id} workout={workout} navigation={navigation} />
+  ) : (
+    <MissingPage ready={ready} />
+  );
+}
+
+const styles = StyleSheet.create({
+  start: { flexGrow: 1 },
+});

@@ -1,0 +1,133 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useDispatch } from 'react-redux';
+import { LIMITS } from '@core/limits';
+import { newWorkout } from '@core/programming/plan';
+import { blockProblems } from '@core/records/blockProblems';
+import { BoardPhoto } from '@/features/photos';
+import { newId } from '@/platform/ids';
+import { KeyboardAwareScrollView } from '@/platform/keyboard';
+import { Button, IconButton, Page, Text, TextField } from '@/shared/components';
+import { colors, layoutStyles, space } from '@/shared/theme';
+import { notify } from '@/state';
+import { BlockList } from '../components/editor/BlockList';
+import { SourceSheet } from '../components/editor/SourceSheet';
+import { WorkoutFields } from '../components/editor/WorkoutFields';
+import { MissingPage } from '../components/MissingPage';
+import { useDayParam } from '../hooks/useDayParam';
+import { useEditorDraft } from '../hooks/useEditorDraft';
+import { useTitleOf } from '../hooks/useTitleOf';
+
+const PHOTO_PX = 190;
+
+function Editor({ editor, navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const titleOf = useTitleOf();
+  const [showsSource, setShowsSource] = useState(false);
+  const { workout, stored, draft, edit } = editor;
+  const isEmpty = workout.blocks.length === 0;
+  const flagged = workout.blocks.some((block) => blockProblems(block).length > 0);
+
+  function save() {
+    // A title that the app made up follows the blocks; one that somebody wrote stays.
+    const madeUp = workout.title.trim() === '' || (stored && workout.title === titleOf(stored.blocks));
+    editor.save({ ...workout, title: madeUp ? titleOf(workout.blocks) : workout.title.trim() });
+    navigation.popTo('WorkoutDetail', { workoutId: workout.id });
+  }
+
+  function discard() {
+    navigation.goBack();
+    const action = { label: t('common.undo'), onPress: editor.discard() };
+    dispatch(notify({ message: t('programming.discarded'), action }));
+  }
+
+  const actions = (
+    <>
+      {workout.sourceText != null && (
+        <IconButton icon="fileText" label={t('programming.asWritten')} onPress={() => setShowsSource(true)} />
+      )}
+      {draft && <IconButton icon="trash" label={t('programming.discard')} onPress={discard} />}
+    </>
+  );
+  const footer = (
+    <>
+      {flagged && (
+        <Text variant="small" role="status" color={colors.bad}>
+          {t('programming.editor.flagged')}
+        </Text>
+      )}
+      <View style={layoutStyles.columns}>
+        <Button
+          variant="secondary"
+          icon="undo2"
+          label={t('common.undo')}
+          disabled={!editor.canUndo}
+          onPress={editor.undo}
+        />
+        <Button label={t('common.save')} disabled={isEmpty} style={layoutStyles.fill} onPress={save} />
+      </View>
+    </>
+  );
+
+  return (
+    <Page
+      scroll={false}
+      title={t(stored ? 'programming.editor.editTitle' : 'programming.editor.newTitle')}
+      actions={actions}
+      footer={footer}
+    >
+      <BoardPhoto imageUrl={workout.imageUrl} height={PHOTO_PX} />
+      <KeyboardAwareScrollView
+        bottomOffset={space.xl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        style={layoutStyles.fill}
+        contentContainerStyle={styles.content}
+      >
+        {!stored && workout.imageUrl ? <Text variant="small">{t('programming.editor.checkScan')}</Text> : null}
+        <WorkoutFields
+          workout={workout}
+          dayLabel={draft?.dayLabel}
+          suggestedTitle={titleOf(workout.blocks)}
+          edit={edit}
+        />
+        <BlockList workout={workout} edit={edit} />
+        <TextField
+          multiline
+          label={t('programming.editor.note')}
+          maxLength={LIMITS.pastedTextChars}
+          value={workout.note ?? ''}
+          onChangeText={(note) => edit(() => ({ note }), 'note')}
+        />
+      </KeyboardAwareScrollView>
+      {showsSource && <SourceSheet text={workout.sourceText} edit={edit} onClose={() => setShowsSource(false)} />}
+    </Page>
+  );
+}
+
+export function WorkoutEditorScreen({ route, navigation }) {
+  const { workoutId } = route.params ?? {};
+  const date = useDayParam(route.params?.date);
+  const [blank] = useState(() => (workoutId ? null : newWorkout({ date }, newId)));
+  const editor = useEditorDraft(workoutId ?? blank.id, blank);
+
+  // Once a blank has something in it, its address leads back to it after a reload.
+  const needsAddress = !workoutId && editor.draft != null;
+  useEffect(() => {
+    if (needsAddress) navigation.setParams({ workoutId: blank.id });
+  }, [needsAddress, navigation, blank]);
+
+  if (!editor.workout) return <MissingPage ready={editor.ready} />;
+  return (
+    <GestureHandlerRootView style={layoutStyles.fill}>
+      <Editor editor={editor} navigation={navigation} />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.ms, paddingBottom: space.lg },
+});

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { daysApart } from '@core/days';
+import { IconButton, Section } from '@/shared/components';
+import { layoutStyles } from '@/shared/theme';
+import { useReschedule } from '../hooks/useReschedule';
+import { WorkoutCard } from './WorkoutCard';
+
+export function MissedWorkouts({ entries, today }) {
+  const { t } = useTranslation();
+  const { move } = useReschedule();
+  if (entries.length === 0) return null;
+  return (
+    <Section title={t('today.missed')}>
+      {entries.map(({ workout, status }) => (
+        <View key={workout.id} style={layoutStyles.row}>
+          <WorkoutCard dated entry={{ workout, status }} style={layoutStyles.fill} />
+          <IconButton
+            icon="calendarPlus"
+            label={t('today.doTodayName', { title: workout.title || t('common.untitled') })}
+            onPress={() => move([workout], daysApart(workout.date, today), t('today.movedToToday'))}
+          />
+        </View>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { writeBlockHeader } from '@core/notation/write';
+import { estimateLength } from '@core/programming/length';
+import { movementsOf } from '@core/programming/outline';
+import { blockProblems } from '@core/records/blockProblems';
+import { isTimed, leadFormat } from '@core/records/formats';
+import { Badge, Card, Disc, Icon, Text } from '@/shared/components';
+import { formatDay } from '@/shared/copy/dates';
+import { colors, formatColors, layoutStyles, radii, space } from '@/shared/theme';
+
+const BLOCKS_PREVIEWED = 4;
+const STATUS_LOOKS = {
+  done: { icon: 'check', color: colors.good },
+  missed: { icon: 'x', color: colors.warn },
+};
+
+function BlockPreviews({ blocks }) {
+  const { t } = useTranslation();
+  const hidden = blocks.length - BLOCKS_PREVIEWED;
+  return (
+    <View style={styles.previews}>
+      {blocks.slice(0, BLOCKS_PREVIEWED).map((block) => (
+        <View key={block.id} style={layoutStyles.columns}>
+          <View style={[styles.rule, { backgroundColor: formatColors[block.format] }]} />
+          <View style={layoutStyles.fill}>
+            <Text variant="figureSmall" color={formatColors[block.format]} numberOfLines={1}>
+              {writeBlockHeader(block)}
+            </Text>
+            <Text variant="small" numberOfLines={2}>
+              {movementsOf([block]).join(' · ')}
+            </Text>
+          </View>
+        </View>
+      ))}
+      {hidden > 0 && <Text variant="caption">{t('today.moreBlocks', { count: hidden })}</Text>}
+    </View>
+  );
+}
+
+function Facts({ workout, status }) {
+  const { t } = useTranslation();
+  const length = estimateLength(workout.blocks);
+  const flagged = workout.blocks.some((block) => blockProblems(block).length > 0);
+  return (
+    <View style={layoutStyles.wrap}>
+      {STATUS_LOOKS[status] && <Badge label={t(`today.status.${status}`)} {...STATUS_LOOKS[status]} />}
+      {flagged && <Badge label={t('today.needsFix')} icon="circleAlert" color={colors.bad} />}
+      {length && <Text variant="small">{t(length.exact ? 'today.minutes' : 'today.aboutMinutes', length)}</Text>}
+    </View>
+  );
+}
+
+/** A planned workout, which opens its Detail. `large` previews the blocks; `dated` leads with its weekday. */
+export function WorkoutCard({ entry: { workout, status }, large, dated, style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const accent = formatColors[leadFormat(workout.blocks)];
+  const timed = workout.blocks.filter(isTimed);
+  return (
+    <Card
+      accent={status === 'planned' ? accent : null}
+      style={[!large && styles.small, style]}
+      onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
+    >
+      <View style={styles.top}>
+        {dated && <Disc label={formatDay(workout.date, 'weekdayShort')} color={accent} size={48} />}
+        <View style={styles.words}>
+          <Text variant={large ? 'title' : 'strong'} numberOfLines={2}>
+            {workout.title || t('common.untitled')}
+          </Text>
+          {!large && timed.length > 0 && (
+            <Text variant="small" numberOfLines={1}>
+              {movementsOf(timed).join(' · ')}
+            </Text>
+          )}
+          <Facts workout={workout} status={status} />
+        </View>
+        <Icon name="chevronRight" size={18} color={colors.muted} />
+      </View>
+      {large && timed.length > 0 && <BlockPreviews blocks={timed} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  small: { padding: space.ms },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  words: { flex: 1, gap: 2 },
+  previews: { gap: space.ms, paddingTop: space.xs },
+  rule: { width: 3, borderRadius: radii.round },
+});
