@@ -50,6 +50,7 @@ function scoreRecord({ summary, result, index, before }) {
     value: scoreValue(asResult(result)),
     previous: before.capped ? null : scoreValue(asResult(before)),
     key: result.key,
+    resultIndex: index,
     result: asResult(result),
     previousResult: asResult(before),
   });
@@ -79,6 +80,17 @@ export function liftHistoryOn(pages, athlete) {
 /** Every PR in some summaries, worked out afresh. */
 export const personalRecords = (summaries, athlete = {}) =>
   recordsOn(createLedger()([summaries], athlete.movementMap), athlete);
+
+/** The PRs that were set in some work, which a filter may have narrowed. */
+export function recordsIn(work, records) {
+  const bySession = new Map(work.map((each) => [each.session.id, each]));
+  return records.filter(({ sessionId, movement, resultIndex }) => {
+    const { session, rows = [] } = bySession.get(sessionId) ?? {};
+    return rows.some((row) =>
+      resultIndex == null ? row.movement === movement : row.result === session.blockResults[resultIndex],
+    );
+  });
+}
 
 /** Every attempt at one prescription, newest first. */
 export function attemptsAt(key, summaries) {

@@ -1,1 +1,1 @@
-export {};
+export { RecordRow } from './components/RecordRow';

@@ -1,10 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { prescriptionKey } from '@core/scores/index';
 import { attemptsAt, createLedger, liftHistoryOn, recordsOn } from '@core/statistics/index';
-import { useAthlete, useSessionIndex } from '@/state';
+import { useAccount, useAthlete, useSessionIndex } from '../hooks';
+import { loadIndex } from '../records';
+import { selectIndex } from '../selectors';
 
-const NO_MONTHS = {};
 // Only the newest answer is worth keeping, and every screen shares it.
 const LATEST_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
@@ -12,27 +14,25 @@ const readLedger = createLedger();
 
 const pagesOf = createSelector(
   [(byMonth) => byMonth, (_, athlete) => athlete.movementMap],
-  (byMonth, movementMap) =>
-    readLedger(
-      Object.keys(byMonth)
-        .sort()
-        .map((month) => byMonth[month]),
-      movementMap,
-    ),
+  (byMonth, movementMap) => readLedger(Object.values(byMonth), movementMap),
   LATEST_ONLY,
 );
 const recordsOf = createSelector([pagesOf, (_, athlete) => athlete], recordsOn, LATEST_ONLY);
 const liftsOf = createSelector([pagesOf, (_, athlete) => athlete], liftHistoryOn, LATEST_ONLY);
 
-// Half a history would show PRs that the other half takes away, so nothing shows until all of it is there.
-function useHistory(select) {
-  const { ready, byMonth } = useSessionIndex();
-  return [ready, select(ready ? byMonth : NO_MONTHS, useAthlete())];
+function useHistory(select, wanted = true) {
+  const dispatch = useDispatch();
+  const { userId } = useAccount();
+  useEffect(() => {
+    if (wanted) dispatch(loadIndex('session'));
+  }, [dispatch, wanted, userId]);
+  const { ready, byMonth } = useSelector((state) => selectIndex(state, 'session'));
+  return [ready, select(byMonth, useAthlete())];
 }
 
-/** Every PR, oldest first. */
-export function usePersonalRecords() {
-  const [ready, records] = useHistory(recordsOf);
+/** Every PR, oldest first. Until it is `wanted`, history is left unread so that a screen's own reads go first. */
+export function usePersonalRecords({ wanted } = {}) {
+  const [ready, records] = useHistory(recordsOf, wanted);
   return { ready, records };
 }
 

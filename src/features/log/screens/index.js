@@ -1,1 +1,2 @@
-export {};
+export { HistorySearchScreen } from './HistorySearchScreen';
+export { LogScreen } from './LogScreen';

@@ -1,1 +1,1 @@
-export {};
+export { ProgressScreen } from './ProgressScreen';

@@ -1,0 +1,25 @@
+import { leadFormat } from '../records/formats.js';
+import { isFinished } from './sessionResults.js';
+
+/** The format that colours some work, by the rule that colours a workout. */
+export const accentFormat = (work) => leadFormat(work.flatMap(({ rows }) => rows));
+
+/** The workouts that none of these sessions has done. */
+export function stillPlanned(workouts, sessions) {
+  const done = new Set(sessions.filter(isFinished).map((session) => session.workoutId));
+  return workouts.filter((workout) => !done.has(workout.id));
+}
+
+/** `{ sessions, formats, records, planned }` for each day that has any of them. */
+export function dayMarks({ work, records, planned }) {
+  const marks = {};
+  const markOf = (day) => (marks[day] ??= { sessions: 0, formats: [], records: 0, planned: 0 });
+  for (const { session, rows } of work) {
+    const mark = markOf(session.day);
+    mark.sessions += 1;
+    mark.formats = [...new Set([...mark.formats, ...rows.map((row) => row.format)])];
+  }
+  for (const record of records) markOf(record.date).records += 1;
+  for (const workout of planned) markOf(workout.date).planned += 1;
+  return marks;
+}

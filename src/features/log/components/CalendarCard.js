@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FORMATS } from '@core/records/formats';
+import { Icon, IconButton, Tappable, Text } from '@/shared/components';
+import { colors, sizes, space, surfaceStyles } from '@/shared/theme';
+import { useSwipe } from '../hooks/useSwipe';
+import { nameOfRange } from '../services/words';
+import { DayGrid } from './DayGrid';
+import { markStyles } from './DayTile';
+
+/** Names the marks that are on show, so that colour is never the only signal. */
+function MarkKey({ marks }) {
+  const { t } = useTranslation();
+  const days = Object.values(marks);
+  const entries = [
+    ...FORMATS.filter((format) => days.some((day) => day.formats.includes(format))).map((format) => [
+      format,
+      t(`common.formats.${format}`),
+    ]),
+    days.some((day) => day.records > 0) && ['record', t('log.record')],
+    days.some((day) => day.planned > 0) && ['planned', t('log.planned')],
+  ].filter(Boolean);
+  return (
+    <View aria-hidden style={styles.key}>
+      {entries.map(([mark, label]) => (
+        <View key={mark} style={styles.entry}>
+          <View style={markStyles[mark]} />
+          <Text variant="caption">{label}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function CalendarCard({ range, marks, today, weekStart, onStep, onJump, onDayPress }) {
+  const { t } = useTranslation();
+  const swipe = useSwipe(onStep);
+  const { title, detail } = nameOfRange(range, today, t);
+  return (
+    <View style={[surfaceStyles.card, styles.card]} {...swipe}>
+      <View style={styles.header}>
+        <IconButton plain icon="chevronLeft" label={t(`log.previous.${range.scale}`)} onPress={() => onStep(-1)} />
+        <Tappable
+          label={t('log.jump.open', { range: detail ? `${title} ${detail}` : title })}
+          aria-live="polite"
+          onPress={onJump}
+          style={styles.title}
+        >
+          <View style={styles.entry}>
+            <Text variant="heading" centered style={styles.words}>
+              {title}
+            </Text>
+            <Icon name="chevronDown" size={16} color={colors.muted} />
+          </View>
+          {detail && <Text variant="caption">{detail}</Text>}
+        </Tappable>
+        <IconButton plain icon="chevronRight" label={t(`log.next.${range.scale}`)} onPress={() => onStep(1)} />
+      </View>
+      <DayGrid range={range} marks={marks} today={today} weekStart={weekStart} onDayPress={onDayPress} />
+      <MarkKey marks={marks} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Dragging across the days is a swipe, and must not select their numbers.
+  card: { gap: space.sm, padding: space.sm, paddingTop: space.xs, userSelect: 'none' },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: sizes.target },
+  words: { flexShrink: 1 },
+  key: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.ms,
+    rowGap: 2,
+    minHeight: 16,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+});

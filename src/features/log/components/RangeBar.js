@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { holds } from '@core/statistics/index';
+import { IconButton, Segmented, Tappable, Text } from '@/shared/components';
+import { colors, layoutStyles, radii, sizes, surfaceStyles, tintedSurface } from '@/shared/theme';
+
+const SCALES = ['week', 'month'];
+
+/** Week or month, the way back to today, and the filter. */
+export function RangeBar({ range, today, filtering, onScale, onToday, onFilter }) {
+  const { t } = useTranslation();
+  return (
+    <View style={layoutStyles.row}>
+      <Segmented
+        label={t('log.scale')}
+        options={SCALES.map((value) => ({ value, label: t(`log.scales.${value}`) }))}
+        value={range.scale}
+        onChange={onScale}
+        style={layoutStyles.fill}
+      />
+      <Tappable
+        label={t('log.backToToday')}
+        disabled={holds(range, today)}
+        onPress={onToday}
+        style={[surfaceStyles.card, styles.round]}
+      >
+        <View aria-hidden style={styles.leaf}>
+          <Text variant="caption" color={colors.text} maxFontSizeMultiplier={1}>
+            {Number(today.slice(8))}
+          </Text>
+        </View>
+      </Tappable>
+      <IconButton
+        icon="funnel"
+        color={filtering ? colors.brand : undefined}
+        style={filtering && tintedSurface(colors.brand)}
+        label={t('log.filter.title')}
+        onPress={onFilter}
+      />
+    </View>
+  );
+}
+
+const centered = { alignItems: 'center', justifyContent: 'center' };
+
+const styles = StyleSheet.create({
+  round: { ...centered, width: sizes.target, height: sizes.target, borderRadius: radii.round },
+  // Today's leaf of a desk calendar, as calendar apps draw this button.
+  leaf: {
+    ...centered,
+    width: 23,
+    height: 23,
+    borderWidth: 2,
+    borderTopWidth: 5,
+    borderRadius: 5,
+    borderColor: colors.text,
+  },
+});

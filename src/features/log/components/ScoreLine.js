@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatScore } from '@core/scores/index';
+import { Text } from '@/shared/components';
+import { formatColors, layoutStyles } from '@/shared/theme';
+import { listMovements } from '../services/words';
+
+/** One scored block: its format and movements, and its score. RX says nothing about a lift, so a lift leaves it out. */
+export function ScoreLine({ format, movements, result, unit }) {
+  const { t } = useTranslation();
+  return (
+    <View style={layoutStyles.spread}>
+      <View style={layoutStyles.fill}>
+        <Text variant="label" color={formatColors[format]}>
+          {t(`common.formats.${format}`)}
+        </Text>
+        {movements.length > 0 && (
+          <Text variant="small" numberOfLines={2}>
+            {listMovements(movements)}
+          </Text>
+        )}
+      </View>
+      <View style={styles.score}>
+        <Text variant="figureSmall" style={styles.figure}>
+          {formatScore(result, unit)}
+        </Text>
+        {(result.scoreType !== 'load' || !result.rx) && (
+          <Text variant="caption">{t(result.rx ? 'log.rx' : 'log.scaled')}</Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { alignItems: 'flex-end', maxWidth: '50%' },
+  figure: { textAlign: 'right' },
+});

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { formatNumber } from '@core/numbers';
+import { formatScore } from '@core/scores/index';
+import { asResult, standingOf } from '@core/statistics/index';
+import { Card, FigureStrip, Section, Text } from '@/shared/components';
+import { nameOfDay } from '@/shared/copy/dates';
+import { colors, layoutStyles, space } from '@/shared/theme';
+import { ScoreLine } from './ScoreLine';
+
+const FIRST_HITS = 5;
+
+const nameOf = ({ summary, result }, t) => result.title ?? summary.title ?? t('common.untitled');
+
+/** "When did I last do it, and how fast?", answered for the newest hit. */
+function Answer({ hits, athlete, today }) {
+  const { t } = useTranslation();
+  const { last, best, count } = standingOf(hits, athlete);
+  const figureOf = ({ summary, result }) => ({
+    value: formatScore(asResult(result), athlete.unit),
+    note: [nameOfDay(summary.day, today), !result.rx && t('log.scaled')].filter(Boolean).join(' · '),
+  });
+  return (
+    <Section title={nameOf(last, t)}>
+      <FigureStrip
+        figures={[
+          { label: t('log.search.last'), ...figureOf(last) },
+          { label: t('log.search.best'), ...figureOf(best), color: colors.record },
+          { label: t('log.search.attempts'), value: formatNumber(count) },
+        ]}
+      />
+    </Section>
+  );
+}
+
+const Hit = memo(function Hit({ summary, result, unit, today }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('SessionReview', { sessionId: summary.id })}>
+      <View style={layoutStyles.spread}>
+        <Text variant="strong" numberOfLines={2} style={layoutStyles.fill}>
+          {nameOf({ summary, result }, t)}
+        </Text>
+        <Text variant="small">{nameOfDay(summary.day, today)}</Text>
+      </View>
+      <ScoreLine format={result.format} movements={result.movements ?? []} result={asResult(result)} unit={unit} />
+    </Card>
+  );
+});
+
+export const SearchHits = memo(function SearchHits({ hits, athlete, today }) {
+  const { t } = useTranslation();
+  return (
+    <FlatList
+      data={hits}
+      keyExtractor={({ summary, result }) => `${summary.id} ${summary.results.indexOf(result)}`}
+      renderItem={({ item }) => <Hit {...item} unit={athlete.unit} today={today} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <Answer hits={hits} athlete={athlete} today={today} />
+          <Section title={t('log.search.found', { count: hits.length })} />
+        </View>
+      }
+      initialNumToRender={FIRST_HITS}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.list}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { gap: space.md },
+  list: { gap: space.sm, paddingBottom: space.lg },
+});

@@ -1,0 +1,31 @@
+import { useCallback, useMemo, useState } from 'react';
+import { shiftDay } from '@core/days';
+import { holds, rangeAround, shiftRange } from '@core/statistics/index';
+
+const MIDWEEK_DAYS = 3;
+
+/** The day that stands for a range when the scale changes. Null means today, whichever day that becomes. */
+const anchorIn = (range, today) => (holds(range, today) ? null : shiftDay(range.from, MIDWEEK_DAYS));
+
+/** The week or month on show, and the ways to move it. */
+export function useChosenRange(today, weekStart) {
+  const [{ scale, anchor }, setChoice] = useState({ scale: 'week', anchor: null });
+  const range = useMemo(() => rangeAround(anchor ?? today, scale, weekStart), [anchor, today, scale, weekStart]);
+
+  const step = useCallback(
+    (count) =>
+      setChoice((choice) => {
+        const current = rangeAround(choice.anchor ?? today, choice.scale, weekStart);
+        return { ...choice, anchor: anchorIn(shiftRange(current, count), today) };
+      }),
+    [today, weekStart],
+  );
+
+  return {
+    range,
+    step,
+    setScale: (next) => setChoice({ scale: next, anchor }),
+    showToday: () => setChoice({ scale, anchor: null }),
+    showMonth: (month) => setChoice({ scale: 'month', anchor: anchorIn(rangeAround(`${month}-01`, 'month'), today) }),
+  };
+}

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import {
+  comparedRange,
+  dayMarks,
+  isFiltering,
+  recordsIn,
+  stillPlanned,
+  totalsOf,
+  workBetween,
+  workIn,
+} from '@core/statistics/index';
+import { useAthlete, useSessionsBetween, useWorkoutsBetween } from '@/state';
+import { usePersonalRecords } from '@/state/history';
+
+/** All that the log shows of a range. The figures read only the range's own months and the range before. */
+export function useRangeLog(range, filter, today) {
+  const { movementMap } = useAthlete();
+  const compared = useMemo(() => comparedRange(range, today), [range, today]);
+  const { sessions, ready: sessionsReady } = useSessionsBetween(compared.from, range.to);
+  const { workouts, ready: workoutsReady } = useWorkoutsBetween(range.from, range.to);
+  const ready = sessionsReady && workoutsReady;
+  const { records: everyRecord } = usePersonalRecords({ wanted: ready });
+
+  const figures = useMemo(() => {
+    const both = workIn(sessions, { movementMap, filter });
+    const work = workBetween(both, range);
+    const planned = isFiltering(filter) ? [] : stillPlanned(workouts, sessions);
+    return { work, planned, totals: totalsOf(work), totalsBefore: totalsOf(workBetween(both, compared)) };
+  }, [sessions, workouts, movementMap, filter, range, compared]);
+
+  return useMemo(() => {
+    const records = recordsIn(figures.work, everyRecord);
+    return { ...figures, ready, range, compared, filter, sessions, records, marks: dayMarks({ ...figures, records }) };
+  }, [figures, everyRecord, ready, range, compared, filter, sessions]);
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { LIMITS } from '@core/limits';
+import { movementLabel } from '@core/movements/index';
+import { frequentNames } from '@core/statistics/index';
+import { Chip, Empty, Loading, Page, Section, TextField } from '@/shared/components';
+import { useToday } from '@/shared/hooks/useToday';
+import { layoutStyles } from '@/shared/theme';
+import { useAthlete } from '@/state';
+import { SearchHits } from '../components/SearchHits';
+import { useHistorySearch } from '../hooks/useHistorySearch';
+
+const SUGGESTIONS = 10;
+
+function Suggestions({ summaries, onPick }) {
+  const { t } = useTranslation();
+  const names = frequentNames(summaries, SUGGESTIONS);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      {names.length > 0 && (
+        <Section title={t('log.search.often')}>
+          <View style={layoutStyles.wrap}>
+            {names.map((name) => (
+              <Chip key={name} label={movementLabel(name)} onPress={() => onPick(name)} />
+            ))}
+          </View>
+        </Section>
+      )}
+      <Empty icon="search" title={t('log.search.hintTitle')} detail={t('log.search.hint')} />
+    </ScrollView>
+  );
+}
+
+export function HistorySearchScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const athlete = useAthlete();
+  const [text, setText] = useState('');
+  const { ready, summaries, query, hits } = useHistorySearch(text);
+
+  function body() {
+    if (!ready) return <Loading />;
+    if (query === '') return <Suggestions summaries={summaries} onPick={setText} />;
+    if (hits.length > 0) return <SearchHits hits={hits} athlete={athlete} today={today} />;
+    return <Empty title={t('log.search.nothing', { query })} detail={t('log.search.nothingDetail')} />;
+  }
+
+  return (
+    <Page scroll={false} title={t('log.search.title')}>
+      <TextField
+        autoFocus
+        label={t('log.search.field')}
+        placeholder={t('log.search.placeholder')}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        clearButtonMode="while-editing"
+        maxLength={LIMITS.titleChars}
+        value={text}
+        onChangeText={setText}
+      />
+      {body()}
+    </Page>
+  );
+}

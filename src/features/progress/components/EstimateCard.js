@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shiftDay } from '@core/days';
+import { movementLabel } from '@core/movements/index';
+import { formatEstimate } from '@core/statistics/index';
+import { fromKg } from '@core/units';
+import { describeSet } from '@/shared/charts/recordWords';
+import { TrendLine } from '@/shared/charts/TrendLine';
+import { Card, Empty, Segmented, Text } from '@/shared/components';
+import { nameOfDay } from '@/shared/copy/dates';
+import { formatColors } from '@/shared/theme';
+
+const PERIOD_DAYS = { quarter: 91, year: 365, all: null };
+
+const bestOf = (efforts) => efforts.reduce((best, effort) => (effort.estimateKg > best.estimateKg ? effort : best));
+
+/** One lift's best e1RM, and its graph. `efforts` is the lift's history and `records` are its PRs. */
+export function EstimateCard({ movement, efforts, records, unit, today }) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState('all');
+  const since = PERIOD_DAYS[period] == null ? '' : shiftDay(today, -PERIOD_DAYS[period]);
+  const shown = efforts.filter((effort) => effort.day >= since);
+  const recordSessions = new Set(records.filter(({ kind }) => kind === 'e1rm').map(({ sessionId }) => sessionId));
+  const best = bestOf(efforts);
+  const estimateOf = (effort) => formatEstimate(effort.estimateKg, unit);
+  return (
+    <Card>
+      <View>
+        <Text variant="label">{t('progress.bestEstimate')}</Text>
+        <Text variant="figureLarge" maxFontSizeMultiplier={1.2}>
+          {estimateOf(best)}
+        </Text>
+        <Text variant="small">
+          {t('progress.bestFrom', { set: describeSet(best.set, unit), day: nameOfDay(best.day, today) })}
+        </Text>
+      </View>
+      {shown.length === 0 ? (
+        <Empty title={t('progress.nothingInPeriod')} />
+      ) : (
+        <TrendLine
+          color={formatColors.strength}
+          points={shown.map(({ day, estimateKg, sessionId }) => ({
+            day,
+            value: fromKg(estimateKg, unit),
+            marked: recordSessions.has(sessionId),
+          }))}
+          label={t('progress.graph', {
+            name: movementLabel(movement),
+            first: estimateOf(shown[0]),
+            last: estimateOf(shown.at(-1)),
+            best: estimateOf(bestOf(shown)),
+          })}
+        />
+      )}
+      <Text variant="caption">{t('progress.graphKey', { unit })}</Text>
+      <Segmented
+        label={t('progress.period')}
+        options={Object.keys(PERIOD_DAYS).map((value) => ({ value, label: t(`progress.periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { movementLabel } from '@core/movements/index';
+import { Icon, Row } from '@/shared/components';
+import { MovementPicker } from '@/shared/inputs';
+import { colors } from '@/shared/theme';
+
+export function LiftChoice({ movement, sessionCount, names, onChange }) {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(false);
+  const pick = (name) => {
+    setPicking(false);
+    onChange(name);
+  };
+  return (
+    <>
+      <Row
+        icon="dumbbell"
+        label={t('progress.movementNamed', { name: movementLabel(movement) })}
+        title={movementLabel(movement)}
+        detail={t('progress.sessions', { count: sessionCount })}
+        trailing={<Icon name="chevronDown" color={colors.muted} />}
+        onPress={() => setPicking(true)}
+      />
+      {picking && <MovementPicker names={names} onPick={pick} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { movementKey } from '@core/movements/index';
+import { Button, Empty, Loading, Page, Section, Segmented, Text } from '@/shared/components';
+import { useToday } from '@/shared/hooks/useToday';
+import { space } from '@/shared/theme';
+import { useAthlete } from '@/state';
+import { useLiftHistory, usePersonalRecords } from '@/state/history';
+import { EstimateCard } from '../components/EstimateCard';
+import { LiftChoice } from '../components/LiftChoice';
+import { RecordRow } from '../components/RecordRow';
+
+const FIRST_ROWS = 4;
+
+export function ProgressScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { unit, movementMap } = useAthlete();
+  const { ready, lifts } = useLiftHistory();
+  const { records } = usePersonalRecords();
+  const [scope, setScope] = useState(null);
+
+  const names = useMemo(() => [...lifts.keys()].sort((a, b) => lifts.get(b).length - lifts.get(a).length), [lifts]);
+  const asked = route.params?.movement && movementKey(route.params.movement, movementMap);
+  const movement = lifts.has(asked) ? asked : names[0];
+  const newestFirst = useMemo(() => [...records].reverse(), [records]);
+  const ofLift = useMemo(
+    () => newestFirst.filter((record) => record.set && record.movement === movement),
+    [newestFirst, movement],
+  );
+  // Whoever chose a lift wants its PRs; until then the list has them all, workouts included.
+  const listed = scope ?? (movement && movement === asked ? 'lift' : 'all');
+
+  const header = (
+    <View style={styles.header}>
+      {movement ? (
+        <>
+          <LiftChoice
+            movement={movement}
+            sessionCount={lifts.get(movement).length}
+            names={names}
+            onChange={(name) => navigation.setParams({ movement: name })}
+          />
+          <EstimateCard movement={movement} efforts={lifts.get(movement)} records={ofLift} unit={unit} today={today} />
+        </>
+      ) : (
+        <Empty icon="chartLine" title={t('progress.emptyTitle')} detail={t('progress.emptyDetail')}>
+          <Button icon="plus" label={t('progress.logResult')} onPress={() => navigation.navigate('LogResult')} />
+        </Empty>
+      )}
+      <Section title={t('progress.records')}>
+        {movement && (
+          <Segmented
+            label={t('progress.recordScope')}
+            options={['all', 'lift'].map((value) => ({ value, label: t(`progress.${value}Records`) }))}
+            value={listed}
+            onChange={setScope}
+          />
+        )}
+      </Section>
+    </View>
+  );
+
+  return (
+    <Page root scroll={false} title={t('progress.title')}>
+      {ready ? (
+        <FlatList
+          data={movement && listed === 'lift' ? ofLift : newestFirst}
+          renderItem={({ item }) => <RecordRow record={item} unit={unit} today={today} />}
+          ListHeaderComponent={header}
+          ListEmptyComponent={<Text variant="small">{t('progress.noRecords')}</Text>}
+          initialNumToRender={FIRST_ROWS}
+          windowSize={5}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md },
+  list: { gap: space.sm, paddingBottom: space.lg },
+});
