@@ -1,0 +1,1 @@
+export { parseWorkoutText } from './notation/index.js';

@@ -1,0 +1,56 @@
+// A draft is a block being read: the clock phrases, lines and notes gathered so far.
+import { findMovement } from '../../movements/index.js';
+import { hasAmount } from '../lines/readLine.js';
+
+export const newDraft = (section, more) => ({ section, clock: {}, lines: [], notes: [], rows: new Set(), ...more });
+
+export const isLift = (line) => line.movement != null && findMovement(line.movement)?.loadable === true;
+export const isBare = (line) => !hasAmount(line) && line.sets == null;
+
+/** True for phrases that begin a block, where a cap or a team size only adds to one. */
+export const opensBlock = (clock) =>
+  ['format', 'every', 'work', 'rounds', 'count', 'repScheme', 'ladder', 'window'].some((field) => clock[field] != null);
+
+export const isPaced = ({ clock }) =>
+  clock.format === 'emom' || clock.format === 'tabata' || clock.every != null || clock.work != null;
+
+export const isClocked = (draft) => isPaced(draft) || ['amrap', 'deathby'].includes(draft.clock.format);
+
+/** A block whose lines need no amounts of their own. */
+export const takesBareLines = (draft) =>
+  isPaced(draft) || draft.clock.format === 'deathby' || draft.clock.repScheme != null || draft.clock.ladder != null;
+
+/** The draft holds a movement's name and nothing to do with it yet, as in "Back squat" above "5 × 5". */
+export const hasOnlySubject = (draft) => draft.lines.length === 1 && draft.lines[0].subject === true;
+
+export const isStrengthWork = (draft) =>
+  draft.clock.format === 'strength' ||
+  draft.lines.some((line) => line.sets != null || line.building || line.subject || (line.scheme && isLift(line)));
+
+/** Two headers that can't describe one block. */
+export function clashes(clock, next) {
+  if (['every', 'work', 'repScheme'].some((field) => clock[field] && next[field])) return true;
+  if (!clock.format || !next.format) return false;
+  if (clock.format === next.format) return clock.total != null && next.total != null;
+  const formats = [clock.format, next.format];
+  return !formats.includes('emom') && (clock.total != null) === (clock.format === 'amrap');
+}
+
+const FORMAT_RANK = ['strength', 'fortime', 'amrap', 'emom', 'tabata', 'deathby'];
+
+/** Adds a header's phrases. What was said first stands, but a format that sets the pace outranks one that doesn't. */
+export function mergeClock(draft, next) {
+  const [format] = [draft.clock.format, next.format]
+    .filter(Boolean)
+    .sort((a, b) => FORMAT_RANK.indexOf(b) - FORMAT_RANK.indexOf(a));
+  const lost = Object.keys(next).some(
+    (field) =>
+      field !== 'format' &&
+      field !== 'inSets' &&
+      field in draft.clock &&
+      JSON.stringify(draft.clock[field]) !== JSON.stringify(next[field]),
+  );
+  const timed = [draft.clock.format, next.format].includes('fortime') && { forTime: true };
+  draft.clock = { ...next, ...draft.clock, ...timed, ...(format && { format }) };
+  return { lost };
+}

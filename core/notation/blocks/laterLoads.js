@@ -1,0 +1,75 @@
+// Puts a load that was written below its lines on the lines that it is for.
+import { findMovement } from '../../movements/index.js';
+import { singular, wordsOf } from '../../movements/spelling.js';
+import { REST } from '../../records/formats.js';
+import { hasLoad, mayBeLoaded } from '../lines/readLine.js';
+import { isLift } from './draft.js';
+
+const EQUIPMENT = {
+  bar: 'barbell',
+  barbell: 'barbell',
+  dumbbell: 'dumbbell',
+  kettlebell: 'kettlebell',
+  ball: 'medicineBall',
+  sandbag: 'sandbag',
+  sled: 'sled',
+};
+
+const equipmentOf = (line) => findMovement(line.movement)?.equipment;
+
+function linesFor(words, lines) {
+  const stems = words.map(singular);
+  const lifts = lines.filter(isLift);
+  const equipment = stems.filter((word) => Object.hasOwn(EQUIPMENT, word)).map((word) => EQUIPMENT[word]);
+  const loadable = lines.filter((line) => line.movement !== REST && mayBeLoaded(line.movement));
+  const named = loadable.filter((line) =>
+    wordsOf(line.movement).some((word) => stems.includes(singular(word)) && !Object.hasOwn(EQUIPMENT, word)),
+  );
+  if (named.length > 0) return named;
+  if (equipment.length > 0) {
+    const using = lifts.filter((line) => equipment.includes(equipmentOf(line)));
+    return using.length > 0 ? using : lifts.filter((line) => equipmentOf(line) === 'barbell');
+  }
+  if (words.length > 0) return [];
+  // A load that names nothing is the barbell's, or that of the only kind of weight in use.
+  const barbell = lifts.filter((line) => equipmentOf(line) === 'barbell');
+  if (barbell.length > 0) return barbell;
+  const unloaded = lifts.filter((line) => !hasLoad(line) || line.loadedLater);
+  if (lifts.length === 0) return loadable.filter((line) => /lunge|step/.test(line.movement));
+  return new Set(unloaded.map(equipmentOf)).size === 1 ? unloaded : [];
+}
+
+/** The drafts since the last heading. */
+const sectionOf = (drafts) =>
+  drafts.slice(
+    Math.max(
+      0,
+      drafts.findLastIndex((draft) => draft.headed),
+    ),
+  );
+
+export function applyLoads(drafts, loads) {
+  const lines = sectionOf(drafts.slice(-10)).flatMap((draft) => draft.lines.slice(-100));
+  for (const { side, words, fields, converted } of loads) {
+    if (converted && lines.some(hasLoad)) continue;
+    for (const line of linesFor(words, lines)) {
+      if (side === 'second' && (!hasLoad(line) || line.loadedLater)) line.secondKg ??= fields.loadKg;
+      if (hasLoad(line) && !(side === 'first' && line.loadedLater === 'second')) continue;
+      Object.assign(
+        line,
+        fields,
+        { loadedLater: side ?? 'first' },
+        fields.alt && { alt: { ...line.alt, ...fields.alt } },
+      );
+    }
+  }
+  for (const line of lines)
+    if (line.loadedLater === 'first' && line.secondKg != null) line.alt = { ...line.alt, loadKg: line.secondKg };
+}
+
+/** "@ 70%" on a row of its own is for the lifts above it. False where there is none. */
+export function shareLoad(draft, { movement, note, alt, ...load }) {
+  const lifts = draft.lines.filter((line) => (isLift(line) || line.subject) && !hasLoad(line));
+  for (const line of lifts) Object.assign(line, load, alt && { alt: { ...line.alt, ...alt } });
+  return lifts.length > 0;
+}

@@ -1,0 +1,142 @@
+// A draft's clock phrases as a format and its fields. Times are still as read: `{ raw, sec }` or `{ raw, reason }`.
+import { findMovement } from '../../movements/index.js';
+import { REST } from '../../records/formats.js';
+import { isLift, isPaced } from './draft.js';
+
+const MINUTE = { raw: '1:00', sec: 60 };
+const TABATA = { workSec: { raw: '20', sec: 20 }, restSec: { raw: '10', sec: 10 }, rounds: 8 };
+const LONGEST_STATION_SEC = 90;
+/** "E3MOM × 18" would last longer than a class, so there 18 is minutes. */
+const LONGEST_LIKELY_EMOM_SEC = 45 * 60;
+
+const isCardio = (line) => findMovement(line.movement)?.modality === 'cardio';
+
+function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
+  const { format, every, work, total, rest, inSets, ladder } = draft.clock;
+  const rounds = draft.clock.rounds ?? draft.clock.count;
+  const working = lines.filter((line) => line.movement !== REST);
+  const oneMovement = new Set(working.map((line) => line.movement)).size === 1;
+  if (format === 'tabata' || format === 'deathby') return format;
+  if (work) return 'intervals';
+  if (every && sets != null && rounds == null && !total && format !== 'emom' && working.every(isLift))
+    return 'strength';
+  if (format === 'amrap' && total && !every) return rounds > 1 ? 'intervals' : 'amrap';
+  if (every || format === 'emom') return 'emom';
+  if (format) return format;
+  if (working.some((line) => line.building)) return 'strength';
+  const lifting =
+    working.every(isLift) &&
+    (sets != null ||
+      inSets ||
+      writtenOut ||
+      working.some((line) => line.pctLow != null) ||
+      (oneMovement && (repScheme || draft.lines[0]?.subject)));
+  if (lifting && !draft.linked) return 'strength';
+  if (total && rounds > 1 && (rest || draft.clock.window || draft.clock.count)) return 'intervals';
+  if (
+    total &&
+    rounds == null &&
+    !repScheme &&
+    (ladder || draft.clock.window || working.length > 1 || working.some((line) => line.max))
+  )
+    return 'amrap';
+  const inGym = inSets || sets != null || draft.section === 'strength' || draft.superset;
+  return inGym && !working.some(isCardio) && !draft.linked ? 'strength' : 'fortime';
+}
+
+/** How many intervals fit a length, or the length as read where that is no possible time or holds none. */
+function intervalsIn(total, eachSec, lastRestSec = 0) {
+  if (total.reason) return total;
+  if (!(eachSec > 0)) return null;
+  const count = Math.floor((total.sec + lastRestSec) / eachSec);
+  return count >= 1 ? count : { raw: total.raw, reason: 'tooShort' };
+}
+
+function emomClock({ clock, turns }, { lines, sets, repScheme, writtenOut }) {
+  const every = clock.every ?? MINUTE;
+  const cycle = turns > 1 ? turns : clock.rotate ? lines.length : 1;
+  const countIsMinutes =
+    clock.format === 'emom' &&
+    clock.count * every.sec > LONGEST_LIKELY_EMOM_SEC &&
+    (clock.count * 60) % every.sec === 0;
+  const total = clock.total ?? (countIsMinutes ? { sec: clock.count * 60 } : null);
+  const stated = clock.count ?? clock.rounds ?? sets;
+  // "4 rounds" of three stations is twelve intervals, where "× 12" has counted them already.
+  const counted =
+    stated != null && (clock.count == null || stated < cycle) && !(stated % cycle === 0 && stated >= cycle * 3)
+      ? stated * cycle
+      : stated;
+  const listed = writtenOut ? lines.length : repScheme?.length;
+  const rounds = total
+    ? intervalsIn(total, every.sec)
+    : writtenOut
+      ? listed
+      : (counted ?? listed ?? (clock.cap && intervalsIn(clock.cap, every.sec)));
+  return {
+    everySec: every,
+    rounds,
+    capSec: clock.cap,
+    restSec: clock.rest,
+    rotate: cycle > 1 || writtenOut,
+    scoreType: clock.forTime ? 'time' : null,
+  };
+}
+
+function intervalsClock({ clock, turns }, { lines, sets }) {
+  const stated = clock.rounds ?? clock.count ?? sets;
+  if (!clock.work)
+    return {
+      workSec: clock.total,
+      restSec: clock.rest,
+      rounds: stated,
+      capSec: clock.cap,
+      scoreType: clock.format === 'amrap' && !lines.some((line) => line.max) ? 'rounds' : null,
+    };
+  const rotate = lines.length > 1 && (turns > 1 || clock.work.sec <= LONGEST_STATION_SEC);
+  const counted = clock.count != null || (turns > 1 && stated % lines.length === 0 && stated > lines.length);
+  const byLength = clock.total && intervalsIn(clock.total, clock.work.sec + clock.off.sec, clock.off.sec);
+  const rounds = byLength ?? (stated != null && rotate && !counted ? stated * lines.length : stated);
+  return { workSec: clock.work, restSec: clock.off, rounds, rotate, capSec: clock.cap, unused: clock.rest };
+}
+
+function tabataClock({ clock, turns }, { lines }) {
+  const rotate = lines.length > 1 && (clock.rotate || turns > 1);
+  const rounds = clock.rounds ?? clock.count ?? TABATA.rounds;
+  return {
+    workSec: clock.work ?? TABATA.workSec,
+    restSec: clock.off ?? TABATA.restSec,
+    rounds,
+    rotate,
+    capSec: clock.cap,
+    unused: clock.rest,
+  };
+}
+
+function taskClock({ clock }, { sets, repScheme, writtenOut }) {
+  const stated = clock.rounds ?? clock.count ?? sets;
+  const rounds = writtenOut || (repScheme && (stated == null || stated === repScheme.length)) ? null : stated;
+  const cycled = repScheme && rounds != null ? rounds * repScheme.length : rounds;
+  return { rounds: cycled, capSec: clock.cap ?? clock.total, restSec: clock.rest, everySec: clock.every };
+}
+
+const CLOCKS = {
+  amrap: ({ clock }) => ({ capSec: clock.total ?? clock.cap, unused: clock.rest }),
+  emom: emomClock,
+  intervals: intervalsClock,
+  tabata: tabataClock,
+  deathby: ({ clock }) => ({ everySec: clock.every ?? MINUTE, capSec: clock.cap ?? clock.total }),
+  fortime: taskClock,
+  strength: taskClock,
+};
+
+export function settleClock(draft, settled) {
+  const format = formatOf(draft, settled);
+  const fields = CLOCKS[format](draft, settled);
+  // Lines can take turns only one at a time.
+  const crowded = draft.turns > 1 && settled.lines.length > draft.turns;
+  return {
+    format,
+    ...fields,
+    rotate: Boolean(fields.rotate) && !crowded && isPaced(draft) && settled.lines.length > 1,
+  };
+}

@@ -1,0 +1,96 @@
+// What each quantity means on a line, given the movement and where the quantity stands.
+import { roundTo } from '../../numbers.js';
+import { toKg } from '../../units.js';
+import { readTime } from '../tokens/times.js';
+
+const KG_PER_POOD = 16;
+const CM_PER_METRE = 100;
+const TALLEST_TARGET_M = 7;
+const SHORTEST_UNMARKED_RUN_M = 100;
+const LONGEST_PRIMED_MINUTES = 20;
+const HIGHEST_BOX_INCHES = 42;
+
+const onBox = ({ name }) => /box|step-(up|over)/.test(name);
+const toTarget = ({ name }) => /rope (climb|ascent)|wall ball|target/.test(name);
+const travels = ({ name, movement }) =>
+  movement?.modality === 'cardio' && /\b(run|row|ski|swim|jog|sprint|erg)/.test(name);
+const isHeld = ({ name }) => /hold|plank|hang$|sit$/.test(name);
+
+/** The first value, and the second of a pair as `alt`. */
+function paired(field, { values, range }, convert = (value) => value) {
+  const [first, second] = values.map(convert);
+  return { [field]: first, ...(second != null && !range && { alt: { [field]: second } }) };
+}
+
+export function loadFields(token, gymUnit) {
+  const unit = token.unit ?? gymUnit;
+  const inKg = (value) => (unit === 'pood' ? value * KG_PER_POOD : toKg(value, unit));
+  return {
+    ...paired('loadKg', token, inKg),
+    loadUnit: unit,
+    ...(token.implementCount > 1 && { implements: token.implementCount }),
+  };
+}
+
+const heightFields = (token, cm) => paired('heightCm', token, (value) => roundTo(value * cm, 2));
+
+function repsFields(token) {
+  const [low, high] = token.values;
+  if (!token.values.every(Number.isInteger)) return null;
+  if (token.range) return high > low ? { reps: low, repsHigh: high } : { scheme: token.values };
+  return low === high ? { reps: low, perSide: true } : paired('reps', token);
+}
+
+function numberFields(token, line, context) {
+  const [first, second] = token.values;
+  const isAmount =
+    token.counted || (!token.aside && (token.leads || context.inSets || (!context.hasAmount && second == null)));
+  if (isAmount || (!context.hasAmount && !token.aside && !context.movement?.loadable && !onBox(context))) {
+    if (context.inCalories) return paired('calories', token, Math.round);
+    if (travels(context) && first >= SHORTEST_UNMARKED_RUN_M) return paired('distanceM', token);
+    return repsFields(token);
+  }
+  if (token.range || (second == null && !token.alone)) return null;
+  if (onBox(context) && !context.movement?.loadable && first <= HIGHEST_BOX_INCHES) return heightFields(token, 2.54);
+  if (onBox(context) && /jump/.test(context.name)) return heightFields(token, 1);
+  if (line.loadKg != null && toTarget(context)) return heightFields(token, 30.48);
+  if (first === second && !context.movement?.loadable) return { perSide: true };
+  return context.mayBeLoaded ? loadFields(token, context.unit) : null;
+}
+
+function distanceFields(token, line, context) {
+  const [first] = token.values;
+  if (toTarget(context) && first * token.metres <= TALLEST_TARGET_M)
+    return heightFields(token, token.metres * CM_PER_METRE);
+  if (token.metres === 1000 && context.movement?.loadable && first > 5) return loadFields({ ...token, unit: 'kg' });
+  if (token.primed && first <= LONGEST_PRIMED_MINUTES && (context.movement?.modality === 'cardio' || isHeld(context)))
+    return { duration: readTime(`${first}'`) };
+  const inMetres = (value) => (token.metres === 1 ? value : Math.round(value * token.metres));
+  return paired('distanceM', token, inMetres);
+}
+
+function percentFields({ values, range, of }) {
+  if (values.length > 1 && !range) return { percents: values, ...(of && { pctOf: of }) };
+  return { pctLow: values[0], ...(range && { pctHigh: values[1] }), ...(of && { pctOf: of }) };
+}
+
+/** By a token's kind, the fields that it gives a line, or null where it stays in the note. */
+export const FIELDS_OF = {
+  number: numberFields,
+  distance: distanceFields,
+  percent: percentFields,
+  load: (token, line, { unit }) => loadFields(token, unit),
+  height: (token, line, context) =>
+    token.leads && token.cm > 1 && !onBox(context) && !/deficit|target/.test(context.name)
+      ? { duration: readTime(`${token.values[0]} s`) }
+      : heightFields(token, token.cm),
+  calories: (token) => paired('calories', token, Math.round),
+  duration: ({ time }) => ({ duration: time }),
+  scheme: ({ values }, line, { hasAmount }) => (hasAmount ? null : { scheme: values }),
+  sets: ({ values }) => ({ sets: values[0] }),
+  repMax: ({ values }) => ({ reps: values[0], building: true }),
+  max: () => ({ max: true }),
+  perSide: () => ({ perSide: true }),
+  inCalories: () => null,
+  remark: () => null,
+};

@@ -1,0 +1,63 @@
+// The words that open a part of the day, and the labels that open a row.
+import { pattern, source } from '../tokens/scan.js';
+import { TIME } from '../tokens/times.js';
+
+const SECTIONS = {
+  untimed: source`(?:general|specific|dynamic|group|team|barbell|cfgc)? warm[ -]?ups?|mobility|activation|primer|(?:workout|wod|movement)? prep(?:aration)?|cool[ -]?down|stretch(?:ing)?|aquecimento|calentamiento|[eé]chauffement|aufwärmen`,
+  aside: source`scal(?:ing|ed|es?)(?: (?:options?|division|version|wod))?|(?:intermediate|beginners?|advanced|masters|foundations|elite)(?: (?:options?|division|version))?|rx ?\+(?: option)?|modifications?|subs?(?:titutions)?|(?:coach(?:'?s|es)?|workout)? notes?|(?:intended )?stimulus|strategy|goals?|objecti(?:f|ve)|leaderboard|results|scores|comments`,
+  strength: source`strength(?: (?:&|and|/) (?:skill|power))?|(?:weight|power|olympic )?lifting|oly|accessor(?:y|ies)(?: work)?|força|fuerza|force|kraft`,
+  skill: source`(?:practice (?:&|and) )?skills?(?: work|/prep)?|practice|technique|gymnastics?|core|midline|stability`,
+  workout: source`workout of the day|(?:today's|main|daily)? (?:workout|wod)|metcon|conditioning|training|benchmark|finisher|endurance|engine|competition training class|crossfit group class(?:es)?`,
+};
+
+const HEADINGS = Object.entries(SECTIONS).map(([section, words]) => ({
+  section,
+  pattern: pattern`^(${words})(?![a-z])(?: #?\d(?= (?:$|[:-])))?(?: \(?(?:\d+-)?${TIME}\)?(?= (?:$|:)))? (?:$|[:!.-]+ |(?=[("]|amrap|emom|for time|\d+ r))`,
+}));
+
+function firstMatch(rules, text) {
+  for (const rule of rules) {
+    rule.pattern.lastIndex = 0;
+    const match = rule.pattern.exec(text);
+    if (match) return { rule, match, rest: text.slice(match[0].length).trim() };
+  }
+  return null;
+}
+
+/** `{ section, title, rest }` where a row opens with a heading. */
+export function readHeading(text) {
+  const found = firstMatch(HEADINGS, text);
+  return found && { section: found.rule.section, title: found.match[0].replace(/[\s:!.-]+$/, ''), rest: found.rest };
+}
+
+const AFTER_LABEL = source`(?: [:.)=-]+(?!\d\d\b(?! [a-z])) |$)`;
+
+/** `turn`: its line has an interval to itself. `item`: a turn, a part or a list's entry, as its block decides. */
+const LABELS = [
+  { kind: 'turn', pattern: pattern`^(?:on )?(?:odd|even)s?\b(?: (?:min(?:ute)?s?|rounds?)\b)?[ :.)=-]*` },
+  {
+    kind: 'turn',
+    pattern: pattern`^(?:min(?:ute)?s?\.?|m|station) \d\d?(?: [-,&/] \d\d?(?= [:,&/)]))*(?:${AFTER_LABEL}|[ ])`,
+  },
+  { kind: 'turn', pattern: pattern`^\d(?:st|nd|rd|th)(?: min(?:ute)?)?${AFTER_LABEL}` },
+  { kind: 'end', pattern: pattern`^(?:buy|cash)[ -]?(?:in|out)\b(?: with)?[ :.=-]*` },
+  { kind: 'part', pattern: pattern`^(?:part|block|section) (?:\d|[a-f]|i+)\b[ :.)-]*` },
+  { kind: 'paired', pattern: pattern`^[a-f][1-4](?:${AFTER_LABEL}|[ ])` },
+  {
+    kind: 'set',
+    pattern: pattern`^(?:(?:sets?|rounds?|rd) #?|#)\d\d?(?:-\d\d?)?${AFTER_LABEL}|^\d\d?:\d\d[ ](?=\d+ (?:@|x|reps))`,
+  },
+  {
+    kind: 'stamp',
+    pattern: pattern`^\(?(?:(?:at|on the|from) )?(?:\d\d?:\d\d - \d\d?:\d\d|(?<=at |from )\d\d?:\d\d|0?0:00)\b(?: mark)?[ :,.)-]*`,
+  },
+  { kind: 'item', pattern: pattern`^(?:\(?[a-f][.):]|[a-f][ ]-[ ]|\(?\d\d?(?:\)|\.(?!\d)|:[ ]))[ ]*|^[a-f]$` },
+];
+
+/** `{ kind, label, rest }` where a row opens with a label such as "Odd:", "B." or "Buy-in". */
+export function readLabel(text) {
+  const found = firstMatch(LABELS, text);
+  return (
+    found && { kind: found.rule.kind, label: found.match[0].replace(/^[\s(]+|[\s:.)=,-]+$/g, ''), rest: found.rest }
+  );
+}

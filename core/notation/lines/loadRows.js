@@ -1,0 +1,46 @@
+// Rows that give loads for lines above them: "Barbell: 50/35", "♀ 80 lb ♂ 115 lb", "Rx 60/40".
+import { wordsOf } from '../../movements/spelling.js';
+import { QUANTITIES } from '../tokens/quantities.js';
+import { scan } from '../tokens/scan.js';
+import { loadFields } from './fields.js';
+
+const SIDE = /(♀|♂|\b(?:wo)?m[ae]n(?:'?s)?\b|\b(?:fe)?males?\b|\bladies\b|^[mfw](?=:)|(?<= )[mfw](?=:))/i;
+const SECOND_SIDE = /^(♀|w|f|l)/i;
+const OPENING =
+  /^\(?(?:[♀♂@]|(?:(?:wo)?m[ae]n(?:'?s)?|(?:fe)?males?|ladies|rx'?d?|kilos?|kgs?|weights?|loads?|use|with)\b|[mfw]:|(?:barbell|bar|bb|dumbb?ell|db|kettlebell|kb|sandbag|sled|(?:wall ?|med(?:icine)? ?)?ball|box)s?\b[a-z ]{0,10}[:(=@-]? ?\(?\d)/i;
+const FILLER = /^(rx|rxd|division|weights?|loads?|use|with|an?|and|the|for|to|on|kilos?|kgs?|of|all|each|x)$/;
+const MOST_WORDS_BESIDE_A_LOAD = 4;
+
+const isLoad = (token) => token.kind === 'load' || (token.kind === 'number' && !token.range && !token.counted);
+
+/** Each load in a text, with the words that say what it is for. */
+function loadsIn(text, unit) {
+  return text.split(/,|;| and (?=\D{0,3}\d)/).flatMap((piece) => {
+    const { tokens, left } = scan(piece, QUANTITIES);
+    const words = wordsOf(left.replace(/[^a-z' -]/gi, ' ')).filter((word) => !FILLER.test(word));
+    const loads = tokens.filter(isLoad);
+    const sameUnit = loads.filter((token) => token.unit === loads[0].unit);
+    return words.length > MOST_WORDS_BESIDE_A_LOAD
+      ? []
+      : sameUnit.map((token) => ({ words, fields: loadFields(token, unit) }));
+  });
+}
+
+/** `[{ side, words, fields }]`, or null for any other row. `side` is 'second' for the women's load. */
+export function readLoadRow(text, unit) {
+  if (
+    !OPENING.test(text) ||
+    text.includes('%') ||
+    /^\(?(rx ?\+|box)|vest|scaled/i.test(text.replace(/(?<=\d.*)scaled.*/i, ''))
+  )
+    return null;
+  const rx = text.replace(/\b(scaled|rx ?\+|intermediate|beginner).*/i, '');
+  const inKilos = /^\W*([a-z]+ )?(kilos?|kgs?)\b/i.test(rx);
+  const [opening, ...sides] = rx.split(SIDE);
+  const loads = loadsIn(opening, inKilos ? 'kg' : unit).map((load) => ({ ...load, converted: inKilos }));
+  for (let index = 0; index < sides.length; index += 2) {
+    const side = SECOND_SIDE.test(sides[index]) ? 'second' : 'first';
+    loads.push(...loadsIn(sides[index + 1], unit).map((load) => ({ ...load, side })));
+  }
+  return loads.length > 0 || inKilos ? loads : null;
+}

@@ -1,0 +1,163 @@
+// The phrases that set a clock. Each gives some of these fields, and blocks/settleClock.js makes sense of the whole:
+// format, cap, total, every, work, off (times); rounds, count; repScheme, ladder; topReps; teamSize; rest; linked.
+// A `weak` phrase could as well be part of a movement's line, so it counts only beside another or alone.
+import { numbersIn, SCHEME } from './quantities.js';
+import { pattern, READ, source } from './scan.js';
+import { inMinutes, readTime, TIME, TIME_OR_NUMBER } from './times.js';
+
+const GAP = source`[ :=(,-]{0,4}?`;
+const SIGNED_TIME = source`(?:(?<=[ ])-)?${TIME_OR_NUMBER}`;
+const ROUNDS_WORD = source`(?:rounds?|rds?|rnds?|(?:super|giant|working|work|drop)?[ -]?sets?|cycles?|intervals?|circuits?|rondas|tours|runden|series)(?![a-z])\.?`;
+const COUNT = source`(?<![\d.:/#])(\d{1,4})(?: (?:-|to) (\d+))?`;
+const EMOM = source`(?:emotm|emom|otm|every min(?:ute)?(?:,? on the min(?:ute)?)?|on the min(?:ute)?|each minute(?= for))`;
+const AMRAP = source`(?:amraps?|amrep|as many (?:rounds|reps|repetitions)(?: (?:and|&|\+|/) (?:reps|rounds))? as (?:possible|you can)|max(?:imum)? rounds(?: (?:and|&|\+) reps)?)`;
+/** No movement follows, so the number before belongs to the clock. */
+const ALONE = source`(?= (?:$|[^a-z\d .]|\.(?!\d)|[ ]\d|(?:of|to|x|for|with|at|on|alt\w*|each|total|window|clock|running|timer?|continuous|work|build|find|max|as|do|perform|complete|rounds|sets|intervals|ladder|partner)\b))`;
+const BETWEEN = source`(?: (?:rest )?(between|b/w|b/t|btwn?|after(?= (?:each|every))|each|per|entre|before the next part)(?: (?:each|every|the|all))?(?: ([a-z]+))?)?`;
+const TOP_REPS = { single: 1, double: 2, triple: 3 };
+
+const minutes = (text) => readTime(text, inMinutes);
+const counting = ([low, high], [text]) => ({ rounds: Number(low), inSets: /set/i.test(text), keepText: high != null });
+
+function readRest([time, preposition = '', what = ''], [text]) {
+  const ofMovements = /^(movement|exercise|station|side|arm|leg)/i.test(what);
+  const ofParts = /before/i.test(preposition) || /^(part|workout|wod|block|section)/i.test(what);
+  const scope = ofMovements ? 'movements' : ofParts ? 'parts' : preposition ? 'rounds' : null;
+  return { rest: { time: readTime(time), scope }, keepText: ofMovements || /\d ?(-|to) ?\d/.test(text) };
+}
+
+function readLadder(_, [text]) {
+  const steps = numbersIn(text.replace(/\.{2,}/g, ''));
+  const step = steps[1] - steps[0];
+  const even = step > 0 && steps.every((reps, index) => reps === steps[0] + step * index);
+  return even ? { ladder: { start: steps[0], step } } : { repScheme: steps, keepText: true };
+}
+
+function readBuild([named, counted]) {
+  const topReps = TOP_REPS[named?.toLowerCase()] ?? (counted == null ? null : Number(counted));
+  return { format: 'strength', building: true, keepText: true, ...(topReps != null && { topReps }) };
+}
+
+function readEveryFew([every, times, length]) {
+  const clock = { format: 'emom', every: readTime(every, (number) => (number < 20 ? 60 : 1)) };
+  if (length == null) return clock;
+  return times ? { ...clock, count: Number(length) } : { ...clock, total: minutes(length) };
+}
+
+export const CLOCK_PHRASES = [
+  {
+    pattern: pattern`^(?:and )?(?:(?:directly|straight|immediately|right) )?(?:then|into|followed by)\b|\b(?:and )?then\W*$`,
+    read: () => ({ linked: true, weak: true }),
+  },
+  { pattern: pattern`\bdeath by\b`, read: () => ({ format: 'deathby' }) },
+  {
+    pattern: pattern`\b(?:in |as a )?(?:teams?|groups) of (\d\d?)(?:-\d)?`,
+    read: ([size]) => ({ teamSize: Number(size) }),
+  },
+  {
+    pattern: pattern`\b(?:with (?:a|your) partner|in pairs|partner (?:wod|workout))\b`,
+    read: () => ({ teamSize: 2, weak: true }),
+  },
+  {
+    pattern: pattern`(?<![a-z])(?:time[ -]?cap|cap(?:ped)?|t\.?c\.?|time limit)${GAP}(?:(?:at|of|is) )?(${SIGNED_TIME})`,
+    read: ([time]) => ({ cap: minutes(time) }),
+  },
+  {
+    pattern: pattern`(${TIME_OR_NUMBER}) (?:time[ -]?cap|cap|time limit)\b`,
+    read: ([time]) => ({ cap: minutes(time) }),
+  },
+  {
+    pattern: pattern`(${TIME_OR_NUMBER}) (?:of )?(?:on|work)\b[ /,:x-]*(?:and|with|followed by)? (${TIME_OR_NUMBER}) (?:of )?(?:off|rest)\b(?:/transition)?`,
+    read: ([work, off]) => ({ work: readTime(work), off: readTime(off) }),
+  },
+  {
+    pattern: pattern`\bwork:? (${TIME})[ /,-]*rest:? (${TIME})`,
+    read: ([work, off]) => ({ work: readTime(work), off: readTime(off) }),
+  },
+  {
+    pattern: pattern`\b(alternating )?(tabatas?|intervals?(?=${GAP}\d+\D{0,4}/))(?: intervals?)?(?:${GAP}(${TIME_OR_NUMBER}) / (${TIME_OR_NUMBER}))?`,
+    read: ([alternating, name, work, off]) => ({
+      ...(/^t/i.test(name) && { format: 'tabata' }),
+      ...(alternating && { rotate: true }),
+      ...(work && { work: readTime(work), off: readTime(off) }),
+    }),
+  },
+  {
+    pattern: pattern`(?<![a-z])rest(?: for| exactly| about)?${GAP}(?:\d+ (?:-|to) )?(${SIGNED_TIME})${BETWEEN}`,
+    read: readRest,
+  },
+  {
+    pattern: pattern`(?:\bwith )?(?:\b\d+ (?:-|to) )?(${TIME}) (?:of )?(?:rest|break|recovery)\b${BETWEEN}`,
+    read: readRest,
+  },
+  {
+    pattern: pattern`\be (${TIME_OR_NUMBER}) (?:mo?t?m|om)(?![a-wyz])(?:${GAP}(?:(x) |for )?(${TIME_OR_NUMBER})${ALONE}(?! ${ROUNDS_WORD}))?`,
+    read: ([every, times, length]) => readEveryFew([every, times && /^\d+$/.test(length), length]),
+  },
+  { pattern: pattern`\bevery other minute`, read: () => ({ format: 'emom', every: minutes('2') }) },
+  {
+    pattern: pattern`(?<![a-z])(?:(?:on )?every (${SIGNED_TIME})(?! (?:reps|rounds?|m\b|meters|cal|st\b|nd\b|rd\b|th\b))(?:,? on the (?:${TIME}|minute))?|(?:on the|each) (?!0?0:00)(${TIME}))`,
+    read: ([every, onThe]) => ({ every: readTime(every ?? onThe) }),
+  },
+  {
+    pattern: pattern`(?:(?<![\d:.])(\d+) )?(?<![a-z])(alternating )?${EMOM}(?:(?:${GAP}|(?= x))(?:(?:x|for|in|of) )?(${SIGNED_TIME})${ALONE}(?! ${ROUNDS_WORD})|(?![a-wyz]))`,
+    read: ([before, alternating, after]) => ({
+      format: 'emom',
+      ...(alternating && { rotate: true }),
+      ...((after ?? before) && { total: minutes(after ?? before) }),
+    }),
+  },
+  {
+    pattern: pattern`(?<![a-z])${AMRAP}${GAP}(?:(?:x|for|in|of) )?((?:(?<=[ ])-)?${TIME}|${SIGNED_TIME}${ALONE})(?! (?:rounds|sets))`,
+    read: ([time]) => ({ format: 'amrap', total: minutes(time) }),
+  },
+  {
+    pattern: pattern`(${TIME_OR_NUMBER})[ -]?(?:partner |team )?${AMRAP}\b`,
+    read: ([time]) => ({ format: 'amrap', total: minutes(time) }),
+  },
+  { pattern: pattern`\b${AMRAP}\b`, read: () => ({ format: 'amrap', weak: true }) },
+  { pattern: pattern`${COUNT} rft\b`, read: (groups, match) => ({ ...counting(groups, match), format: 'fortime' }) },
+  {
+    pattern: pattern`(?:\beach )?(?<![a-z])(?:for (?:total )?time|por tiempo|afap|rft|chipper)\b`,
+    read: () => ({ format: 'fortime' }),
+  },
+  { pattern: pattern`\bfor (?:max |total |heavy )?(?:load|weight)\b`, read: () => ({ format: 'strength' }) },
+  {
+    pattern: pattern`\bfor (?:max |total )(?:reps|cal(?:orie)?s)\b(?:/cals)?|\bfor reps\b`,
+    read: () => ({ scoreType: 'reps', weak: true }),
+  },
+  {
+    pattern: pattern`\b(?:(?:build(?:ing)?|work(?:ing)?) (?:up )?to|find|establish|test|(?=heavy (?:set|single|double|triple|\d)|top set))(?: (?:an?|your|new|today'?s|daily|moderate(?:ly)?|heavy|heaviest|tough|challenging|top|max|technical|set|of)\b)+(?: (?:(single|double(?![ -]under)|triple)\b|(\d\d?)(?![\d%:]| (?:min|x|set))(?:[ -]?(?:rm|reps?(?:[ -]?max)?)\b)?))?|\b(?:find|establish|build to) (?=\d+[ -]?r)`,
+    read: (groups, [text]) => (groups.some(Boolean) || /heav|max|top|tough/i.test(text) ? readBuild(groups) : null),
+  },
+  {
+    pattern: pattern`(?:\b(?:repeat )?(?:for )?(?:a total of|x|for) )?${COUNT} (?:total )?${ROUNDS_WORD}`,
+    read: counting,
+  },
+  { pattern: pattern`\b(?:rounds|sets): (\d+)$`, read: counting },
+  { pattern: pattern`\brepeat (?:for )?x? (\d+)(?: (?:x|times))?`, read: counting },
+  { pattern: pattern`${SCHEME}[ ,-]*(?:\.{2,}|etc\b\.?|and so on)`, read: readLadder },
+  {
+    pattern: pattern`${SCHEME}(?: reps?\b)?|^\d{1,3}-\d{1,3}(?= (?:reps)?:?$)`,
+    read: (_, [text]) => ({ repScheme: numbersIn(text), weak: true }),
+  },
+  {
+    pattern: pattern`(?:^(?:in|within|on an?|with an?|you have)|\b(?:within|in(?= ${TIME} to\b))) (${TIME})(?: (?:running )?(?:clock|timer|window))?`,
+    read: ([time]) => ({ total: minutes(time), window: true }),
+  },
+  {
+    pattern: pattern`(?:(?<![a-z])(?:for|in|x) )?(${TIME})${ALONE}`,
+    read: ([time]) => ({ total: minutes(time), weak: true }),
+  },
+  {
+    pattern: pattern`(?<=${READ}[ ,()]{0,3})x (\d+)(?![\d%.]| (?:reps|m\b))|(?<![\d.])(\d+) x(?=[ :(]{0,3}(?:${READ}|$))|^x (\d+)$`,
+    read: (counts) => ({ count: Number(counts.find(Boolean)), weak: true }),
+  },
+];
+
+/** Words that a header may hold beside its phrases without being a sentence. */
+export const HEADER_WORDS = new Set(
+  `a all alternate alternating and as at between clock complete completed continuous do each effort following for format
+  in interval intervals ladder minute minutes of on partner perform possible quality rep reps round rounds running set
+  sets style the then through time timer to total window with wod work workout x`.split(/\s+/),
+);

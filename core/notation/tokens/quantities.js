@@ -1,0 +1,125 @@
+// The numbers on a movement's line. Earlier rules win, so the most particular come first.
+import { PCT_OF_BODY_WEIGHT, PCT_OF_TOP_SET } from '../../records/formats.js';
+import { pattern, READ, source } from './scan.js';
+import { PLAIN_TIME, readTime } from './times.js';
+
+const NUMBER = source`(?:\d{1,6}(?:\.\d+)?|\.\d+)`;
+const START = source`(?<![\d.]|\b[a-z](?=2[a-z]))`;
+const END = source`(?![a-z])\.?`;
+const WEIGHT_UNIT = source`(?:[ -]?(?:(?:kgs?|kilos?|kilograms?|lbs?|pounds?|poods?|pd)${END}|#))`;
+const DISTANCE_UNIT = source`(?:[ -]?(?:(?:km|kilomet(?:er|re)s?|k|met(?:er|re|ro)s?|mts?|m|miles?|mi|ft|foot|feet|yards?|yds?)${END}|'(?!s)))`;
+const HEIGHT_UNIT = source`(?:[ -]?(?:(?:inch(?:es)?|cm|in(?! (?:\d|the|a\b|each|total|rem)))${END}|"))`;
+const TWO_OF = source`(?:[1-4] x )`;
+const WEIGHT = source`${TWO_OF}?#?${NUMBER}(?:'?s${END})?`;
+const REPS_WORD = source`(?:reps?|repetitions?|ascents?|steps|times)${END}`;
+const MAX_OF = source`(?:\d+[ -]?(?:rm|reps?[ -]?max)|max|best|pr)\b`;
+
+/** "24/20 in" and "24in/20in" alike. */
+const paired = (unit) =>
+  source`${START}(?:${NUMBER}${unit}? [/-] ){0,3}${NUMBER}${unit}(?: / ${NUMBER}(?![\d:]| [a-z]))?`;
+export const SCHEME = source`${START}\d{1,4}(?: [-,] (?:and )?\d{1,4}(?![\d.:%/])){2,}`;
+
+export const numbersIn = (text) => (text.match(/\d*\.?\d+/g) ?? []).map(Number);
+const isRange = (text) => /\d[a-z%"']* ?(-|to) ?\d/i.test(text);
+const unitOf = (text, units) => units.find(([written]) => written.test(text))?.[1];
+
+const WEIGHT_UNITS = [
+  [/\d[^a-z#]*(lb|pound|#)(?!.*\dkg$)|#\d/i, 'lb'],
+  [/k/i, 'kg'],
+  [/lb|pound|#/i, 'lb'],
+  [/p/i, 'pood'],
+];
+const METRES = [
+  [/k/i, 1000],
+  [/mi/i, 1609.344],
+  [/f|'/i, 0.3048],
+  [/y/i, 0.9144],
+  [/m/i, 1],
+];
+
+function readWeight(text) {
+  const implementCount = Number(/^([1-4]) ?x/i.exec(text)?.[1] ?? (/\d'?s\b/i.test(text) ? 2 : 1));
+  const values = numbersIn(text.replace(/(?<![\d.])[1-4] ?x ?/gi, ''));
+  return { kind: 'load', values, unit: unitOf(text, WEIGHT_UNITS), implementCount, range: isRange(text) };
+}
+
+function readPercent([written, base = '']) {
+  const values = numbersIn(written);
+  const repMax = /(\d+)[ -]?r/i.exec(base)?.[1];
+  const ofToday = /today|heav|top|above|that|part|last|previous|work/i.test(base) || repMax > 1;
+  const of = /b(ody)?[ -]?w/i.test(base) ? PCT_OF_BODY_WEIGHT : ofToday ? PCT_OF_TOP_SET : null;
+  // "60% of 3RM" is not quite "60% of the top set", so the coach's words stay too.
+  const remark = of === PCT_OF_TOP_SET && !/^\W*of top set$/i.test(base) ? base.trim() : null;
+  return { kind: 'percent', values, range: values.length === 2 && isRange(written), of, remark };
+}
+
+function readBodyWeight([times = '1', over = '1']) {
+  return { kind: 'percent', values: [Math.round((100 * times) / over)], of: PCT_OF_BODY_WEIGHT };
+}
+
+const remark = () => ({ kind: 'remark' });
+const measured =
+  (kind, more) =>
+  (_, [text]) => ({ kind, values: numbersIn(text), range: isRange(text), ...more?.(text) });
+
+const PERCENT_BASE = source`(?: (?:of|from) (?:(?:your|the|a)\b)?)? (?:(?:today'?s?|heaviest|heavy|top|above|that|last|previous|work(?:ing|out))\b(?: (?:set|single|double|triple|weight|lift|load|${MAX_OF}|\d\b))*|body[ -]?weight|bw\b|${MAX_OF})`;
+
+export const QUANTITIES = [
+  { pattern: pattern`\btempo:? @? [\dx][-:.]?[\dx][-:.]?[\dx][-:.]?[\dx]\b|\b\d[\dx]x\d\b(?: tempo)?`, read: remark },
+  {
+    pattern: pattern`\b(?:rpe|rir|zone|z|damper|level):? \d+(?:\.5)?(?: [-/] \d+)?|\b\d+(?:-\d+)? (?:rpe|rir|rpm|spm|watts?|deg(?:rees?)?)\b`,
+    read: remark,
+  },
+  {
+    pattern: pattern`\b(?:90/90|\d[ -]?(?:point|position|pos|count|stop|way)s?)\b|\d+% (?:effort|pace|intensity)`,
+    read: remark,
+  },
+  { pattern: pattern`${PLAIN_TIME} (?:pause|eccentric|negative|descent|down|lower|hold (?:at|in))\w*`, read: remark },
+  {
+    pattern: pattern`${START}((?:${NUMBER} %? (?:[-/,]|to) ){0,12}${NUMBER} %\+?)(${PERCENT_BASE})?`,
+    read: readPercent,
+  },
+  {
+    pattern: pattern`(?<!no |\()(?:${START}(${NUMBER})(?:/([1-9]))? x? |(?<=@ |^|at ))(?:body[ -]?weight|bw)\b(?! (?:squat|lunge|only))`,
+    read: (groups, match) => (groups[0] > 3 ? null : readBodyWeight(groups)),
+  },
+  {
+    pattern: pattern`${START}(\d{1,2})[ -]?(?:rm|reps?[ -]?max)\b`,
+    read: ([reps]) => ({ kind: 'repMax', values: [+reps] }),
+  },
+  {
+    pattern: pattern`${START}(?:${WEIGHT}${WEIGHT_UNIT}? (?:[/-]|or) ){0,3}${WEIGHT}(?:${WEIGHT_UNIT}(?:'?s\b)?|(?<=\d'?s)(?<='s|/\d+s))(?: / ${WEIGHT}(?![\d%]| [a-z]))?(?:\)'s)?|${START}[12] x ${NUMBER}(?: / ${WEIGHT})+(?! (?:cal|m\b))`,
+    read: (_, [text]) => readWeight(text),
+  },
+  { pattern: pattern`${SCHEME}(?: ${REPS_WORD})?`, read: measured('scheme') },
+  {
+    pattern: pattern`${START}(\d{1,3})(?:-\d+)? (?:x|\*|sets? (?:of|x)) (?=\d|max)`,
+    read: ([sets], { input, index }) => (input[index - 1] === '/' ? null : { kind: 'sets', values: [+sets] }),
+  },
+  {
+    pattern: pattern`${paired(HEIGHT_UNIT)}`,
+    read: measured('height', (text) => ({ cm: /cm/i.test(text) ? 1 : 2.54 })),
+  },
+  {
+    pattern: pattern`${paired(DISTANCE_UNIT)}`,
+    read: measured('distance', (text) => ({ metres: unitOf(text, METRES), primed: text.includes("'") })),
+  },
+  { pattern: pattern`${paired(source`(?:[ -]?(?:k?cals?|calories?|calorias)${END})`)}`, read: measured('calories') },
+  {
+    pattern: pattern`${START}(?:\d+ - )?(${PLAIN_TIME})`,
+    read: ([time]) => ({ kind: 'duration', time: readTime(time) }),
+  },
+  { pattern: pattern`(?:\bfor )?\b(?:cals?|calories?)${END}`, read: () => ({ kind: 'inCalories' }) },
+  {
+    pattern: pattern`(?:\bfor )?(?:\bmax(?:imum)?\b\.?(?: effort)?(?: ${REPS_WORD})?(?: of\b)?|\b(?:amrap|amsap)\b(?: of\b)?)|(?:\b(?:in|with|for) (?:the|any)? )?\b(?:remaining time|time remaining|time left)`,
+    read: () => ({ kind: 'max' }),
+  },
+  {
+    pattern: pattern`(?<![a-z])(?:e/s|ea\b\.?(?: side)?|(?:each|per|/) (?:side|leg|arm|hand|way|direction)s?\b|l/r|r/l)`,
+    read: () => ({ kind: 'perSide' }),
+  },
+  {
+    pattern: pattern`((?:\b|(?<=${READ}))x )?${START}${NUMBER}(?: (?:[/-]|to(?= \d)) ${NUMBER}){0,3}(?!\d|st\b|nd\b|rd\b|th\b)( (?:${REPS_WORD}(?: of\b)?|x(?![a-z])))?`,
+    read: ([times, word], match) => ({ ...measured('number')([], match), counted: Boolean(times || word) }),
+  },
+];

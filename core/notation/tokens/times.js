@@ -1,0 +1,41 @@
+import { parseClock } from '../../clock.js';
+import { source } from './scan.js';
+
+const DECIMAL = source`\d+(?:\.\d+)?`;
+const HOURS = source`(?:hours?|hrs?|h)(?![a-z])`;
+const MINUTES = source`(?:minut[eo]?[sn]?|mins?|mn)(?![a-z])\.?`;
+const SECONDS = source`(?:seconds?|secondes|segundos|secs?|seg|sek|s)(?![a-z])\.?`;
+
+/** A time that says it is one: 2:30, :40, 90 s, 1min30, 1 h 15 min. */
+export const PLAIN_TIME = source`(?:(?:\d+|(?<![a-z\d]))(?::\d+){1,2}(?:[ -]?(?:${MINUTES}|${SECONDS}))?|\d+min\d+(?![\d:]|[ ]?[a-z]{2})|${DECIMAL}[ -]?(?:${HOURS}(?: \d+ ${MINUTES})?|${MINUTES}(?: (?:and )?\d+ ${SECONDS}(?! (?:on|off|work|rest)))?|${SECONDS}))`;
+/** Where a time is expected, the marks for feet and inches are minutes and seconds. */
+export const TIME = source`(?<![\d.])(?:${PLAIN_TIME}|${DECIMAL} (?:'(?:\d\d"?)?|"))`;
+export const TIME_OR_NUMBER = source`(?:${TIME}|(?<![\d.])${DECIMAL}(?![\d%]|\.\d))`;
+
+const UNIT_SEC = { h: 3600, m: 60, "'": 60, s: 1, '"': 1 };
+/** "1.30" is a minute and a half, where "1.5" is too. */
+const DOTTED_CLOCK = /^(\d+)\.(00|10|15|20|30|40|45)(?: ?min\w*)?$/i;
+
+function secondsOf(text, bareUnitSec) {
+  const clock = /^[\d:]*:\d+/.exec(text.replace(DOTTED_CLOCK, '$1:$2'))?.[0];
+  if (clock) return /^\d*(:\d\d)+$/.test(clock) ? parseClock(clock) : { reason: 'notATime' };
+
+  const parts = [...text.toLowerCase().matchAll(/([\d.]+)[ -]?([hms'"])?/g)];
+  const [[, first, unit], [, second, secondUnit] = []] = parts;
+  // No AMRAP lasts 30 seconds, so where minutes are expected a double prime means them.
+  const unitSec = !unit || (unit === '"' && first <= 60) ? bareUnitSec(Number(first)) : UNIT_SEC[unit];
+  if (second > 59) return { reason: secondUnit === 'm' ? 'minutesOver59' : 'secondsOver59' };
+  return { value: Math.round(first * unitSec + (second ?? 0) * (unitSec / 60)) };
+}
+
+export const inMinutes = () => 60;
+/** "Rest 2" is minutes and "rest 45" is seconds. */
+export const inLikelyUnit = (number) => (number < 10 ? 60 : 1);
+
+/** `{ raw, sec }`, or `{ raw, reason }` for what no clock can show. */
+export function readTime(written, bareUnitSec = inLikelyUnit) {
+  const raw = written.trim().replace(/\.$/, '');
+  if (raw.startsWith('-')) return { raw, reason: 'tooShort' };
+  const { value, reason } = secondsOf(raw, bareUnitSec);
+  return reason ? { raw, reason } : { raw, sec: value };
+}
