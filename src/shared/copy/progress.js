@@ -7,7 +7,7 @@ export const progress = {
   bestEstimate: 'Best e1RM',
   bestFrom: 'From {{set}} · {{day}}',
   period: 'Period',
-  periods: { quarter: '3 mo', year: '1 yr', all: 'All time' },
+  periods: { quarter: '3 mo', year: '1 yr', all: 'Ever' },
   graph: 'e1RM of {{name}} over time, from {{first}} to {{last}}, at best {{best}}',
   graphKey: 'The best estimated one-rep max of each session, in {{unit}}. Gold marks a PR.',
   nothingInPeriod: 'Not lifted in this period.',

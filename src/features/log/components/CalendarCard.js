@@ -20,6 +20,7 @@ function MarkKey({ marks }) {
     days.some((day) => day.records > 0) && ['record', t('log.record')],
     days.some((day) => day.planned > 0) && ['planned', t('log.planned')],
   ].filter(Boolean);
+  if (entries.length === 0) return null;
   return (
     <View aria-hidden style={styles.key}>
       {entries.map(([mark, label]) => (
@@ -74,7 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: space.ms,
     rowGap: 2,
-    minHeight: 16,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
 });

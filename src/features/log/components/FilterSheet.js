@@ -45,12 +45,16 @@ export function FilterSheet({ filter, sessions, movementMap, onChange, onClose }
   const optionsOf = (field, values) => values.map((value) => ({ value, label: WORDS[field](value, t) }));
   const movement = filter.movement == null ? t('log.filter.anyMovement') : movementLabel(filter.movement);
   const footer = (
-    <>
-      {isFiltering(filter) && (
-        <Button compact variant="quiet" label={t('log.filter.clear')} onPress={() => onChange(NO_FILTER)} />
-      )}
-      <Button label={t('common.done')} onPress={onClose} />
-    </>
+    <View style={layoutStyles.columns}>
+      <Button
+        variant="secondary"
+        label={t('log.filter.clear')}
+        disabled={!isFiltering(filter)}
+        onPress={() => onChange(NO_FILTER)}
+        style={layoutStyles.fill}
+      />
+      <Button label={t('common.done')} onPress={onClose} style={layoutStyles.fill} />
+    </View>
   );
   return (
     <Sheet title={t('log.filter.title')} footer={footer} onClose={onClose}>

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { movementLabel } from '@core/movements/index';
 import { heaviestLifts } from '@core/statistics/index';
 import { RecordRow } from '@/features/progress';
+import { FigureRow } from '@/shared/charts/FigureRow';
 import { describeSet } from '@/shared/charts/recordWords';
-import { Row, Section } from '@/shared/components';
+import { Section } from '@/shared/components';
 import { nameOfDay } from '@/shared/copy/dates';
 import { MixChart, MuscleChart } from './RangeCharts';
 import { ShortList } from './ShortList';
@@ -18,10 +19,10 @@ const HeaviestLifts = memo(function HeaviestLifts({ work, unit, today }) {
       title={t('log.heaviest')}
       items={heaviestLifts(work)}
       renderItem={({ movement, set, session }) => (
-        <Row
+        <FigureRow
           key={movement}
           title={movementLabel(movement)}
-          detail={nameOfDay(session.day, today)}
+          detail={[nameOfDay(session.day, today), session.workoutSnapshot.title].filter(Boolean).join(' · ')}
           value={describeSet(set, unit)}
           onPress={() => navigation.navigate('SessionReview', { sessionId: session.id })}
         />

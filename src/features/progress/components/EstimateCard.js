@@ -27,7 +27,9 @@ export function EstimateCard({ movement, efforts, records, unit, today }) {
   return (
     <Card>
       <View>
-        <Text variant="label">{t('progress.bestEstimate')}</Text>
+        <Text variant="strong" role="heading" aria-level={2}>
+          {t('progress.bestEstimate')}
+        </Text>
         <Text variant="figureLarge" maxFontSizeMultiplier={1.2}>
           {estimateOf(best)}
         </Text>

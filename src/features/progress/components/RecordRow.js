@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FigureRow } from '@/shared/charts/FigureRow';
 import { describeRecord } from '@/shared/charts/recordWords';
-import { Icon, Row, Text } from '@/shared/components';
 import { nameOfDay } from '@/shared/copy/dates';
 import { colors } from '@/shared/theme';
 
@@ -13,26 +12,14 @@ export const RecordRow = memo(function RecordRow({ record, unit, today }) {
   const navigation = useNavigation();
   const { title, kind, value, gain } = describeRecord(record, unit, t);
   return (
-    <Row
-      leading={<Icon name="trophy" color={colors.record} />}
+    <FigureRow
+      icon="trophy"
+      iconColor={colors.record}
       title={title}
+      value={value}
       detail={`${kind} · ${nameOfDay(record.date, today)}`}
+      note={gain}
       onPress={() => navigation.navigate('SessionReview', { sessionId: record.sessionId })}
-      trailing={
-        <View style={styles.figures}>
-          <Text variant="figureSmall">{value}</Text>
-          {gain && (
-            <Text variant="caption" color={colors.good} style={styles.gain}>
-              {gain}
-            </Text>
-          )}
-        </View>
-      }
     />
   );
-});
-
-const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', maxWidth: '45%' },
-  gain: { textAlign: 'right' },
 });
