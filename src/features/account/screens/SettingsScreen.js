@@ -8,6 +8,7 @@ import { useProfile } from '@/state';
 import { AccountSettings } from '../components/AccountSettings';
 import { NameSheet } from '../components/NameSheet';
 import { TrainingSettings } from '../components/TrainingSettings';
+import { DataSettings } from '../data';
 import { useBilling } from '../hooks/useBilling';
 import { planName } from '../services/planName';
 
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }) {
       <Section title={t('account.settings.health')}>
         <Row icon="heartPulse" title={t('account.settings.heartRate')} detail={t('account.settings.heartRateDetail')} />
       </Section>
+      <DataSettings />
       <AccountSettings />
       {renaming && <NameSheet onClose={() => setRenaming(false)} />}
     </Page>

@@ -1,0 +1,26 @@
+import { startLocalIssuer } from '../server/testing/localIssuer.js';
+import { test as base, expect } from './support/fixtures.js';
+import { button, openTab, shown, tap } from './support/steps.js';
+
+const test = base.extend({
+  serverEnv: async ({ browserName: _ }, use) => {
+    const issuer = await startLocalIssuer();
+    await use(issuer.env);
+    await issuer.stop();
+  },
+});
+
+test('an athlete closes the Google window once, then signs in through it', async ({ page }) => {
+  async function openGoogle() {
+    const [popup] = await Promise.all([page.waitForEvent('popup'), tap(page, 'Continue with Google')]);
+    return popup;
+  }
+
+  await page.goto('/');
+  await (await openGoogle()).close();
+  await (await openGoogle()).getByRole('link', { name: 'Allow' }).click({ noWaitAfter: true });
+  await tap(page, 'Skip');
+  await openTab(page, 'Settings');
+  await expect(shown(page, 'Google Athlete')).toBeVisible();
+  await expect(button(page, 'Change password')).toHaveCount(0);
+});
