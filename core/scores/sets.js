@@ -1,11 +1,19 @@
 // From efforts to the sets that the log keeps.
 import { resolveLoad } from '../loads.js';
-import { liftOf, movementKey } from '../movements/index.js';
+import { findMovement, liftOf, movementKey } from '../movements/index.js';
 import { roundTo } from '../numbers.js';
 import { clockOf, PCT_OF_TOP_SET } from '../records/formats.js';
 import { linesOfRound } from '../rounds.js';
 import { effortsBehind } from './tally.js';
 import { isOpen, isPaced } from './work.js';
+
+const CALORIE_MACHINES = ['rower', 'bike', 'skiErg'];
+
+/** The field that "as many as possible" of a line fills: a rower counts calories, unless the coach asked for metres. */
+function openMeasure({ movement, note }) {
+  if (/\b(metres?|meters?|distance)\b/i.test(note ?? '')) return 'distanceM';
+  return CALORIE_MACHINES.includes(findMovement(movement)?.equipment) ? 'calories' : 'reps';
+}
 
 /** The time an uncounted effort took, so that a Tabata plank still shows on the muscle map. */
 function secondsAtWork({ block, round, line }) {
@@ -20,30 +28,29 @@ function counted(line, count) {
   return line.distanceM != null ? { reps: 0, distanceM: count * line.distanceM } : { reps: count };
 }
 
-/** The amount of each set in an effort. One that stopped part of the way through a per-side line has two. */
-function amountsOf(effort) {
+/** How much an effort's set holds, or null where none of it was done. Part of a per-side line is plain reps. */
+function amountDone(effort) {
   const { line, worth, done } = effort;
   if (done == null) {
     const durationSec = secondsAtWork(effort);
-    return [{ reps: 0, ...(durationSec != null && { durationSec }) }];
+    return { reps: 0, ...(durationSec != null && { durationSec }) };
   }
-  if (done === 0) return [];
-  if (isOpen(effort)) return [{ reps: done }];
-  const sides = line.perSide ? { perSide: true } : {};
+  if (done === 0) return null;
+  if (isOpen(effort)) return { reps: 0, [openMeasure(line)]: done };
+  if (done < worth) return counted(line, done);
   const each = line.reps ?? line.calories;
-  if (each == null) {
-    const measure = line.distanceM != null ? 'distanceM' : 'durationSec';
-    return [{ reps: 0, [measure]: line[measure], ...sides }];
-  }
-  if (done === worth) return [{ ...counted(line, each), ...sides }];
-  return [Math.min(done, each), done - each].filter((count) => count > 0).map((count) => counted(line, count));
+  const measure = line.distanceM != null ? 'distanceM' : 'durationSec';
+  return {
+    ...(each == null ? { reps: 0, [measure]: line[measure] } : counted(line, each)),
+    ...(line.perSide && { perSide: true }),
+  };
 }
 
 /** Divides team work. Odd reps are carried from set to set, so that each movement's total is right. */
 function teamSharer() {
   const totals = new Map();
   return (amount, { block, line }) => {
-    if (!(block.teamSize > 1) || block.format === 'strength') return amount;
+    if (!amount || !(block.teamSize > 1) || block.format === 'strength') return amount;
     const share = { ...amount };
     for (const measure of ['calories', 'distanceM', 'durationSec'])
       if (amount[measure] != null) share[measure] = roundTo(amount[measure] / block.teamSize, 1);
@@ -58,12 +65,9 @@ function teamSharer() {
 /** Each set that a score implies, still without its weight, beside the line that asked for it. */
 export function impliedWork(group, score, athlete) {
   const shareOf = teamSharer();
-  return effortsBehind(group, score, athlete).flatMap((effort) =>
-    amountsOf(effort)
-      .map((amount) => shareOf(amount, effort))
-      .filter(Boolean)
-      .map((amount) => ({ line: effort.line, amount })),
-  );
+  return effortsBehind(group, score, athlete)
+    .map((effort) => ({ line: effort.line, amount: shareOf(amountDone(effort), effort) }))
+    .filter(({ amount }) => amount);
 }
 
 /** The load that a line asks for, after `lifted`, the day's earlier sets. See `resolveLoad`. */
@@ -80,14 +84,17 @@ export function loadAfter(line, athlete, lifted) {
 /** A load that nobody knows yet is 0, for the athlete to fill in. */
 export const weightOf = (load) => (load?.kg > 0 ? { kg: load.kg, unit: load.unit } : { kg: 0 });
 
+/** A set as its line prescribes it. */
+export const prescribedSet = ({ line, amount }, load) => ({
+  movement: line.movement,
+  ...amount,
+  ...weightOf(load),
+  ...(line.implements > 1 && { implements: line.implements }),
+});
+
 export function impliedSets(group, score, athlete, earlierSets = []) {
   const lifted = [...earlierSets];
-  for (const { line, amount } of impliedWork(group, score, athlete))
-    lifted.push({
-      movement: line.movement,
-      ...amount,
-      ...weightOf(loadAfter(line, athlete, lifted)),
-      ...(line.implements > 1 && { implements: line.implements }),
-    });
+  for (const work of impliedWork(group, score, athlete))
+    lifted.push(prescribedSet(work, loadAfter(work.line, athlete, lifted)));
   return lifted.slice(earlierSets.length);
 }

@@ -102,12 +102,16 @@ function effortsAfterRounds(group, { rounds, extraReps }, athlete) {
 
 const effortsOfGroup = (group, athlete) => group.flatMap((block) => effortsOfBlock(block, athlete));
 
+const effortsReached = (group, athlete, rounds) =>
+  rounds != null && rounds < roundsInAll(group)
+    ? effortsAfterRounds(group, { rounds }, athlete)
+    : inFull(effortsOfGroup(group, athlete));
+
 /** The efforts in which the athlete does as many as they can: what a score in reps counts, one by one. */
-export const openEfforts = (group, athlete) => effortsOfGroup(group, athlete).filter(isOpen);
+export const openEfforts = (group, athlete, rounds) => effortsReached(group, athlete, rounds).filter(isOpen);
 
 function effortsForReps(group, { rounds, extraReps, intervalReps }, athlete) {
-  const isCutShort = rounds != null && rounds < roundsInAll(group);
-  const efforts = isCutShort ? effortsAfterRounds(group, { rounds }, athlete) : inFull(effortsOfGroup(group, athlete));
+  const efforts = effortsReached(group, athlete, rounds);
   const open = efforts.filter(isOpen);
   if (open.length === 0) {
     if (extraReps == null) return efforts;

@@ -34,9 +34,12 @@ function worthOf(line) {
   return line.distanceM != null || line.durationSec != null ? 1 : null;
 }
 
+// A flagged block can't be timed, but it can be logged.
+const withUsableRounds = (block) => ((block.rounds ?? 1) < 1 ? { ...block, rounds: 1 } : block);
+
 /** The efforts of one round, counted from 0, as `{ block, round, line, worth }`. */
 export const effortsOfRound = (block, round, athlete) =>
-  workLines(linesOfRound(block, round))
+  workLines(linesOfRound(withUsableRounds(block), round))
     .map((line) => ownSide(line, athlete))
     .map((line) => ({ block, round, line, worth: worthOf(line) }));
 

@@ -1,1 +1,1 @@
-export {};
+export { LiftInsight } from './components/LiftInsight';

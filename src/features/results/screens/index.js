@@ -1,1 +1,3 @@
-export {};
+export { LogResultScreen } from './LogResultScreen';
+export { ResultEntryScreen } from './ResultEntryScreen';
+export { SessionReviewScreen } from './SessionReviewScreen';

@@ -1,0 +1,24 @@
+import { compareResults } from '../scores/compare.js';
+import { amountOf, changeBetween } from '../scores/progress.js';
+import { percentChange, WEIGHT } from './figures.js';
+
+/** The change since the last like attempt, and where this one ranks among them all. */
+export function attemptInsight({ group, result, earlier }, athlete) {
+  // The load of a strength day is the coach's choice, and a team's score is not one athlete's.
+  if (result.scoreType === 'load' || group.some((block) => block.teamSize > 1)) return null;
+  const alike = earlier.filter((attempt) => attempt.result.rx === result.rx);
+  const change = alike.length > 0 && changeBetween(group, alike[0].result, result, athlete);
+  if (!change?.by) return null;
+
+  const [was, is] = [alike[0].result, result].map((each) => amountOf(group, each, athlete).amount);
+  const percent = was > 0 ? Math.abs(percentChange(was, is)) : 0;
+  if (percent === 0) return null;
+  return {
+    kind: change.trend === 'better' ? 'attemptBetter' : 'attemptWorse',
+    weight: WEIGHT.notable,
+    percent,
+    day: alike[0].day,
+    rank: 1 + alike.filter((attempt) => compareResults(attempt.result, result) < 0).length,
+    attempts: alike.length + 1,
+  };
+}

@@ -1,0 +1,53 @@
+import { daysApart } from '../days.js';
+import { MODALITIES } from '../movements/index.js';
+import { sumOf } from '../numbers.js';
+import { mixOf, sessionDurationSec, sessionTonnageKg } from '../statistics/index.js';
+import { isFinished } from '../statistics/sessionResults.js';
+import { meanOf, percentChange, WEIGHT } from './figures.js';
+
+const NORM_WEEKS = 4;
+const FEWEST_NORM_WEEKS = 3;
+const NOTABLE_PERCENT = 30;
+const MIX_WEEKS = 4;
+const FEWEST_MIX_SESSIONS = 8;
+const NEGLECTED_PERCENT = 10;
+
+/** How far back these insights look, the session's own day included. */
+export const RECENT_DAYS = 7 * (NORM_WEEKS + 1);
+
+/** The sessions of the seven days up to `day`, then of the seven before, and so on. */
+const weeksUpTo = (sessions, day, count) =>
+  Array.from({ length: count }, (_, week) =>
+    sessions.filter((session) => isFinished(session) && Math.floor(daysApart(session.day, day) / 7) === week),
+  );
+
+/** The last seven days against the athlete's usual week. Weeks off are left out of the norm. */
+export function weekLoadInsight(sessions, day) {
+  const [week, ...before] = weeksUpTo(sessions, day, NORM_WEEKS + 1);
+  const trained = before.filter((each) => each.length > 0);
+  if (trained.length < FEWEST_NORM_WEEKS) return null;
+
+  const loadIn = (valueOf) => [sumOf(week, valueOf), meanOf(trained.map((each) => sumOf(each, valueOf)))];
+  const [weekSec, usualSec] = loadIn(sessionDurationSec);
+  const [weekKg, usualKg] = loadIn(sessionTonnageKg);
+  if (usualSec === 0) return null;
+  const percent = percentChange(usualSec, weekSec);
+  const figures = { weekSec, usualSec, weekKg, usualKg, percent: Math.abs(percent) };
+  if (percent >= NOTABLE_PERCENT) return { kind: 'weekHeavy', weight: WEIGHT.actionable, ...figures };
+  if (percent <= -NOTABLE_PERCENT) return { kind: 'weekLight', weight: WEIGHT.notable, ...figures };
+  return { kind: 'weekUsual', weight: WEIGHT.reassuring, ...figures };
+}
+
+/** The modality that has had under a tenth of the last four weeks' training time. */
+export function neglectInsight(sessions, day, athlete) {
+  const weeks = weeksUpTo(sessions, day, MIX_WEEKS);
+  const mix = mixOf(weeks.flat(), athlete);
+  const weeksTrained = weeks.filter((week) => week.length > 0).length;
+  if (weeks.flat().length < FEWEST_MIX_SESSIONS || weeksTrained < FEWEST_NORM_WEEKS || mix.length === 0) return null;
+
+  const [least] = MODALITIES.map((modality) => ({
+    modality,
+    percent: mix.find((part) => part.name === modality)?.percent ?? 0,
+  })).sort((a, b) => a.percent - b.percent);
+  return least.percent < NEGLECTED_PERCENT ? { kind: 'neglected', weight: WEIGHT.notable, ...least } : null;
+}

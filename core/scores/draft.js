@@ -1,0 +1,152 @@
+// A draft is a session on its way into the log: `{ session, fromRun, editing, day, touched, extras }`. It is plain
+// data, stored after every change. `extras` holds, for each part by its place, what is no part of the result:
+// `{ leftOut, problems, remembered, dropped }`.
+import { hasAmount, prescribedName, removeMovement } from './movementSets.js';
+import { prefillResult } from './prefill.js';
+import {
+  followTopSet,
+  normalized,
+  prescriptionOfSets,
+  rescore,
+  withForgotten,
+  withScoreType,
+  withSets,
+} from './rescore.js';
+import { movedSession, partsOf } from './sessions.js';
+
+// A session syncs in one request, and this many sets fill a tenth of it.
+export const MAX_SETS = 2000;
+
+/** The session's parts, each with its extras and `earlierSets`, the sets of the parts before it. */
+export function draftParts(draft) {
+  let earlierSets = [];
+  return partsOf(draft.session).map((part, index) => {
+    const { leftOut = false, problems = {}, ...extras } = draft.extras?.[index] ?? {};
+    const drafted = { ...part, ...extras, index, problems, earlierSets, leftOut: leftOut || !part.result };
+    if (!drafted.leftOut) earlierSets = [...earlierSets, ...part.result.sets];
+    return drafted;
+  });
+}
+
+function withResults(draft, parts) {
+  const blockResults = parts.map((part) => part.result).filter(Boolean);
+  return { ...draft, touched: true, session: { ...draft.session, blockResults } };
+}
+
+function changePart(draft, index, athlete, changesTo) {
+  const before = draftParts(draft);
+  const { result = before[index].result, ...extras } = changesTo(before[index]);
+  const changed = {
+    ...withResults(
+      draft,
+      before.map((part) => (part.index === index ? { result } : part)),
+    ),
+    extras: { ...draft.extras, [index]: { ...draft.extras?.[index], ...extras } },
+  };
+  const followed = draftParts(changed).map((part, at) =>
+    before[at].result ? { result: followTopSet(part.group, athlete, before[at], part) } : part,
+  );
+  return withResults(changed, followed);
+}
+
+/** Changes fields of a result: its score, its splits or `rx`. The sets follow the score. */
+export const changeResult = (draft, index, changes, athlete) =>
+  changePart(draft, index, athlete, (part) => ({
+    result: rescore(part.group, part.result, changes, athlete, part),
+    // Typing 12 passes through 1, which must not cost the weights of the later rounds.
+    remembered: withForgotten(part.result.sets, part.remembered),
+  }));
+
+export const changeSets = (draft, index, sets, athlete) =>
+  changePart(draft, index, athlete, (part) => ({ result: withSets(part.group, part.result, sets), remembered: [] }));
+
+export const dropMovement = (draft, index, movement, athlete) =>
+  changePart(draft, index, athlete, ({ group, result, dropped = [] }) => ({
+    result: withSets(group, result, removeMovement(result.sets, movement)),
+    remembered: [],
+    dropped: [...new Set([...dropped, ...result.sets.filter((set) => set.movement === movement).map(prescribedName)])],
+  }));
+
+export const changeScoreType = (draft, index, scoreType, athlete) =>
+  changePart(draft, index, athlete, (part) => ({
+    result: withScoreType(part.group, part.result, scoreType, athlete),
+    problems: {},
+  }));
+
+/** A part that is left out keeps its result, in case it is put back. */
+export const leaveOut = (draft, index, leftOut, athlete) =>
+  changePart(draft, index, athlete, (part) => ({
+    leftOut,
+    result: part.result ?? prefillResult(part.group, {}, athlete, part.earlierSets),
+  }));
+
+/** Notes the unreadable text in a field, `{ raw, reason }`, or with null that there is none. */
+export function noteProblem(draft, index, field, problem) {
+  const { [field]: previous, ...others } = draft.extras?.[index]?.problems ?? {};
+  if (!previous && !problem) return draft;
+  const problems = problem ? { ...others, [field]: problem } : others;
+  return { ...draft, touched: true, extras: { ...draft.extras, [index]: { ...draft.extras?.[index], problems } } };
+}
+
+export const changeSession = (draft, changes) => ({
+  ...draft,
+  touched: true,
+  session: { ...draft.session, ...changes },
+});
+
+/** The name that a movement's field has among a part's problems. */
+export const movementField = (field, movement) => `${field} of ${movement}`;
+
+/** The score field that must still be filled in, or null. A count of reps is optional: a plank has none. */
+export function missingField({ scoreType, timeSec, rounds, extraReps, capped }) {
+  if (scoreType === 'time') return capped || timeSec != null ? null : 'timeSec';
+  return scoreType === 'rounds' && rounds == null && extraReps == null ? 'rounds' : null;
+}
+
+/** The sets that were given a weight and no reps. Left as prescribed, such a set is only dropped. */
+export function setsWithoutReps({ group, result, earlierSets }, athlete) {
+  if (result.sets.every(hasAmount)) return [];
+  const prescription = prescriptionOfSets(group, result, athlete, earlierSets);
+  const isPointOfBlock = result.scoreType === 'load';
+  return result.sets.filter(
+    (set, at) => !hasAmount(set) && set.kg > 0 && (isPointOfBlock || set.kg !== prescription[at]?.load?.kg),
+  );
+}
+
+function obstacleIn(part, athlete) {
+  const { result, problems } = part;
+  const shown = ['kg', 'reps'].flatMap((field) => result.sets.map((set) => movementField(field, set.movement)));
+  if (Object.keys(problems).some((field) => !field.includes(' ') || shown.includes(field))) return 'unreadable';
+  if (missingField(result)) return 'noScore';
+  return setsWithoutReps(part, athlete).length > 0 ? 'noReps' : null;
+}
+
+/** Why the draft can't be saved, as `{ reason, index }` with the place of the part at fault, or null. */
+export function obstacleToSaving(draft, athlete) {
+  const parts = draftParts(draft).filter((part) => !part.leftOut);
+  if (parts.length === 0 && draftParts(draft).length > 0) return { reason: 'nothingDone' };
+  if (parts.flatMap((part) => part.result.sets).length > MAX_SETS) return { reason: 'tooManySets' };
+  const obstacles = parts.map((part) => ({ index: part.index, reason: obstacleIn(part, athlete) }));
+  return obstacles.find((obstacle) => obstacle.reason) ?? null;
+}
+
+/** Every set of the draft, as `{ set, prescribedKg }`. */
+export const loggedSets = (draft, athlete) =>
+  draftParts(draft)
+    .filter((part) => !part.leftOut)
+    .flatMap(({ group, result, earlierSets }) =>
+      prescriptionOfSets(group, result, athlete, earlierSets).map((prescribed, at) => ({
+        set: result.sets[at],
+        prescribedKg: prescribed?.load?.barHighKg ?? prescribed?.load?.kg ?? 0,
+      })),
+    );
+
+/** The session as it goes into the log. */
+export function finishedSession(draft, athlete, now) {
+  const { session } = draft;
+  const blockResults = draftParts(draft)
+    .filter((part) => !part.leftOut)
+    .map(({ group, result }) => ({ ...normalized(group, result, athlete), sets: result.sets.filter(hasAmount) }));
+  const finished = { ...session, state: 'finished', blockResults, note: session.note?.trim() || null };
+  return movedSession(finished, draft.day ?? session.day, now);
+}

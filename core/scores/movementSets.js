@@ -1,0 +1,42 @@
+// Edits to a list of sets. Each returns a new list.
+const MEASURES = ['calories', 'distanceM', 'durationSec'];
+
+/** The field that says how much of a set was done. */
+export const measureOf = (set) => (set.reps > 0 ? 'reps' : (MEASURES.find((field) => set[field] != null) ?? 'reps'));
+
+export const hasAmount = (set) => set[measureOf(set)] > 0;
+
+/** The movement that was prescribed, where the athlete did another in its place. */
+export const prescribedName = (set) => set.insteadOf ?? set.movement;
+
+/** `[{ movement, sets, indexes }]`, in the order first done. `indexes` are the sets' places in the whole list. */
+export function setsByMovement(sets) {
+  const found = new Map();
+  sets.forEach((set, index) => {
+    if (!found.has(set.movement)) found.set(set.movement, { movement: set.movement, sets: [], indexes: [] });
+    found.get(set.movement).sets.push(set);
+    found.get(set.movement).indexes.push(index);
+  });
+  return [...found.values()];
+}
+
+/** The value of a field that all these sets share, or null where they differ. */
+export const sharedValue = (sets, field) =>
+  sets.every((set) => set[field] === sets[0][field]) ? (sets[0][field] ?? null) : null;
+
+export const changeMovement = (sets, movement, changes) =>
+  sets.map((set) => (set.movement === movement ? { ...set, ...changes } : set));
+
+export const removeMovement = (sets, movement) => sets.filter((set) => set.movement !== movement);
+
+export const swapMovement = (sets, movement, other) =>
+  sets.map((set) => {
+    if (set.movement !== movement) return set;
+    const { insteadOf, ...own } = set;
+    const prescribed = prescribedName(set);
+    return { ...own, movement: other, ...(prescribed !== other && { insteadOf: prescribed }) };
+  });
+
+export const replaceAt = (items, index, item) => items.map((each, at) => (at === index ? item : each));
+
+export const removeAt = (items, index) => items.filter((_, at) => at !== index);

@@ -1,0 +1,61 @@
+// How a session stands against what came before it.
+import { maxesOnFile } from '../maxes.js';
+import { movementKey } from '../movements/index.js';
+import { roundTo } from '../numbers.js';
+import { estimatedMaxKg } from '../statistics/sets.js';
+import { compareResults, scoreValue } from './compare.js';
+import { totalReps } from './tally.js';
+
+const isBefore = (attempt, session) =>
+  attempt.day === session.day
+    ? Date.parse(attempt.startedAt) < Date.parse(session.startedAt)
+    : attempt.day < session.day;
+
+const isScored = (result) => Boolean(result.capped) || scoreValue(result) != null;
+
+/** Of attempts at a result's prescription, newest first, those made before its session and scored the same way. */
+export const earlierAttempts = (session, result, attempts) =>
+  attempts.filter(
+    (attempt) =>
+      isBefore(attempt, session) && attempt.result.scoreType === result.scoreType && isScored(attempt.result),
+  );
+
+/** A result as one amount, `{ measure, amount }`, in seconds, reps, rounds or kilograms. */
+export function amountOf(group, result, athlete) {
+  if (result.capped) return { measure: 'reps', amount: result.extraReps ?? 0 };
+  if (result.scoreType !== 'rounds') return { measure: result.scoreType, amount: scoreValue(result) };
+  const reps = totalReps(group, result, athlete);
+  return reps == null ? { measure: 'rounds', amount: result.rounds } : { measure: 'reps', amount: reps };
+}
+
+/**
+ * `{ trend, measure, by }`, where the trend is 'better', 'worse' or 'same' and `by` is the size of the change, or
+ * null between a finish and a cap. Null where the two can't be compared, as RX and scaled can't.
+ */
+export function changeBetween(group, before, after, athlete) {
+  if (before.rx !== after.rx || !isScored(after)) return null;
+  const trend = ['better', 'same', 'worse'][compareResults(after, before) + 1];
+  const [was, is] = [before, after].map((result) => amountOf(group, result, athlete));
+  const by = was.measure === is.measure ? roundTo(Math.abs(is.amount - was.amount), 6) : null;
+  return { trend, measure: is.measure, by: by || null };
+}
+
+/** The session's e1RM records that are still the best of their lift, and above its max on file. */
+export function maxOffers(sessionId, records, athlete) {
+  const onFile = maxesOnFile(athlete.maxes, athlete);
+  const newest = new Map(records.filter(({ kind }) => kind === 'e1rm').map((record) => [record.movement, record]));
+  return [...newest.values()].filter(
+    (record) => record.sessionId === sessionId && record.value > roundTo(onFile.get(record.movement)?.oneRmKg ?? 0, 6),
+  );
+}
+
+/** The maxes accepted from a session that its sets no longer bear out. `session` is null once it is deleted. */
+export function unfoundedMaxes(sessionId, session, { maxes, movementMap }) {
+  const sets = session?.blockResults.flatMap((result) => result.sets) ?? [];
+  const bearsOut = (set, max) =>
+    movementKey(set.movement, movementMap) === movementKey(max.movement, movementMap) &&
+    roundTo(estimatedMaxKg(set.kg, set.reps) ?? 0, 6) >= roundTo(max.oneRmKg, 6);
+  return maxes.filter(
+    (max) => max.source === 'estimated' && max.sessionId === sessionId && !sets.some((set) => bearsOut(set, max)),
+  );
+}

@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { prefillResult } from './index.js';
+import { changeBetween, earlierAttempts, maxOffers, unfoundedMaxes } from './progress.js';
+import { doubtfulSets } from './secondLook.js';
+import { ATHLETE, CINDY, FRAN, sessionOf, withMax } from './testing/examples.js';
+
+const squat = (kg, reps) => ({ movement: 'back squat', kg, reps });
+const change = (block, ...scores) =>
+  changeBetween([block], ...scores.map((score) => prefillResult([block], score, ATHLETE)), ATHLETE);
+
+function doubts(set, { prescribedKg = 0, bestKg, ...context } = {}) {
+  const lifts = new Map(bestKg ? [['back squat', [{ sessionId: 'earlier', estimateKg: bestKg }]]] : []);
+  return doubtfulSets([{ set, prescribedKg }], { athlete: ATHLETE, lifts, sessionId: 'now', ...context }).map(
+    (doubt) => doubt.against,
+  );
+}
+
+test('after a best of 100 × 3, 150 × 5 gets a second look and 105 × 5 does not', () => {
+  assert.deepEqual(doubts(squat(150, 5), { bestKg: 110 }), ['history']);
+  assert.deepEqual(doubts(squat(105, 5), { bestKg: 110 }), []);
+  assert.deepEqual(doubts(squat(150, 5), { athlete: withMax('back squat', 120) }), ['history']);
+});
+
+test('a weight that the coach prescribed, or that was saved before, is not questioned', () => {
+  assert.deepEqual(doubts(squat(150, 5), { bestKg: 110, prescribedKg: 150 }), []);
+  assert.deepEqual(doubts(squat(150, 5), { bestKg: 110, confirmed: [squat(150, 5)] }), []);
+});
+
+test('with no history, a lost decimal point is still caught', () => {
+  assert.deepEqual(doubts({ movement: 'dumbbell snatch', kg: 225, reps: 10 }), ['anyone']);
+  assert.deepEqual(doubts({ movement: 'thruster', kg: 143, reps: 21 }, { prescribedKg: 43 }), ['prescription']);
+  assert.deepEqual(doubts(squat(180, 5)), []);
+});
+
+test('the change since last time is in seconds or reps, and only between like results', () => {
+  assert.deepEqual(change(FRAN, { timeSec: 290 }, { timeSec: 272 }), { trend: 'better', measure: 'time', by: 18 });
+  assert.deepEqual(change(CINDY, { rounds: 13, extraReps: 4 }, { rounds: 12, extraReps: 7 }), {
+    trend: 'worse',
+    measure: 'reps',
+    by: 27,
+  });
+  assert.equal(change(FRAN, { timeSec: 600, capped: true, extraReps: 80 }, { timeSec: 590 }).by, null);
+  assert.equal(change(FRAN, { timeSec: 200, rx: false }, { timeSec: 272 }), null);
+});
+
+test('an old session is measured against what came before it, not after', () => {
+  const attempts = ['2025-03-01', '2025-02-01', '2025-01-01'].map((day) => ({
+    ...sessionOf(day),
+    result: { scoreType: 'time', timeSec: 300 },
+  }));
+  assert.deepEqual(earlierAttempts(attempts[1], attempts[1].result, attempts), [attempts[2]]);
+});
+
+test('an e1RM is offered while it is the best and above the max on file', () => {
+  const record = (sessionId, value) => ({ kind: 'e1rm', movement: 'back squat', sessionId, value });
+  const records = [record('first', 110), record('second', 116.7)];
+  assert.deepEqual(maxOffers('second', records, withMax('back squat', 100)), [records[1]]);
+  assert.deepEqual(maxOffers('first', records, ATHLETE), []);
+  assert.deepEqual(maxOffers('second', records, withMax('back squat', 120)), []);
+});
+
+test('a max accepted from a typo is unfounded once the typo is corrected or deleted', () => {
+  const athlete = withMax('back squat', 175, { source: 'estimated', sessionId: 's' });
+  const lifted = (kg) => ({ blockResults: [{ sets: [squat(kg, 5)] }] });
+  assert.deepEqual(unfoundedMaxes('s', lifted(150), athlete), []);
+  assert.deepEqual(unfoundedMaxes('s', lifted(100), athlete), athlete.maxes);
+  assert.deepEqual(unfoundedMaxes('s', null, athlete), athlete.maxes);
+  assert.deepEqual(unfoundedMaxes('another', null, athlete), []);
+});

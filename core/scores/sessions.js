@@ -1,0 +1,77 @@
+import { daysApart, localDay, noonOf } from '../days.js';
+import { movementLabel } from '../movements/index.js';
+import { clockGroups } from '../rounds.js';
+import { resultsWithBlocks } from '../statistics/sessionResults.js';
+import { prefillResult } from './prefill.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const USUAL_REPS = 5;
+
+const stamp = (ms) => new Date(ms).toISOString();
+
+/** Nobody timed it, so it starts and ends at one instant, and the log works out its length from the blocks. */
+function untimed(day, now) {
+  const at = stamp(day >= localDay(now) ? now : noonOf(day));
+  return { day, startedAt: at, endedAt: at };
+}
+
+/** A session logged without the timer, prefilled as prescribed: every block, or only the one holding `blockId`. */
+export function untimedSession({ id, workoutId = null, snapshot, blockId, day, now }, athlete) {
+  const groups = clockGroups(snapshot.blocks);
+  const chosen = groups.filter((group) => group.some((block) => block.id === blockId));
+  const blockResults = [];
+  for (const group of chosen.length > 0 ? chosen : groups) {
+    const earlierSets = blockResults.flatMap((result) => result.sets);
+    blockResults.push(prefillResult(group, {}, athlete, earlierSets));
+  }
+  return { id, workoutId, ...untimed(day, now), workoutSnapshot: snapshot, state: 'finished', blockResults };
+}
+
+/** The first set to offer of a movement that no prescription covers: the athlete's last, else one to fill in. */
+export function openingSet(movement, lastSet) {
+  const { kg = 0, reps = USUAL_REPS, unit, implements: count } = lastSet ?? {};
+  return { movement, reps, kg, ...(unit && { unit }), ...(count > 1 && { implements: count }) };
+}
+
+/** A lift with no workout behind it. Its block has no lines, since nobody prescribed anything. */
+export function liftSession({ id, blockId, set, day, now }) {
+  const block = { id: blockId, order: 0, format: 'strength', lines: [] };
+  return {
+    id,
+    workoutId: null,
+    ...untimed(day, now),
+    workoutSnapshot: { title: movementLabel(set.movement), blocks: [block] },
+    state: 'finished',
+    blockResults: [{ blockId, scoreType: 'load', splitsSec: [], sets: [set], rx: true }],
+  };
+}
+
+/** The session on another day. A timed one keeps its length and its hour, but never lies in the future. */
+export function movedSession(session, day, now) {
+  if (day === session.day) return session;
+  const [start, end] = [session.startedAt, session.endedAt ?? session.startedAt].map(Date.parse);
+  if (start === end) return { ...session, ...untimed(day, now) };
+  const shiftMs = Math.min(daysApart(session.day, day) * DAY_MS, now - end);
+  return { ...session, day, startedAt: stamp(start + shiftMs), endedAt: stamp(end + shiftMs) };
+}
+
+/**
+ * `{ id, group, result }` for each scored part of a session, in the workout's order. A part that was not done has
+ * no result. A restored result whose blocks are gone gets a bare block of its own.
+ */
+export function partsOf(session) {
+  const scored = resultsWithBlocks(session);
+  const groups = clockGroups(session.workoutSnapshot.blocks);
+  const unclaimed = new Set(scored);
+  const prescribed = groups.map((group) => {
+    const own = scored.find((each) => each.group[0] === group[0]);
+    unclaimed.delete(own);
+    return { id: own?.result.blockId ?? group[0].id, group, result: own?.result };
+  });
+  const bare = [...unclaimed].map(({ result, format }) => ({
+    id: result.blockId,
+    group: [{ id: result.blockId, format, lines: [] }],
+    result,
+  }));
+  return [...prescribed, ...bare];
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/shared/components';
+import { radii, space } from '@/shared/theme';
+import { accentOf, describePart } from '../services/words';
+
+export function PartHeading({ part }) {
+  const { title, detail } = describePart(part);
+  const accent = accentOf(part.group);
+  return (
+    <View style={styles.heading}>
+      <View style={[styles.stripe, { backgroundColor: accent }]} />
+      <View style={styles.words}>
+        <Text variant="heading" color={accent}>
+          {title}
+        </Text>
+        {detail ? <Text variant="small">{detail}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: space.ms },
+  stripe: { width: space.xs, borderRadius: radii.round },
+  words: { flex: 1 },
+});

@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { findMovement, movementLabel } from '@core/movements/index';
+import { movementField } from '@core/scores/draft';
+import { changeMovement, measureOf, removeAt, replaceAt, sharedValue } from '@core/scores/movementSets';
+import { formatWeight, formatWeightRange, weightIn } from '@core/units';
+import { Icon, IconButton, Tappable, Text } from '@/shared/components';
+import { NumberField, WeightField } from '@/shared/inputs';
+import { colors, layoutStyles, sizes, space } from '@/shared/theme';
+import { writeSet, writeTotals } from '../../services/words';
+import { ItemChips } from './ItemChips';
+import { MovementOptions } from './MovementOptions';
+import { SetFields, startingWeight } from './SetFields';
+
+function weightHint({ sets, loads, unit }, t) {
+  if (sharedValue(sets, 'kg') == null) return t('results.entry.weightsDiffer');
+  const [load] = loads;
+  if (load?.kind === 'unknown' && sets[0].kg === 0) return t('results.entry.unknownLoad', { percent: load.pctLow });
+  if (load?.kg > 0 && loads.every((other) => other.kg === load.kg)) {
+    const weight = formatWeightRange(load.kg, load.barHighKg ?? load.kg, load.unit);
+    return weight === formatWeight(sets[0].kg, unit) ? null : t('results.entry.prescribed', { weight });
+  }
+  return null;
+}
+
+/** One movement of a result: a weight for all its sets, and the sets themselves. `loads` are those prescribed. */
+export function MovementEntry({ movement, sets, indexes, loads, problems, isLifting, athlete, accent, editor }) {
+  const { t } = useTranslation();
+  const name = movementLabel(movement);
+  const [showsSets, setShowsSets] = useState(isLifting);
+  const [showsOptions, setShowsOptions] = useState(false);
+  const isLoaded =
+    loads.length > 0 ||
+    sets.some((set) => set.kg > 0) ||
+    (findMovement(movement, athlete.movementMap)?.loadable ?? true);
+  // Once shown, the box must not vanish under a thumb that has just cleared it.
+  const [wasLoaded, setWasLoaded] = useState(isLoaded);
+  if (isLoaded && !wasLoaded) setWasLoaded(true);
+
+  const unit = sets.at(-1).unit ?? athlete.unit;
+  const [kgField, repsField] = ['kg', 'reps'].map((field) => movementField(field, movement));
+  const heaviestKg = sets.reduce((kg, set) => Math.max(kg, set.kg), 0);
+  const asksWeight = wasLoaded || problems[kgField];
+  const asksReps =
+    problems[repsField] ||
+    (isLifting && sharedValue(sets, 'reps') != null && sets.every((set) => measureOf(set) === 'reps'));
+  const changeAll = (changes, noted) => editor.sets((all) => changeMovement(all, movement, changes), noted);
+
+  return (
+    <View style={styles.movement}>
+      <View style={layoutStyles.row}>
+        <Tappable
+          label={t('results.entry.setsOf', { name, totals: writeTotals(sets) })}
+          aria-expanded={showsSets}
+          style={[layoutStyles.row, styles.heading]}
+          onPress={() => setShowsSets(!showsSets)}
+        >
+          <View style={layoutStyles.fill}>
+            <Text variant="strong">{name}</Text>
+            <Text variant="small">{writeTotals(sets)}</Text>
+          </View>
+          <Icon name={showsSets ? 'chevronUp' : 'chevronDown'} color={colors.muted} />
+        </Tappable>
+        <IconButton
+          plain
+          icon="ellipsis"
+          color={colors.muted}
+          label={t('results.entry.optionsOf', { name })}
+          onPress={() => setShowsOptions(true)}
+        />
+      </View>
+      {(asksWeight || asksReps) && (
+        <View style={styles.fields}>
+          {asksWeight && (
+            <WeightField
+              label={t(sets[0].implements > 1 ? 'results.entry.weightOfEach' : 'results.entry.weight')}
+              name={t('results.entry.weightOf', { name })}
+              kg={sharedValue(sets, 'kg') || null}
+              unit={unit}
+              start={heaviestKg > 0 ? weightIn(heaviestKg, unit) : startingWeight(movement, unit)}
+              problem={problems[kgField]}
+              hint={weightHint({ sets, loads, unit }, t)}
+              style={styles.weight}
+              onChange={(kg, problem) => changeAll({ kg: kg ?? 0, unit }, { [kgField]: problem })}
+              onUnitChange={(other) => changeAll({ unit: other })}
+            />
+          )}
+          {asksReps && (
+            <NumberField
+              label={t('results.measures.reps')}
+              name={t('results.entry.repsOf', { name })}
+              value={sharedValue(sets, 'reps') || null}
+              problem={problems[repsField]}
+              style={styles.reps}
+              onChange={(reps, problem) => changeAll({ reps: reps ?? 0 }, { [repsField]: problem })}
+            />
+          )}
+        </View>
+      )}
+      {showsSets && (
+        <ItemChips
+          items={sets}
+          accent={accent}
+          textOf={(set) => writeSet(set, athlete.unit)}
+          titleOf={(index) => t('results.entry.setNumber', { name, number: index + 1 })}
+          renderFields={(set, change) => <SetFields set={set} unit={athlete.unit} onChange={change} />}
+          onChange={(index, set) =>
+            editor.sets((all) => (index < indexes.length ? replaceAt(all, indexes[index], set) : [...all, set]))
+          }
+          add={{ label: t('results.entry.addSet'), name: t('results.entry.addSetOf', { name }), item: sets.at(-1) }}
+          remove={{
+            label: t('results.entry.removeSet'),
+            onPress: (index) => editor.sets((all) => removeAt(all, indexes[index])),
+          }}
+        />
+      )}
+      {showsOptions && (
+        <MovementOptions movement={movement} sets={sets} editor={editor} onClose={() => setShowsOptions(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  movement: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
+  heading: { flex: 1, minHeight: sizes.target },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  weight: { flexGrow: 3, flexBasis: 184 },
+  reps: { flexGrow: 1, flexBasis: 132 },
+});

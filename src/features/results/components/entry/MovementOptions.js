@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { movementLabel } from '@core/movements/index';
+import { changeMovement, swapMovement } from '@core/scores/movementSets';
+import { Row, Sheet, SwitchRow } from '@/shared/components';
+import { MovementPicker } from '@/shared/inputs';
+import { colors } from '@/shared/theme';
+
+export function MovementOptions({ movement, sets, editor, onClose }) {
+  const { t } = useTranslation();
+  const [isSwapping, setIsSwapping] = useState(false);
+  const changeAll = (changes) => editor.sets((all) => changeMovement(all, movement, changes));
+
+  function swap(other) {
+    onClose();
+    editor.sets((all) => swapMovement(all, movement, other));
+  }
+
+  return (
+    <Sheet title={movementLabel(movement)} onClose={onClose}>
+      <SwitchRow
+        title={t('results.entry.twoImplements')}
+        detail={t('results.entry.twoImplementsDetail')}
+        value={sets[0].implements > 1}
+        onChange={(isPair) => changeAll({ implements: isPair ? 2 : null })}
+      />
+      <SwitchRow
+        title={t('results.entry.perSide')}
+        detail={t('results.entry.perSideDetail')}
+        value={sets[0].perSide}
+        onChange={(perSide) => changeAll({ perSide })}
+      />
+      <Row icon="repeat" title={t('results.entry.swap')} onPress={() => setIsSwapping(true)} />
+      <Row
+        icon="trash"
+        color={colors.bad}
+        title={t('results.entry.removeMovement')}
+        onPress={() => editor.drop(movement)}
+      />
+      {isSwapping && <MovementPicker allowOwn onPick={swap} onClose={() => setIsSwapping(false)} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,153 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { movementKey, movementLabel } from '@core/movements/index';
+import { SCORE_TYPES } from '@core/records/formats';
+import { setsWithoutReps } from '@core/scores/draft';
+import { isScoredBySets } from '@core/scores/index';
+import { setsByMovement } from '@core/scores/movementSets';
+import { prescriptionOfSets } from '@core/scores/rescore';
+import { scaledSet } from '@core/scores/secondLook';
+import { openingSet } from '@core/scores/sessions';
+import { formatWeight } from '@core/units';
+import { Button, Callout, Card, ChipChoice, Field, IconButton, Row, Segmented, Sheet } from '@/shared/components';
+import { MovementPicker } from '@/shared/inputs';
+import { colors, layoutStyles, space } from '@/shared/theme';
+import { useLiftHistory } from '@/state/history';
+import { accentOf, describePart, isPrescribed } from '../../services/words';
+import { PartHeading } from '../PartHeading';
+import { MovementEntry } from './MovementEntry';
+import { ScoreFields } from './ScoreFields';
+import { Splits } from './Splits';
+
+function ScaledSuggestion({ scaled: { set, line, load }, onAccept }) {
+  const { t } = useTranslation();
+  const name = movementLabel(set.movement);
+  const message = set.insteadOf
+    ? t('results.entry.swapped', { name, prescribed: line.movement })
+    : t('results.entry.belowLoad', { name, weight: formatWeight(load.kg, load.unit) });
+  return (
+    <Callout tone="warning" message={message}>
+      <Button compact variant="secondary" label={t('results.entry.markScaled')} onPress={onAccept} />
+    </Callout>
+  );
+}
+
+function PartOptions({ part, editor, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={describePart(part).title} onClose={onClose}>
+      <Field label={t('results.entry.scoredBy')}>
+        <ChipChoice
+          label={t('results.entry.scoredBy')}
+          options={SCORE_TYPES.map((value) => ({ value, label: t(`results.scoreTypes.${value}`) }))}
+          value={part.result.scoreType}
+          onChange={(scoreType) => {
+            if (scoreType !== part.result.scoreType) editor.scoreType(scoreType);
+            onClose();
+          }}
+        />
+      </Field>
+      <Row
+        icon="skipForward"
+        title={t('results.entry.leaveOut')}
+        detail={t('results.entry.leaveOutDetail')}
+        onPress={() => editor.leaveOut(true)}
+      />
+    </Sheet>
+  );
+}
+
+/** The result of one block, or of several on one clock. */
+export function PartEntry({ part, athlete, editor, showsMissing }) {
+  const { t } = useTranslation();
+  const { lifts } = useLiftHistory();
+  const [sheet, setSheet] = useState(null);
+  const { group, result } = part;
+  const accent = accentOf(group);
+  const isLifting = isScoredBySets(group, result.scoreType);
+  const prescription = prescriptionOfSets(group, result, athlete, part.earlierSets);
+  const scaled = result.rx && scaledSet(result.sets, prescription);
+  const [repless] = showsMissing ? setsWithoutReps(part, athlete) : [];
+  const { title } = describePart(part);
+
+  function addMovement(movement) {
+    const last = lifts.get(movementKey(movement, athlete.movementMap))?.at(-1).set;
+    setSheet(null);
+    editor.sets((sets) => [...sets, openingSet(movement, last)]);
+  }
+
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      <View style={layoutStyles.row}>
+        <PartHeading part={part} />
+        <IconButton
+          plain
+          icon="ellipsis"
+          color={colors.muted}
+          label={t('results.entry.blockOptions', { title })}
+          onPress={() => setSheet('options')}
+        />
+      </View>
+      {!isLifting && <ScoreFields key={result.scoreType} {...{ part, athlete, editor, accent, showsMissing }} />}
+      {isPrescribed(part) && (
+        <Segmented
+          label={t('results.entry.rxOrScaled')}
+          options={[true, false].map((value) => ({ value, label: t(value ? 'results.rx' : 'results.scaled') }))}
+          value={result.rx}
+          onChange={(rx) => editor.result({ rx })}
+        />
+      )}
+      {setsByMovement(result.sets).map((entry) => (
+        <MovementEntry
+          key={entry.movement}
+          {...entry}
+          {...{ isLifting, athlete, accent, editor }}
+          loads={entry.indexes.map((index) => prescription[index]?.load).filter(Boolean)}
+          problems={part.problems}
+        />
+      ))}
+      {repless && (
+        <Callout tone="error" message={t('results.entry.needsReps', { name: movementLabel(repless.movement) })} />
+      )}
+      {scaled ? <ScaledSuggestion scaled={scaled} onAccept={() => editor.result({ rx: false })} /> : null}
+      {(result.splitsSec.length > 0 || ['time', 'rounds'].includes(result.scoreType)) && (
+        <Splits splitsSec={result.splitsSec} accent={accent} onChange={(splitsSec) => editor.result({ splitsSec })} />
+      )}
+      <Button
+        compact
+        variant="quiet"
+        icon="plus"
+        label={t('results.entry.addMovement')}
+        onPress={() => setSheet('movement')}
+      />
+      {sheet === 'movement' && <MovementPicker allowOwn onPick={addMovement} onClose={() => setSheet(null)} />}
+      {sheet === 'options' && <PartOptions part={part} editor={editor} onClose={() => setSheet(null)} />}
+    </Card>
+  );
+}
+
+export function LeftOutPart({ part, editor }) {
+  const { t } = useTranslation();
+  const { title } = describePart(part);
+  return (
+    <Row
+      title={title}
+      detail={t('results.entry.leftOut')}
+      color={colors.muted}
+      trailing={
+        <Button
+          compact
+          variant="secondary"
+          label={t('results.entry.include')}
+          name={t('results.entry.includePart', { title })}
+          onPress={() => editor.leaveOut(false)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.ms, paddingHorizontal: space.ms, paddingBottom: space.sm },
+});

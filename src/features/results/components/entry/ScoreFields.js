@@ -1,0 +1,155 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { movementLabel } from '@core/movements/index';
+import { formatNumber, sumOf } from '@core/numbers';
+import { blockLengthSec } from '@core/records/formats';
+import { missingField } from '@core/scores/draft';
+import { formatScore, prescribedReps, totalReps } from '@core/scores/index';
+import { replaceAt } from '@core/scores/movementSets';
+import { normalized } from '@core/scores/rescore';
+import { openEfforts, roundsInAll } from '@core/scores/tally';
+import { MAX_ROUNDS } from '@core/scores/work';
+import { Field, SwitchRow, Text } from '@/shared/components';
+import { DurationField, NumberField } from '@/shared/inputs';
+import { layoutStyles, space } from '@/shared/theme';
+import { ItemChips } from './ItemChips';
+
+const MOST_INTERVAL_CHIPS = 60;
+const USUAL_TIME_SEC = 10 * 60;
+
+/** The props that tie a typed field to the result's field of that name. */
+function bind({ part, editor, showsMissing }, field, alsoChanged) {
+  const isMissing = showsMissing && missingField(part.result) === field;
+  return {
+    value: part.result[field],
+    problem: part.problems[field] ?? (isMissing ? { raw: '', reason: 'missing' } : null),
+    onChange: (value, problem) => editor.result({ [field]: value, ...alsoChanged }, { [field]: problem }),
+  };
+}
+
+function TimeScore(props) {
+  const { part, athlete, editor, accent } = props;
+  const { t } = useTranslation();
+  const { group, result } = part;
+  const lengths = group.map(blockLengthSec);
+  const capSec = lengths.includes(null) ? lengths.find(Boolean) : sumOf(lengths);
+  const allReps = prescribedReps(group, athlete);
+
+  function changeCapped(capped) {
+    const timeSec = capped ? (capSec ?? result.timeSec) : result.timeSec;
+    editor.result({ capped, timeSec, extraReps: capped ? allReps : null }, { timeSec: null, extraReps: null });
+  }
+
+  return (
+    <>
+      {!(result.capped && result.timeSec === capSec) && (
+        <DurationField
+          label={t('results.entry.time')}
+          step={1}
+          start={capSec ?? USUAL_TIME_SEC}
+          {...bind(props, 'timeSec')}
+        />
+      )}
+      {result.capped && (
+        <NumberField
+          label={t('results.entry.repsDone')}
+          max={allReps || undefined}
+          hint={allReps > 0 ? t('results.entry.outOf', { count: allReps }) : null}
+          {...bind(props, 'extraReps')}
+        />
+      )}
+      <SwitchRow
+        title={t(capSec ? 'results.entry.capped' : 'results.entry.unfinished')}
+        accent={accent}
+        value={result.capped}
+        onChange={changeCapped}
+      />
+    </>
+  );
+}
+
+function RoundsScore(props) {
+  const { part, athlete } = props;
+  const { t } = useTranslation();
+  const score = normalized(part.group, part.result, athlete);
+  const reps = totalReps(part.group, score, athlete);
+  const most = roundsInAll(part.group);
+  return (
+    <>
+      <View style={styles.pair}>
+        <NumberField
+          label={t('results.entry.rounds')}
+          max={Math.min(most ?? MAX_ROUNDS, MAX_ROUNDS)}
+          style={styles.half}
+          {...bind(props, 'rounds')}
+        />
+        <NumberField label={t('results.entry.extraReps')} style={styles.half} {...bind(props, 'extraReps')} />
+      </View>
+      {reps > 0 && (
+        <Text variant="small" role="status">
+          {t('results.inReps', { score: formatScore(score), count: reps, reps: formatNumber(reps) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function RepsScore(props) {
+  const { part, athlete, editor, accent } = props;
+  const { t } = useTranslation();
+  const { group, result } = part;
+  const efforts = openEfforts(group, athlete, result.rounds);
+  const counts = efforts.map((_, index) => result.intervalReps?.[index] ?? null);
+
+  function changeInterval(index, reps) {
+    const intervalReps = replaceAt(counts, index, reps).map((count) => count ?? 0);
+    editor.result({ intervalReps, extraReps: sumOf(intervalReps) }, { extraReps: null });
+  }
+
+  return (
+    <>
+      <NumberField label={t('results.entry.totalReps')} {...bind(props, 'extraReps', { intervalReps: null })} />
+      {efforts.length > 1 && efforts.length <= MOST_INTERVAL_CHIPS && (
+        <Field label={t('results.entry.byInterval')}>
+          <ItemChips
+            items={counts}
+            accent={accent}
+            textOf={(reps) => String(reps || '–')}
+            titleOf={(index) =>
+              t('results.entry.intervalNumber', {
+                number: index + 1,
+                name: movementLabel(efforts[index].line.movement),
+              })
+            }
+            renderFields={(reps, change) => (
+              <NumberField
+                label={t('results.measures.reps')}
+                value={reps || null}
+                start={counts.findLast(Boolean) ?? 1}
+                onChange={(value, problem) => change(value, { reps: problem })}
+              />
+            )}
+            onChange={changeInterval}
+          />
+        </Field>
+      )}
+    </>
+  );
+}
+
+const FIELDS = { time: TimeScore, rounds: RoundsScore, reps: RepsScore };
+
+/** The score of a part whose sets follow from it. */
+export function ScoreFields(props) {
+  const Fields = FIELDS[props.part.result.scoreType];
+  return (
+    <View style={layoutStyles.stack}>
+      <Fields {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { movementLabel } from '@core/movements/index';
+import { formatWeight } from '@core/units';
+import { Button, Row, Sheet } from '@/shared/components';
+import { colors } from '@/shared/theme';
+import { writeSet } from '../../services/words';
+
+/** Asks about weights that look like typos, since one would stand as a record for good. */
+export function SecondLookSheet({ doubts, unit, onSave, onClose }) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Button label={t('results.secondLook.fix')} onPress={onClose} />
+      <Button variant="secondary" label={t('results.secondLook.keep')} onPress={onSave} />
+    </>
+  );
+  return (
+    <Sheet title={t('results.secondLook.title')} footer={footer} onClose={onClose}>
+      {doubts.map(({ set, against, usualKg }) => (
+        <Row
+          key={set.movement}
+          icon="circleAlert"
+          color={colors.warn}
+          title={`${movementLabel(set.movement)}, ${writeSet(set, unit)}`}
+          detail={t(`results.secondLook.${against}`, { weight: usualKg && formatWeight(usualKg, set.unit ?? unit) })}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findMovement } from '@core/movements/index';
+import { measureOf } from '@core/scores/movementSets';
+import { ChipChoice } from '@/shared/components';
+import { DurationField, NumberField, WeightField } from '@/shared/inputs';
+
+const MEASURES = ['reps', 'distanceM', 'calories', 'durationSec'];
+const STEPS = { reps: 1, calories: 1, distanceM: 50 };
+const EMPTY_BAR = { kg: 20, lb: 45 };
+const LIGHT_START = { kg: 10, lb: 20 };
+
+/** Where the first tap on plus takes a blank weight. */
+export const startingWeight = (movement, unit) => (findMovement(movement)?.barbell ? EMPTY_BAR : LIGHT_START)[unit];
+
+/** One set: its weight, in either unit, and how much was done. */
+export function SetFields({ set, unit: ownUnit, onChange }) {
+  const { t } = useTranslation();
+  const [measure, setMeasure] = useState(measureOf(set));
+  const unit = set.unit ?? ownUnit;
+
+  function changeAmount(field, value, problem) {
+    const { distanceM, calories, durationSec, ...rest } = set;
+    onChange({ ...rest, reps: 0, [field]: value ?? 0 }, { amount: problem });
+  }
+
+  function changeMeasure(field) {
+    setMeasure(field);
+    changeAmount(field, null, null);
+  }
+
+  const amount = {
+    label: t(`results.measures.${measure}`),
+    value: set[measure] || null,
+    onChange: (value, problem) => changeAmount(measure, value, problem),
+  };
+  return (
+    <>
+      <WeightField
+        label={t('results.entry.weight')}
+        kg={set.kg || null}
+        unit={unit}
+        start={startingWeight(set.movement, unit)}
+        onChange={(kg, problem) => onChange({ ...set, kg: kg ?? 0, unit }, { kg: problem })}
+        onUnitChange={(other) => onChange({ ...set, unit: other })}
+      />
+      {measure === 'durationSec' ? (
+        <DurationField {...amount} bare="seconds" step={5} start={30} />
+      ) : (
+        <NumberField {...amount} key={measure} step={STEPS[measure]} decimal={measure !== 'reps'} />
+      )}
+      {!findMovement(set.movement)?.barbell && (
+        <ChipChoice
+          label={t('results.entry.countedIn')}
+          options={MEASURES.map((value) => ({ value, label: t(`results.measures.${value}`) }))}
+          value={measure}
+          onChange={changeMeasure}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { formatClock } from '@core/clock';
+import { removeAt, replaceAt } from '@core/scores/movementSets';
+import { Field } from '@/shared/components';
+import { DurationField } from '@/shared/inputs';
+import { ItemChips } from './ItemChips';
+
+const USUAL_SPLIT_SEC = 60;
+
+export function Splits({ splitsSec, accent, onChange }) {
+  const { t } = useTranslation();
+
+  function change(index, seconds) {
+    if (seconds == null) onChange(removeAt(splitsSec, index));
+    else onChange(index < splitsSec.length ? replaceAt(splitsSec, index, seconds) : [...splitsSec, seconds]);
+  }
+
+  return (
+    <Field label={t('results.splits')}>
+      <ItemChips
+        items={splitsSec}
+        accent={accent}
+        textOf={formatClock}
+        titleOf={(index) => t('results.splitNumber', { number: index + 1 })}
+        renderFields={(seconds, changeOpen) => (
+          <DurationField
+            label={t('results.entry.splitTime')}
+            bare="seconds"
+            step={1}
+            value={seconds}
+            onChange={(value, problem) => changeOpen(value, { seconds: problem })}
+          />
+        )}
+        onChange={change}
+        add={{ label: t('results.entry.addSplit'), item: splitsSec.at(-1) ?? USUAL_SPLIT_SEC }}
+        remove={{ label: t('results.entry.removeSplit'), onPress: (index) => change(index, null) }}
+      />
+    </Field>
+  );
+}

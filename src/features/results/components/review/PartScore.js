@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '@core/clock';
+import { formatNumber } from '@core/numbers';
+import { formatScore, heaviestSet, scoreValue, totalReps } from '@core/scores/index';
+import { changeBetween } from '@core/scores/progress';
+import { formatWeight } from '@core/units';
+import { Badge, Icon, Tappable, Text } from '@/shared/components';
+import { formatDay } from '@/shared/copy/dates';
+import { colors, layoutStyles, space } from '@/shared/theme';
+import { isPrescribed } from '../../services/words';
+import { PartHeading } from '../PartHeading';
+import { PartSheet } from './PartSheet';
+
+const TRENDS = {
+  better: { icon: 'arrowUp', color: colors.good },
+  worse: { icon: 'arrowDown', color: colors.warn },
+  same: { icon: 'repeat', color: colors.muted },
+};
+
+function writeChange({ trend, measure, by }, unit, t) {
+  if (by == null) return t(`results.change.${trend}.plain`);
+  const amount = { time: formatClock, load: (kg) => formatWeight(kg, unit) }[measure] ?? formatNumber;
+  return t(`results.change.${trend}.${measure}`, { count: by, amount: amount(by) });
+}
+
+function SinceLast({ part: { group, result, earlier }, athlete }) {
+  const { t } = useTranslation();
+  const last = earlier.find((attempt) => attempt.result.rx === result.rx) ?? earlier[0];
+  if (!last) return null;
+  const change = changeBetween(group, last.result, result, athlete);
+  const { icon, color } = TRENDS[change?.trend ?? 'same'];
+  const then = t(last.result.rx === result.rx ? 'results.change.then' : 'results.change.thenOtherwise', {
+    score: formatScore(last.result, athlete.unit),
+    how: t(last.result.rx ? 'results.rx' : 'results.scaled'),
+    day: formatDay(last.day, 'withYear'),
+  });
+  return (
+    <View style={layoutStyles.row}>
+      <Icon name={icon} size={18} color={color} />
+      <View style={layoutStyles.fill}>
+        {change && (
+          <Text variant="strong" color={color}>
+            {writeChange(change, heaviestSet(result.sets)?.unit ?? athlete.unit, t)}
+          </Text>
+        )}
+        <Text variant="small">{then}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** The score as a large figure, and what goes beside it in small. */
+function scoreWords({ group, result }, athlete, t) {
+  const inReps = (count) => (count > 0 ? t('results.amounts.reps', { count, amount: formatNumber(count) }) : null);
+  if (result.capped) return [t('results.review.capped'), inReps(result.extraReps)];
+  if (scoreValue(result) == null) return [t('results.review.completed')];
+  const score = formatScore(result, athlete.unit);
+  if (result.scoreType === 'rounds') return [score, inReps(totalReps(group, result, athlete))];
+  const topReps = result.scoreType === 'load' && heaviestSet(result.sets)?.reps;
+  return [score, topReps ? `× ${topReps}` : null];
+}
+
+/** One block's score. A tap opens all that was prescribed and done. */
+export function PartScore({ part, athlete }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { rx } = part.result;
+  const [score, aside] = scoreWords(part, athlete, t);
+  return (
+    <>
+      <Tappable style={styles.part} onPress={() => setIsOpen(true)}>
+        <View style={layoutStyles.row}>
+          <PartHeading part={part} />
+          <Icon name="chevronRight" color={colors.muted} />
+        </View>
+        <View style={layoutStyles.spread}>
+          <View style={styles.score}>
+            <Text variant="figureLarge">{score}</Text>
+            {aside ? (
+              <Text variant="figureSmall" color={colors.muted}>
+                {aside}
+              </Text>
+            ) : null}
+          </View>
+          {isPrescribed(part) && (
+            <Badge label={t(rx ? 'results.rx' : 'results.scaled')} color={rx ? colors.good : colors.warn} />
+          )}
+        </View>
+        <SinceLast part={part} athlete={athlete} />
+      </Tappable>
+      {isOpen && <PartSheet part={part} athlete={athlete} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { gap: space.xs },
+  score: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+});

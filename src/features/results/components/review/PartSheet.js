@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '@core/clock';
+import { movementLabel } from '@core/movements/index';
+import { writeBlockHeader, writeLine } from '@core/notation/write';
+import { sumOf } from '@core/numbers';
+import { formatScore } from '@core/scores/index';
+import { estimatedMaxKg, formatEstimate, formatTonnage, setTonnageKg } from '@core/statistics/index';
+import { FigureStrip, Section, Sheet, Text } from '@/shared/components';
+import { formatDay } from '@/shared/copy/dates';
+import { layoutStyles, space, surfaceStyles } from '@/shared/theme';
+import { describePart, foldedSets, writeTotals } from '../../services/words';
+
+const LISTED_ATTEMPTS = 5;
+
+function Line({ label, value }) {
+  return (
+    <View style={layoutStyles.spread}>
+      <Text variant="small">{label}</Text>
+      <Text variant="figureSmall" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+// It takes the keyboard's focus so that a long sheet can be scrolled without a pointer.
+const Box = (props) => <View tabIndex={0} style={[surfaceStyles.inset, styles.box]} {...props} />;
+
+function MovementSets({ movement, sets, runs, showsEstimate, unit }) {
+  const { t } = useTranslation();
+  const estimateKg = sets.reduce((best, set) => Math.max(best, estimatedMaxKg(set.kg, set.reps) ?? 0), 0);
+  const estimate =
+    showsEstimate && estimateKg > 0 && t('results.review.estimate', { weight: formatEstimate(estimateKg, unit) });
+  return (
+    <Box>
+      <Text variant="strong">{movementLabel(movement)}</Text>
+      <Text variant="small">{[writeTotals(sets), estimate].filter(Boolean).join(' · ')}</Text>
+      {runs.map(({ text, from, to }) => (
+        <Line key={from} label={t(`results.review.${from === to ? 'set' : 'sets'}`, { from, to })} value={text} />
+      ))}
+    </Box>
+  );
+}
+
+/** One block in full: what the coach asked for, each set, each split, and the attempts before this one. */
+export function PartSheet({ part, athlete: { unit }, onClose }) {
+  const { t } = useTranslation();
+  const { group, result, earlier } = part;
+  const written = group.filter((block) => block.lines.length > 0);
+  return (
+    <Sheet title={describePart(part).title} onClose={onClose}>
+      <FigureStrip
+        figures={[
+          { label: t('results.review.score'), value: formatScore(result, unit) },
+          { label: t('results.review.tonnage'), value: formatTonnage(sumOf(result.sets, setTonnageKg), unit) },
+        ]}
+      />
+      {written.length > 0 && (
+        <Section title={t('results.review.prescribed')}>
+          {written.map((block) => (
+            <Box key={block.id}>
+              <Text variant="strong">{writeBlockHeader(block)}</Text>
+              <Text>{block.lines.map((line) => writeLine(line, block)).join('\n')}</Text>
+              {block.teamSize > 1 && <Text variant="small">{t('results.review.team', { size: block.teamSize })}</Text>}
+              {block.note ? <Text variant="small">{block.note}</Text> : null}
+            </Box>
+          ))}
+        </Section>
+      )}
+      {result.sets.length > 0 && (
+        <Section title={t('results.review.done')}>
+          {foldedSets(result.sets, unit).map((entry) => (
+            <MovementSets key={entry.movement} {...entry} showsEstimate={result.scoreType === 'load'} unit={unit} />
+          ))}
+        </Section>
+      )}
+      {result.splitsSec.length > 0 && (
+        <Section title={t('results.splits')}>
+          <Box>
+            {result.splitsSec.map((seconds, index) => (
+              <Line key={index} label={t('results.splitNumber', { number: index + 1 })} value={formatClock(seconds)} />
+            ))}
+          </Box>
+        </Section>
+      )}
+      {earlier.length > 0 && (
+        <Section title={t('results.review.earlier')}>
+          <Box>
+            {earlier.slice(0, LISTED_ATTEMPTS).map(({ day, result: then }, index) => (
+              <Line
+                key={index}
+                label={`${formatDay(day, 'withYear')} · ${t(then.rx ? 'results.rx' : 'results.scaled')}`}
+                value={formatScore(then, unit)}
+              />
+            ))}
+          </Box>
+        </Section>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { padding: space.ms, gap: space.xs },
+  value: { flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,109 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { leadFormat } from '@core/records/formats';
+import { draftParts, MAX_SETS } from '@core/scores/draft';
+import { Button, ConfirmSheet, Empty, Page, Text } from '@/shared/components';
+import { nameOfDay } from '@/shared/copy/dates';
+import { useToday } from '@/shared/hooks/useToday';
+import { colors, formatColors } from '@/shared/theme';
+import { useAthlete } from '@/state';
+import { LeftOutPart, PartEntry } from '../components/entry/PartEntry';
+import { SecondLookSheet } from '../components/entry/SecondLookSheet';
+import { SessionFields } from '../components/entry/SessionFields';
+import { useDraft } from '../hooks/useDraft';
+import { useDraftActions } from '../hooks/useDraftActions';
+import { partEditor } from '../services/partEditor';
+import { goHome } from '../services/ways';
+import { describePart } from '../services/words';
+
+function ResultForm({ draft, change }) {
+  const { t } = useTranslation();
+  const athlete = useAthlete();
+  const today = useToday();
+  const scroller = useRef(null);
+  const partTops = useRef([]);
+  const actions = useDraftActions(draft, {
+    onBlocked: ({ index }) => scroller.current?.scrollTo({ y: partTops.current[index] ?? 0 }),
+  });
+  const { obstacle, question } = actions;
+  const { workoutSnapshot, day } = draft.session;
+  const parts = draftParts(draft);
+  const accent = formatColors[leadFormat(workoutSnapshot.blocks)];
+  const wording = draft.editing ? 'changes' : 'result';
+
+  const footer = (
+    <>
+      {obstacle && (
+        <Text variant="small" role="alert" color={colors.bad} centered>
+          {t(`results.obstacles.${obstacle.reason}`, {
+            title: obstacle.index == null ? '' : describePart(parts[obstacle.index]).title,
+            limit: MAX_SETS,
+          })}
+        </Text>
+      )}
+      <Button label={t('common.save')} accent={accent} haptic="heavy" onPress={actions.save} />
+    </>
+  );
+  const undo = actions.undoFinish && (
+    <Button compact variant="secondary" icon="undo2" label={t('common.undo')} onPress={actions.undoFinish} />
+  );
+
+  return (
+    <Page
+      title={t(draft.editing ? 'results.entry.editTitle' : 'results.entry.newTitle')}
+      actions={undo}
+      footer={footer}
+      scrollRef={scroller}
+    >
+      <View>
+        <Text variant="title">{workoutSnapshot.title || t('common.untitled')}</Text>
+        <Text variant="small">{nameOfDay(draft.day ?? day, today)}</Text>
+      </View>
+      {parts.map((part) => {
+        const Part = part.leftOut ? LeftOutPart : PartEntry;
+        return (
+          <View key={part.index} onLayout={(event) => (partTops.current[part.index] = event.nativeEvent.layout.y)}>
+            <Part
+              part={part}
+              athlete={athlete}
+              editor={partEditor(change, part.index)}
+              showsMissing={obstacle != null}
+            />
+          </View>
+        );
+      })}
+      <SessionFields draft={draft} accent={accent} change={change} />
+      <Button variant="quiet" icon="trash" label={t('results.discard.button')} onPress={actions.discard} />
+      {question?.doubts && (
+        <SecondLookSheet
+          doubts={question.doubts}
+          unit={athlete.unit}
+          onSave={actions.commit}
+          onClose={actions.closeQuestion}
+        />
+      )}
+      {question?.discarding && (
+        <ConfirmSheet
+          title={t(`results.discard.${wording}.title`)}
+          message={t(`results.discard.${wording}.message`)}
+          confirmLabel={t(`results.discard.${wording}.confirm`)}
+          cancelLabel={t('results.discard.keep')}
+          onConfirm={actions.throwAway}
+          onClose={actions.closeQuestion}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function ResultEntryScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { shown, change } = useDraft(route.params.draftId);
+  if (shown) return <ResultForm key={shown.session.id} draft={shown} change={change} />;
+  return (
+    <Page footer={<Button label={t('results.home')} onPress={() => goHome(navigation)} />}>
+      <Empty icon="circleCheck" title={t('results.entry.goneTitle')} detail={t('results.entry.goneDetail')} />
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { leadFormat } from '@core/records/formats';
+import { Button, Empty, IconButton, Loading, Page, Row } from '@/shared/components';
+import { colors, formatColors } from '@/shared/theme';
+import { useSession, useWorkout } from '@/state';
+import { ReviewCard } from '../components/review/ReviewCard';
+import { openDraft } from '../services/drafts';
+import { removeSession } from '../services/sessions';
+import { goHome, leave } from '../services/ways';
+
+function Review({ session, isJustSaved, navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { workout, ready } = useWorkout(session.workoutId);
+
+  function edit() {
+    dispatch(openDraft({ session, editing: true }));
+    navigation.navigate('ResultEntry', { draftId: session.id });
+  }
+
+  function remove() {
+    leave(navigation);
+    dispatch(removeSession(session));
+  }
+
+  const actions = (
+    <>
+      <IconButton icon="pencil" label={t('common.edit')} onPress={edit} />
+      <IconButton icon="trash" color={colors.bad} label={t('common.delete')} onPress={remove} />
+    </>
+  );
+  const done = (
+    <Button
+      label={t('common.done')}
+      accent={formatColors[leadFormat(session.workoutSnapshot.blocks)]}
+      onPress={() => (isJustSaved ? goHome(navigation) : leave(navigation))}
+    />
+  );
+  return (
+    <Page title={t('results.review.title')} actions={actions} footer={done}>
+      <ReviewCard session={session} isWorkoutRemoved={session.workoutId != null && ready && !workout} />
+      {workout?.shareId && (
+        <Row
+          icon="users"
+          title={t('results.review.board')}
+          detail={t('results.review.boardDetail')}
+          onPress={() => navigation.navigate('SharedBoard', { shareId: workout.shareId })}
+        />
+      )}
+      {workout && (
+        <Row
+          icon="fileText"
+          title={t('results.review.openWorkout')}
+          onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function SessionReviewScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { session, ready } = useSession(route.params.sessionId);
+  if (session)
+    return <Review session={session} isJustSaved={Boolean(route.params.justSaved)} navigation={navigation} />;
+  return (
+    <Page title={t('results.review.title')}>
+      {ready ? (
+        <Empty icon="calendar" title={t('results.review.goneTitle')} detail={t('results.review.goneDetail')}>
+          <Button variant="secondary" label={t('results.home')} onPress={() => goHome(navigation)} />
+        </Empty>
+      ) : (
+        <Loading />
+      )}
+    </Page>
+  );
+}

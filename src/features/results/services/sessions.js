@@ -1,0 +1,46 @@
+import { nextMax } from '@core/maxes';
+import { unfoundedMaxes } from '@core/scores/progress';
+import { newId } from '@/platform/ids';
+import { i18n } from '@/shared/copy';
+import { deleteMax, deleteSession, notify, saveMax, saveSession, selectAthlete } from '@/state';
+
+const offerUndo = (message, undo) => notify({ message, action: { label: i18n.t('common.undo'), onPress: undo } });
+
+/** A max that was accepted from a typo goes with the typo. */
+function withdrawMaxes(dispatch, state, id, session) {
+  const withdrawn = unfoundedMaxes(id, session, selectAthlete(state));
+  for (const max of withdrawn) dispatch(deleteMax(max.id));
+  return withdrawn;
+}
+
+export const storeSession = (session) => (dispatch, getState) => {
+  const saved = dispatch(saveSession(session));
+  if (saved) withdrawMaxes(dispatch, getState(), session.id, session);
+  return saved;
+};
+
+/** Runs `change`, which edits or deletes a logged session and says whether it did, and offers to take it back. */
+export const withUndo = (before, messageKey, change) => (dispatch, getState) => {
+  const accepted = selectAthlete(getState()).maxes.filter((max) => max.sessionId === before.id);
+  const changed = dispatch(change);
+  const undo = () => [saveSession(before), ...accepted.map(saveMax)].forEach((action) => dispatch(action));
+  if (changed) dispatch(offerUndo(i18n.t(messageKey), undo));
+  return changed;
+};
+
+export const removeSession = (session) =>
+  withUndo(session, 'results.review.deleted', (dispatch, getState) => {
+    withdrawMaxes(dispatch, getState(), session.id, null);
+    return dispatch(deleteSession(session.id));
+  });
+
+/** Makes an e1RM record the lift's max. */
+export const acceptEstimate = (record, message) => (dispatch, getState) => {
+  const athlete = selectAthlete(getState());
+  const { movement, value: oneRmKg, sessionId } = record;
+  const entry = { movement, oneRmKg, unit: athlete.unit, source: 'estimated', sessionId };
+  const max = nextMax(athlete, entry, { id: newId(), now: Date.now() });
+  const replaced = athlete.maxes.find(({ id }) => id === max.id);
+  if (dispatch(saveMax(max)))
+    dispatch(offerUndo(message, () => dispatch(replaced ? saveMax(replaced) : deleteMax(max.id))));
+};

@@ -1,0 +1,80 @@
+// Parts and sets in words, shared by Result Entry and Session Review.
+import { formatClock } from '@core/clock';
+import { movementLabel } from '@core/movements/index';
+import { writeBlockHeader } from '@core/notation/write';
+import { formatNumber, sumOf } from '@core/numbers';
+import { measureOf, setsByMovement } from '@core/scores/movementSets';
+import { scoredBlocks } from '@core/scores/scoreType';
+import { workLines } from '@core/scores/work';
+import { formatWeight } from '@core/units';
+import { i18n } from '@/shared/copy';
+import { formatColors } from '@/shared/theme';
+
+const NAMED_MOVEMENTS = 3;
+
+const mainBlock = (group) => scoredBlocks(group)[0];
+
+export const accentOf = (group) => formatColors[mainBlock(group).format];
+
+/** The first few movements of some lines or sets. */
+export function listedMovements(items) {
+  const names = [...new Set(workLines(items).map((item) => item.movement))].map(movementLabel);
+  return names.slice(0, NAMED_MOVEMENTS).join(', ') + (names.length > NAMED_MOVEMENTS ? '…' : '');
+}
+
+/** `{ title, detail }`: lifting goes by its movements, and other work by its clock. */
+export function describePart({ group, result }) {
+  const block = mainBlock(group);
+  const header = writeBlockHeader(block);
+  const lines = group.flatMap((each) => workLines(each.lines));
+  const movements = listedMovements(lines.length > 0 ? lines : (result?.sets ?? []));
+  const ownTitle = group.find((each) => each.title)?.title;
+  if (ownTitle) return { title: ownTitle, detail: [header, movements].filter(Boolean).join(' · ') };
+  return block.format === 'strength' && movements
+    ? { title: movements, detail: header }
+    : { title: header, detail: movements };
+}
+
+function writeAmount(measure, amount) {
+  if (measure === 'durationSec') return formatClock(amount);
+  return i18n.t(`results.amounts.${measure}`, { count: amount, amount: formatNumber(amount) });
+}
+
+/** "100 kg × 5", "2 × 22.5 kg × 10", "15 reps", "24 kg × 200 m". A weight reads in the unit it was entered in. */
+export function writeSet(set, unit) {
+  const measure = measureOf(set);
+  const isLoaded = set.kg > 0;
+  const amount = isLoaded && measure === 'reps' ? set.reps || '–' : writeAmount(measure, set[measure]);
+  const weight = isLoaded ? [set.implements > 1 && set.implements, formatWeight(set.kg, set.unit ?? unit)] : [];
+  const text = [...weight, amount].filter(Boolean).join(' × ');
+  return set.perSide ? i18n.t('results.amounts.eachSide', { text }) : text;
+}
+
+/** "3 sets · 45 reps". */
+export function writeTotals(sets) {
+  const measures = [...new Set(sets.map(measureOf))];
+  const amounts = measures
+    .map((measure) => {
+      const own = sets.filter((set) => measureOf(set) === measure);
+      return [measure, sumOf(own, (set) => set[measure] * (set.perSide ? 2 : 1))];
+    })
+    .filter(([, amount]) => amount > 0)
+    .map(([measure, amount]) => writeAmount(measure, amount));
+  return [i18n.t('results.amounts.sets', { count: sets.length }), ...amounts].join(' · ');
+}
+
+/** Each movement's sets, with equal ones in a row folded into `runs` of `{ text, from, to }`, counted from 1. */
+export const foldedSets = (sets, unit) =>
+  setsByMovement(sets).map(({ movement, sets: own }) => {
+    const runs = [];
+    own.forEach((set, index) => {
+      const text = writeSet(set, unit);
+      if (runs.at(-1)?.text === text) runs.at(-1).to += 1;
+      else runs.push({ text, from: index + 1, to: index + 1 });
+    });
+    return { movement, sets: own, runs };
+  });
+
+/** Whether RX and scaled mean anything here: a lift that nobody prescribed is neither. */
+export const isPrescribed = ({ group, result }) =>
+  result.scoreType !== 'load' || !result.rx || group.some((block) => block.lines.length > 0);
