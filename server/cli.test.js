@@ -69,6 +69,13 @@ test('the operator grants a tier and resets a password while the server runs', a
   assert.equal((await server.call('POST', '/auth/login', { body: { ...ATHLETE, password } })).status, 200);
 });
 
+test('the demo account signs in with what the command prints', async (t) => {
+  const server = await startServer(t);
+  const [, email, password] = /Email: (.+)\nPassword: (.+)/.exec((await run(['demo'], server.env)).out);
+  const { body: account } = await server.call('POST', '/auth/login', { body: { email, password } });
+  assert.equal((await server.call('GET', '/me', account)).body.onboarded, true);
+});
+
 test('a backup of a running server restores, and never overwrites a file', { skip: onPostgres }, async (t) => {
   const server = await startServer(t);
   const { token } = await server.register();

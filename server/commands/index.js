@@ -1,5 +1,6 @@
 import { grant, resetPassword } from './accounts.js';
 import { backup } from './backup.js';
+import { demo } from './demo.js';
 import { serve } from './serve.js';
 
 /**
@@ -10,5 +11,6 @@ export const COMMANDS = new Map([
   ['serve', serve],
   ['grant', grant],
   ['reset-password', resetPassword],
+  ['demo', demo],
   ['backup', backup],
 ]);

@@ -42,14 +42,14 @@ export const account = {
   },
   onboarding: {
     title: 'Your numbers',
-    intro: 'All optional. You can change any of them in Settings.',
+    intro: 'All optional, and all in Settings later.',
     maxes: 'One-rep maxes',
-    maxesHint: 'With these, your coach’s “70–80%” shows as the weight to load.',
+    maxesHint: 'They turn “70–80%” into the weight to load.',
     skip: 'Skip',
   },
   maxes: {
     title: 'Maxes',
-    intro: 'Percentages in your workouts are taken from these.',
+    intro: 'Your workouts’ percentages use these.',
     add: 'Add a lift',
     onFile: 'Your lifts',
     notSet: 'Not set yet',
