@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { UNITS } from '@core/units';
 import { Field, Segmented } from '@/shared/components';
 
-const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
+const UNIT_CHOICES = UNITS.map((unit) => ({ value: unit, label: unit }));
 
 export const LabelledChoice = (props) => (
   <Field label={props.label}>
@@ -12,5 +12,5 @@ export const LabelledChoice = (props) => (
 
 export function UnitChoice(props) {
   const { t } = useTranslation();
-  return <LabelledChoice label={t('account.fields.unit')} options={UNIT_OPTIONS} {...props} />;
+  return <LabelledChoice label={t('account.fields.unit')} options={UNIT_CHOICES} {...props} />;
 }

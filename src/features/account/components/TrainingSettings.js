@@ -8,7 +8,7 @@ import { formatWeight } from '@core/units';
 import { Card, Row, Section } from '@/shared/components';
 import { space } from '@/shared/theme';
 import { updateProfile, useMaxes, useProfile } from '@/state';
-import { BodyWeightSheet } from './BodyWeightSheet';
+import { WeighInSheet } from './WeighInSheet';
 import { LabelledChoice, UnitChoice } from './LabelledChoice';
 
 export function TrainingSettings() {
@@ -57,7 +57,7 @@ export function TrainingSettings() {
           {...boundTo('weekStart')}
         />
       </Card>
-      {weighing && <BodyWeightSheet onClose={() => setWeighing(false)} />}
+      {weighing && <WeighInSheet onClose={() => setWeighing(false)} />}
     </Section>
   );
 }

@@ -5,7 +5,7 @@ import { Button, Sheet } from '@/shared/components';
 import { updateProfile, useProfile } from '@/state';
 import { BodyWeightField } from './WeightInputs';
 
-export function BodyWeightSheet({ onClose }) {
+export function WeighInSheet({ onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { unit, bodyWeightKg } = useProfile();
