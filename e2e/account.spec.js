@@ -68,10 +68,10 @@ test('numbers given at Onboarding are on a second device, which skips it', async
 });
 
 test('a name, a max and a unit are changed in Settings, and last', async ({ page, server }) => {
-  await openSettings({ page, server });
+  const { email } = await openSettings({ page, server });
   await expect(shown(page, 'Heart rate unavailable on Android for now')).toBeVisible();
   await expectAccessible(page);
-  await row(page, 'Change name').click();
+  await row(page, email).click();
   await field(page, 'Name').fill('<i>Robin</i>');
   await expectAccessible(page);
   await tap(page, 'Save');

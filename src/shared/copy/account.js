@@ -64,7 +64,6 @@ export const account = {
     count_other: '{{count}} lifts',
   },
   settings: {
-    nameOf: 'Change name: {{name}}',
     changeName: 'Change name',
     changeBodyWeight: 'Change body weight',
     training: 'Training',

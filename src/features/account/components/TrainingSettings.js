@@ -28,7 +28,6 @@ export function TrainingSettings() {
       <Row
         icon="dumbbell"
         title={t('account.maxes.title')}
-        label={t('account.maxes.title')}
         detail={t('account.maxes.count', { count: liftCount })}
         onPress={() => navigation.navigate('Maxes')}
       />

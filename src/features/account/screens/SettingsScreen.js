@@ -27,7 +27,6 @@ export function SettingsScreen({ navigation }) {
           leading={<Disc label={initial.toUpperCase()} color={colors.brand} />}
           title={name}
           detail={email}
-          label={t('account.settings.nameOf', { name })}
           onPress={() => setRenaming(true)}
         />
         <Row
