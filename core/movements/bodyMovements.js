@@ -11,7 +11,7 @@ export const GYMNASTIC_MOVEMENTS = {
     bridge: 'glute bridge = hip bridge',
     legCurl: 'nordic curl = nordic hamstring curl',
     backArch: 'superman, arch hold = superman hold, arch rock, bird dog, snow angel',
-    pushUp: `push-up = press-up, hand-release push-up, diamond push-up, clapping push-up, deficit push-up,
+    pushUp: `push-up = press-up, hand-release push-up ~ push-up hand release, diamond push-up, clapping push-up, deficit push-up,
       knee push-up, scapular push-up`,
     press:
       'handstand push-up = kipping handstand push-up, strict handstand push-up, deficit handstand push-up, pike push-up',
@@ -26,8 +26,8 @@ export const GYMNASTIC_MOVEMENTS = {
     crawl: 'bear crawl, crab walk, inchworm, mountain climber',
   },
   pullUpBar: {
-    pullUp: `pull-up = kipping pull-up = butterfly pull-up, strict pull-up, chest-to-bar pull-up = chest-to-bar,
-      strict chest-to-bar pull-up = strict chest-to-bar, jumping pull-up, banded pull-up, l pull-up, chin-up,
+    pullUp: `pull-up = kipping pull-up = butterfly pull-up, strict pull-up, chest-to-bar pull-up ~ chest-to-bar,
+      strict chest-to-bar pull-up ~ strict chest-to-bar, jumping pull-up, banded pull-up, l pull-up, chin-up,
       scapular pull-up, bar pullover`,
     muscleUp: 'bar muscle-up',
     burpee: 'burpee pull-up, burpee bar muscle-up',
@@ -51,7 +51,7 @@ export const GYMNASTIC_MOVEMENTS = {
   rope: { climb: 'rope climb = rope ascent, legless rope climb' },
   other: {
     dip: 'dip = bar dip, strict dip',
-    sitUp: 'ghd sit-up = ghd = glute-ham developer sit-up = glute-ham sit-up',
+    sitUp: 'ghd sit-up = glute-ham developer sit-up = glute-ham sit-up ~ ghd',
     backArch: 'back extension, hip extension = ghd hip extension, sorensen hold, reverse hyper',
     legCurl: 'glute-ham raise',
     brace: 'ab wheel rollout = rollout = ab wheel',
@@ -64,15 +64,15 @@ export const GYMNASTIC_MOVEMENTS = {
 
 export const CARDIO_MOVEMENTS = {
   bodyweight: {
-    run: 'run = running = jog = sprint, shuttle run = shuttle sprint, hill sprint, stair climb, walk, high knee, butt kick',
+    run: 'run = jog = sprint ~ running, shuttle run = shuttle sprint, hill sprint, stair climb, walk, high knee, butt kick',
     skip: 'jumping jack = star jump',
   },
-  rower: { rowErg: 'row = rowing = rower = row erg' },
+  rower: { rowErg: 'row ~ rowing ~ rower ~ rowed ~ row erg' },
   bike: {
-    cycle: 'bike = biking = cycling, bike erg',
+    cycle: 'bike = cycling ~ biking, bike erg',
     fanBike: 'assault bike = air bike = assault air bike = airdyne = fan bike, echo bike',
   },
-  skiErg: { ski: 'ski erg = ski = skiing' },
+  skiErg: { ski: 'ski erg ~ ski ~ skiing' },
   jumpRope: { skip: 'double-under, single-under, triple-under, crossover, jump rope = skipping' },
-  other: { swim: 'swim = swimming', slam: 'battle rope', rowErg: 'machine = erg = cardio' },
+  other: { swim: 'swim ~ swimming', slam: 'battle rope', rowErg: 'machine = erg = cardio' },
 };

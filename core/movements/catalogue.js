@@ -34,10 +34,13 @@ function build() {
   for (const [modality, byEquipment] of Object.entries(BY_MODALITY))
     for (const [equipment, byPattern] of Object.entries(byEquipment))
       for (const [pattern, text] of Object.entries(byPattern))
-        for (const [name, ...aliases] of listed(text).map((names) => names.split(' = '))) {
+        for (const names of listed(text)) {
+          const [name, ...aliases] = names.split(/ [=~] /);
+          const clipped = names.split(' ~ ').slice(1);
           const entry = movementEntry({ name, aliases, lift: lifts.get(name), modality, equipment, pattern });
           entries.push(entry);
-          for (const spelling of [name, ...aliases]) spellings.set(spellingKey(wordsOf(spelling)), { entry, spelling });
+          for (const spelling of [name, ...aliases])
+            spellings.set(spellingKey(wordsOf(spelling)), { entry, spelling, clipped: clipped.includes(spelling) });
         }
   return { entries, spellings };
 }

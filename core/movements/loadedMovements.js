@@ -1,4 +1,5 @@
-// Movements by equipment, then by muscle pattern. Commas part the movements, and "=" adds another name for one.
+// Movements by equipment, then by muscle pattern. Commas part the movements, "=" adds another name for one,
+// and "~", which comes last, adds a clipped or turned-round form that the parser writes out in full.
 // Plurals, hyphens and the abbreviations in spelling.js need no entry.
 export const LOADED_MOVEMENTS = {
   barbell: {
@@ -20,10 +21,10 @@ export const LOADED_MOVEMENTS = {
     powerSnatch: 'power snatch, hang power snatch, muscle snatch, hang muscle snatch',
     floorToOverhead: `clean and jerk, power clean and jerk, squat clean and jerk, hang clean and jerk,
       power clean and push jerk, clean and press, ground-to-overhead, bear complex, curtis p`,
-    press: `strict press = shoulder press = press = overhead press = military press = strict shoulder press,
+    press: `strict press = shoulder press = overhead press = military press = strict shoulder press ~ press,
       z press, behind-the-neck press, landmine press, overhead hold`,
     drivenPress: 'push press, push jerk = power jerk, split jerk, jerk, shoulder-to-overhead, snatch push press',
-    bench: 'bench press = bench, close-grip bench press, incline bench press, floor press',
+    bench: 'bench press ~ bench, close-grip bench press, incline bench press, floor press',
     row: 'bent-over row = barbell row, pendlay row, upright row',
     curl: 'barbell curl',
     shrug: 'shrug',
@@ -45,7 +46,8 @@ export const LOADED_MOVEMENTS = {
     burpee: 'dumbbell burpee, dumbbell burpee deadlift',
     press: 'dumbbell strict press = dumbbell shoulder press = dumbbell press, arnold press',
     drivenPress: 'dumbbell push press, dumbbell push jerk, dumbbell shoulder-to-overhead',
-    bench: 'dumbbell bench press = dumbbell bench, dumbbell floor press, dumbbell fly, pullover',
+    bench:
+      'dumbbell bench press ~ dumbbell bench, dumbbell floor press, dumbbell fly = dumbbell chest fly = chest fly, pullover',
     row: 'dumbbell row = dumbbell bent-over row, renegade row, reverse fly',
     raise: 'lateral raise, front raise',
     curl: 'biceps curl = curl, hammer curl',
@@ -69,7 +71,7 @@ export const LOADED_MOVEMENTS = {
     carry: 'suitcase carry, front rack carry',
   },
   medicineBall: {
-    thruster: 'wall ball = wall ball shot',
+    thruster: 'wall ball ~ wall ball shot',
     clean: 'medicine ball clean',
     slam: 'ball slam = slam ball = medicine ball slam',
     sitUp: 'medicine ball sit-up',
@@ -79,10 +81,16 @@ export const LOADED_MOVEMENTS = {
     clean: 'sandbag clean = d-ball clean, sandbag over shoulder = d-ball over shoulder, sandbag to shoulder',
     frontSquat: 'sandbag squat',
     lunge: 'sandbag lunge = sandbag walking lunge',
-    carry: 'sandbag carry = bear hug carry, sandbag run, sandbag hold',
+    carry: 'sandbag carry = bear hug carry, sandbag run = wreck bag run, sandbag hold',
   },
   sled: { sledPush: 'sled push = prowler push', sledPull: 'sled pull, sled drag' },
-  machine: { squat: 'leg press, leg extension', legCurl: 'hamstring curl = leg curl', pullUp: 'lat pulldown' },
+  machine: {
+    squat: 'leg press, hack squat, leg extension',
+    legCurl: 'hamstring curl = leg curl',
+    pullUp: 'lat pulldown',
+    row: 'cable row = seated cable row',
+    armExtension: 'triceps pushdown',
+  },
   other: {
     pullUp: 'weighted pull-up, weighted chin-up',
     dip: 'weighted dip',

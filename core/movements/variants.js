@@ -11,6 +11,7 @@ const EQUIPMENT_WORDS = new Map(
     kettlebell: 'kettlebell',
     sandbag: 'sandbag',
     medicine: 'medicineBall',
+    rack: 'barbell',
     plate: 'other',
     weighted: 'other',
     goblet: 'kettlebell',
@@ -42,6 +43,18 @@ export function nameOf(words) {
   return parts.join(' ').replace(HYPHENATED, '$1-$2');
 }
 
+/** The name to show. Another name for a movement stays as written; a clipped one is completed. */
+export function readableName(words) {
+  const exact = catalogue().spellings.get(spellingKey(words));
+  return exact?.clipped ? exact.entry.name : nameOf(words);
+}
+
+/** The rack position is a barbell's unless something else is named. */
+function heldIn(words) {
+  const named = words.map((word) => EQUIPMENT_WORDS.get(word)).filter(Boolean);
+  return named.find((equipment) => equipment !== 'barbell') ?? named[0];
+}
+
 /** The catalogue's entry for the words, an entry derived from the nearest one, or null. */
 export function entryOf(words) {
   const { spellings } = catalogue();
@@ -55,7 +68,7 @@ export function entryOf(words) {
   const others = [...before, ...words.slice(part.to)];
   if (base.barbell && others.join() === 'barbell') return base;
   const name = nameOf(words);
-  const held = EQUIPMENT_WORDS.get(before.find((word) => EQUIPMENT_WORDS.has(word)));
+  const held = heldIn(before);
   const unloaded = !held && UNLOADED_WORDS.test(others.join(' ')) && base.loadable;
   return movementEntry({
     name,

@@ -16,7 +16,7 @@ const MONTHS = 'january february march april may june july august september octo
 const MONTH = `(${MONTHS.map((name) => `${name.slice(0, 3)}(?:${name.slice(3)})?`).join('|')}|sept)\\.?`;
 const DATE = '(\\d{1,2})(?:st|nd|rd|th)?';
 const YEAR = '(?:,? (20\\d\\d))?';
-const WEEKDAY = new RegExp(`^(${WEEKDAYS.flat().join('|')})(?![a-zà-ÿ'])\\.?`);
+const WEEKDAY = new RegExp(`^(${WEEKDAYS.flat().join('|')})(?:-feira)?(?![a-zà-ÿ'])\\.?`);
 const DAY_NUMBER = /^(?:week ?\d+\W{0,3})?day ?(\d{1,2})\b/;
 const GAP = /^[\s,:|/–—-]*/;
 

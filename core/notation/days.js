@@ -1,35 +1,58 @@
-// A text's days. Each is `{ dayLabel, source, lines }`: its lines as written, and as plain lines without the label.
+// A text's days, each as `{ dayLabel, source, statements }`, where `source` is its lines as written.
 import { readDayLabel } from './dayLabels.js';
 import { plainLine } from './tokens/rows.js';
 
 const SHORT_WEEKDAY_CHARS = 5;
-const AFTER_LABEL = /^[\s:,.)|/-]*(?:feira\b[\s:,-]*)?/i;
+const SETS_OFF = /^\s*($|[:,.)|/("-])|^ (amrap|emom|for time|rest|\d)/i;
+const AFTER_LABEL = /^[\s:,.)|/-]*/;
 
-/** "Sun salutations" and "Sat on the box" begin with no day. */
 function labelOf(line) {
-  const label = readDayLabel(line.replace(/^[("]/, ' '));
+  const label = readDayLabel(line.replace(/^\(/, ' '));
   if (!label) return null;
   const after = line.slice(label.length);
-  const setOff = /^\s*($|[:,.)|/("-])/.test(after) || /^ (amrap|emom|for time|rest|\d)/i.test(after);
+  const setOff = SETS_OFF.test(after);
+  // "Sun salutations" and "Sat on the box" begin with no day.
   if (label.length <= SHORT_WEEKDAY_CHARS && label.dayNumber == null && !setOff) return null;
-  const dayLabel = line.slice(0, label.length).replace(/^[("]|\.$/g, '');
-  return { ...label, dayLabel, rest: after.replace(AFTER_LABEL, '') };
+  const dayLabel = line.slice(0, label.length).replace(/^\(|\.$/g, '');
+  return { ...label, dayLabel, setOff, rest: after.replace(AFTER_LABEL, '') };
 }
 
-export function splitDays(text) {
-  const days = [{ dayLabel: null, source: [], lines: [] }];
+const holdsWork = ({ statements }) => statements.some(({ type, line }) => type === 'line' && !line.doubtful);
+const isOnlyADate = ({ label }) => label.weekday == null && label.dayNumber == null;
+
+function join(first, second) {
+  for (const field of ['source', 'statements']) for (const item of second[field]) first[field].push(item);
+}
+
+function labelledParts(text, read) {
+  const parts = [{ label: null, source: [], statements: [] }];
   for (const written of text.split(/\r\n|[\n\r\u2028\u2029]/)) {
     const line = plainLine(written);
-    const label = labelOf(line);
-    const day = days.at(-1);
-    // A date under its weekday, or a weekday under its date, is the same day.
-    const completes =
-      label && day.label && day.lines.length === 0 && (label.weekday == null) !== (day.label.weekday == null);
-    if (completes) day.dayLabel += ` ${label.dayLabel}`;
-    else if (label) days.push({ label, dayLabel: label.dayLabel, source: [], lines: [] });
-    days.at(-1).source.push(written);
-    const content = label ? label.rest : line;
-    if (content) days.at(-1).lines.push(content);
+    const label = line && labelOf(line);
+    if (label) parts.push({ label, line, dayLabel: label.dayLabel, source: [], statements: [] });
+    join(parts.at(-1), { source: [written], statements: read(label ? label.rest : line) });
   }
-  return days.filter((day) => day.label || day.lines.length > 0);
+  return parts;
+}
+
+/** `read(line)` gives a line's statements. */
+export function splitDays(text, read) {
+  const [opening, ...parts] = labelledParts(text, read);
+  const days = holdsWork(opening) || parts.length === 0 ? [opening] : [];
+  for (const part of parts) {
+    const last = days.at(-1);
+    // A date under its weekday, or a weekday under its date, is the same day.
+    const completes = last?.label && last.statements.length === 0 && isOnlyADate(last) !== isOnlyADate(part);
+    // A date under a workout with no work after it is when it was posted.
+    const inPassing = last && parts.length === 1 && (!holdsWork(part) || !part.label.setOff);
+    if (completes) last.dayLabel += ` ${part.dayLabel}`;
+    if (inPassing) part.statements.unshift(...read(`Note: ${part.dayLabel}`));
+    if (completes || inPassing) join(last, part);
+    else days.push(part);
+  }
+  if (days[0] !== opening) {
+    join(opening, days[0]);
+    days[0] = { ...days[0], source: opening.source, statements: opening.statements };
+  }
+  return days.filter((day) => day.label || day.statements.length > 0).map((day) => ({ dayLabel: null, ...day }));
 }

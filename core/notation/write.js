@@ -78,7 +78,10 @@ const timesRounds = (block) => labelled('×', String(clockOf(block).rounds ?? ''
 const every = (block) => labelled('every', timeIn(block, 'everySec'));
 const restBetween = (block, what) => timeIn(block, 'restSec') && `rest ${timeIn(block, 'restSec')} between ${what}`;
 const cap = (block) => labelled('cap', timeIn(block, 'capSec'));
-const onAndOff = (block) => `${timeIn(block, 'workSec')} on / ${timeIn(block, 'restSec')} off`;
+const onAndOff = (block) =>
+  timeIn(block, 'restSec') === '0:00' && block.format === 'intervals'
+    ? `Work ${timeIn(block, 'workSec')}`
+    : `${timeIn(block, 'workSec')} on / ${timeIn(block, 'restSec')} off`;
 
 const HEADERS = {
   amrap: (block) => [joined(['AMRAP', timeIn(block, 'capSec')])],
@@ -88,7 +91,9 @@ const HEADERS = {
       : joined(['Every', timeIn(block, 'everySec'), timesRounds(block)]),
   ],
   tabata: (block) => [joined(['Tabata', onAndOff(block), timesRounds(block)])],
-  intervals: (block) => [joined([timeIn(block, 'workSec') ? onAndOff(block) : 'Intervals', timesRounds(block)])],
+  intervals: (block) => [
+    joined([timeIn(block, 'workSec') ? onAndOff(block) : 'Intervals', block.rounds !== 1 && timesRounds(block)]),
+  ],
   fortime: (block) => [
     block.rounds > 1 ? `${block.rounds} rounds for time` : 'For time',
     restBetween(block, 'rounds'),

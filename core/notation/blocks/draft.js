@@ -7,9 +7,14 @@ export const newDraft = (section, more) => ({ section, clock: {}, lines: [], not
 export const isLift = (line) => line.movement != null && findMovement(line.movement)?.loadable === true;
 export const isBare = (line) => !hasAmount(line) && line.sets == null;
 
+export const isEmpty = ({ lines, clock }) => lines.length === 0 && Object.values(clock).every((value) => value == null);
+export const repeats = ({ clock }) => (clock.rounds ?? clock.count) > 1 || clock.repScheme != null;
+
 /** True for phrases that begin a block, where a cap or a team size only adds to one. */
 export const opensBlock = (clock) =>
-  ['format', 'every', 'work', 'rounds', 'count', 'repScheme', 'ladder', 'window'].some((field) => clock[field] != null);
+  ['format', 'every', 'work', 'rounds', 'count', 'repScheme', 'ladder', 'window', 'topReps'].some(
+    (field) => clock[field] != null,
+  );
 
 export const isPaced = ({ clock }) =>
   clock.format === 'emom' || clock.format === 'tabata' || clock.every != null || clock.work != null;
@@ -18,7 +23,11 @@ export const isClocked = (draft) => isPaced(draft) || ['amrap', 'deathby'].inclu
 
 /** A block whose lines need no amounts of their own. */
 export const takesBareLines = (draft) =>
-  isPaced(draft) || draft.clock.format === 'deathby' || draft.clock.repScheme != null || draft.clock.ladder != null;
+  isPaced(draft) ||
+  draft.clock.format === 'deathby' ||
+  draft.clock.repScheme != null ||
+  draft.clock.ladder != null ||
+  (draft.clock.topReps != null && !draft.clock.building);
 
 /** The draft holds a movement's name and nothing to do with it yet, as in "Back squat" above "5 × 5". */
 export const hasOnlySubject = (draft) => draft.lines.length === 1 && draft.lines[0].subject === true;
@@ -38,19 +47,18 @@ export function clashes(clock, next) {
 
 const FORMAT_RANK = ['strength', 'fortime', 'amrap', 'emom', 'tabata', 'deathby'];
 
-/** Adds a header's phrases. What was said first stands, but a format that sets the pace outranks one that doesn't. */
-export function mergeClock(draft, next) {
-  const [format] = [draft.clock.format, next.format]
-    .filter(Boolean)
-    .sort((a, b) => FORMAT_RANK.indexOf(b) - FORMAT_RANK.indexOf(a));
-  const lost = Object.keys(next).some(
-    (field) =>
-      field !== 'format' &&
-      field !== 'inSets' &&
-      field in draft.clock &&
-      JSON.stringify(draft.clock[field]) !== JSON.stringify(next[field]),
-  );
-  const timed = [draft.clock.format, next.format].includes('fortime') && { forTime: true };
-  draft.clock = { ...next, ...draft.clock, ...timed, ...(format && { format }) };
-  return { lost };
+/**
+ * Adds a header's phrases, and returns false where one of them was overruled. What was said first stands,
+ * but a format that sets the pace outranks one that doesn't.
+ */
+export function mergeClock(draft, { format, ...next }) {
+  const formats = [draft.clock.format, format];
+  let whole = true;
+  for (const [field, value] of Object.entries(next)) {
+    draft.clock[field] ??= value;
+    if (field !== 'inSets' && JSON.stringify(draft.clock[field]) !== JSON.stringify(value)) whole = false;
+  }
+  draft.clock.format = FORMAT_RANK.findLast((each) => formats.includes(each));
+  if (formats.includes('fortime')) draft.clock.forTime = true;
+  return whole;
 }

@@ -27,7 +27,6 @@ const LINE_FIELDS = [
 
 const isSet = (value) => value != null && value !== false && value !== '';
 const withoutBlanks = (record) => Object.fromEntries(Object.entries(record).filter(([, value]) => isSet(value)));
-const writtenRows = (draft) => [...draft.rows].map(({ raw }) => raw.replace(/^note: /i, ''));
 
 /** A time's seconds. An impossible one leaves its field empty, and goes to `flags` as it was written. */
 function checked(field, time, flags, prefix = '') {
@@ -44,12 +43,18 @@ function finishLine(line, index, { flags, rotate }) {
   return withoutBlanks({ ...fields, movement: line.movement.slice(0, LIMITS.titleChars), durationSec, note });
 }
 
-export function noteBlock(title, rows) {
+export function noteBlock(title, written) {
+  const rows = [...new Set(written)].map(({ raw }) => raw.replace(/^note: /i, ''));
   const fits = title != null && title.length <= LIMITS.titleChars;
   const note = rows
     .filter((row, index) => !(fits && index === 0 && row.replace(/^"|["\s:!.-]+$/g, '') === title))
     .join('\n');
-  return withoutBlanks({ format: 'note', title: fits ? title : null, note, lines: [] });
+  return withoutBlanks({
+    format: 'note',
+    title: fits ? title : null,
+    note: note.slice(0, LIMITS.pastedTextChars),
+    lines: [],
+  });
 }
 
 function isUntimed(draft, lines) {
@@ -68,8 +73,8 @@ function isUntimed(draft, lines) {
 /** A draft's block, without `id` and `order`. What is no timed work becomes a note that holds its rows. */
 export function finishDraft(draft) {
   const settled = settleLines(draft);
-  if (isUntimed(draft, settled.lines) || settled.lines.length > LIMITS.linesPerBlock)
-    return noteBlock(draft.title, writtenRows(draft));
+  draft.tooManyLines = settled.lines.length > LIMITS.linesPerBlock;
+  if (isUntimed(draft, settled.lines) || draft.tooManyLines) return noteBlock(draft.title, draft.rows);
 
   const { format, rotate, scoreType, unused, ...times } = settleClock(draft, settled);
   const flags = [];

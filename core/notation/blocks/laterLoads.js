@@ -70,6 +70,7 @@ export function applyLoads(drafts, loads) {
 /** "@ 70%" on a row of its own is for the lifts above it. False where there is none. */
 export function shareLoad(draft, { movement, note, alt, ...load }) {
   const lifts = draft.lines.filter((line) => (isLift(line) || line.subject) && !hasLoad(line));
+  if (load.percents && lifts.length < draft.lines.length) return false;
   for (const line of lifts) Object.assign(line, load, alt && { alt: { ...line.alt, ...alt } });
   return lifts.length > 0;
 }

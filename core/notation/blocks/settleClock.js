@@ -1,7 +1,8 @@
 // A draft's clock phrases as a format and its fields. Times are still as read: `{ raw, sec }` or `{ raw, reason }`.
 import { findMovement } from '../../movements/index.js';
+import { sumOf } from '../../numbers.js';
 import { REST } from '../../records/formats.js';
-import { isLift, isPaced } from './draft.js';
+import { isLift } from './draft.js';
 
 const MINUTE = { raw: '1:00', sec: 60 };
 const TABATA = { workSec: { raw: '20', sec: 20 }, restSec: { raw: '10', sec: 10 }, rounds: 8 };
@@ -10,6 +11,14 @@ const LONGEST_STATION_SEC = 90;
 const LONGEST_LIKELY_EMOM_SEC = 45 * 60;
 
 const isCardio = (line) => findMovement(line.movement)?.modality === 'cardio';
+
+/** The time that every line lasts, where that makes a block of intervals: "1 min row, 1 min burpees, 1 min rest". */
+function stationTime(lines, rest) {
+  const time = lines[0]?.duration;
+  const same = (other) => other?.sec === time?.sec;
+  if (!time?.sec || !lines.every((line) => same(line.duration))) return null;
+  return (lines.length === 1 ? rest != null : time.sec >= MINUTE.sec && (rest == null || same(rest))) ? time : null;
+}
 
 function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
   const { format, every, work, total, rest, inSets, ladder } = draft.clock;
@@ -22,6 +31,7 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
     return 'strength';
   if (format === 'amrap' && total && !every) return rounds > 1 ? 'intervals' : 'amrap';
   if (every || format === 'emom') return 'emom';
+  if (!format && draft.turns > 1 && /^(min|odd|even)/i.test(lines[0].turn)) return 'emom';
   if (format) return format;
   if (working.some((line) => line.building)) return 'strength';
   const lifting =
@@ -40,6 +50,10 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
     (ladder || draft.clock.window || working.length > 1 || working.some((line) => line.max))
   )
     return 'amrap';
+  if (rounds > 1 && format == null && stationTime(working, rest)) return working.length > 1 ? 'emom' : 'intervals';
+  if (working.every((line) => isLift(line) && line.reps <= 3 && line.loadKg == null) && rounds == null && !draft.linked)
+    return 'strength';
+  if (sets != null && working.every((line) => line.reps != null || line.max)) return 'strength';
   const inGym = inSets || sets != null || draft.section === 'strength' || draft.superset;
   return inGym && !working.some(isCardio) && !draft.linked ? 'strength' : 'fortime';
 }
@@ -52,9 +66,12 @@ function intervalsIn(total, eachSec, lastRestSec = 0) {
   return count >= 1 ? count : { raw: total.raw, reason: 'tooShort' };
 }
 
-function emomClock({ clock, turns }, { lines, sets, repScheme, writtenOut }) {
-  const every = clock.every ?? MINUTE;
-  const cycle = turns > 1 ? turns : clock.rotate ? lines.length : 1;
+function emomClock({ clock, turns, slot }, { lines, sets, repScheme, writtenOut }) {
+  const byStations = !clock.every && clock.format !== 'emom' && !turns;
+  const every = clock.every ?? (byStations ? lines[0].duration : MINUTE);
+  if (byStations && clock.rest) lines.push({ movement: REST });
+  const overfull = sumOf(lines, (line) => line.duration?.sec ?? 0) > every.sec;
+  const cycle = turns > 1 ? turns : clock.rotate || overfull ? lines.length : 1;
   const countIsMinutes =
     clock.format === 'emom' &&
     clock.count * every.sec > LONGEST_LIKELY_EMOM_SEC &&
@@ -66,27 +83,28 @@ function emomClock({ clock, turns }, { lines, sets, repScheme, writtenOut }) {
     stated != null && (clock.count == null || stated < cycle) && !(stated % cycle === 0 && stated >= cycle * 3)
       ? stated * cycle
       : stated;
+  const length = clock.cap ?? slot;
   const listed = writtenOut ? lines.length : repScheme?.length;
   const rounds = total
     ? intervalsIn(total, every.sec)
     : writtenOut
       ? listed
-      : (counted ?? listed ?? (clock.cap && intervalsIn(clock.cap, every.sec)));
+      : (counted ?? listed ?? (length && intervalsIn(length, every.sec)));
   return {
     everySec: every,
     rounds,
     capSec: clock.cap,
-    restSec: clock.rest,
+    restSec: byStations ? null : clock.rest,
     rotate: cycle > 1 || writtenOut,
     scoreType: clock.forTime ? 'time' : null,
   };
 }
 
-function intervalsClock({ clock, turns }, { lines, sets }) {
+function intervalsClock({ clock, turns, slot }, { lines, sets }) {
   const stated = clock.rounds ?? clock.count ?? sets;
   if (!clock.work)
     return {
-      workSec: clock.total,
+      workSec: clock.total ?? lines[0].duration,
       restSec: clock.rest,
       rounds: stated,
       capSec: clock.cap,
@@ -94,7 +112,8 @@ function intervalsClock({ clock, turns }, { lines, sets }) {
     };
   const rotate = lines.length > 1 && (turns > 1 || clock.work.sec <= LONGEST_STATION_SEC);
   const counted = clock.count != null || (turns > 1 && stated % lines.length === 0 && stated > lines.length);
-  const byLength = clock.total && intervalsIn(clock.total, clock.work.sec + clock.off.sec, clock.off.sec);
+  const length = clock.total ?? (stated == null ? (clock.cap ?? slot) : null);
+  const byLength = length && intervalsIn(length, clock.work.sec + clock.off.sec, clock.off.sec);
   const rounds = byLength ?? (stated != null && rotate && !counted ? stated * lines.length : stated);
   return { workSec: clock.work, restSec: clock.off, rounds, rotate, capSec: clock.cap, unused: clock.rest };
 }
@@ -120,7 +139,7 @@ function taskClock({ clock }, { sets, repScheme, writtenOut }) {
 }
 
 const CLOCKS = {
-  amrap: ({ clock }) => ({ capSec: clock.total ?? clock.cap, unused: clock.rest }),
+  amrap: ({ clock, slot }) => ({ capSec: clock.total ?? clock.cap ?? slot, unused: clock.rest }),
   emom: emomClock,
   intervals: intervalsClock,
   tabata: tabataClock,
@@ -137,6 +156,6 @@ export function settleClock(draft, settled) {
   return {
     format,
     ...fields,
-    rotate: Boolean(fields.rotate) && !crowded && isPaced(draft) && settled.lines.length > 1,
+    rotate: Boolean(fields.rotate) && !crowded && settled.lines.length > 1,
   };
 }

@@ -33,6 +33,12 @@ function withoutSubject({ lines, subject }) {
   );
 }
 
+/** A bare "squat" is an air squat, but nobody builds to a heavy air squat. */
+function withLiftName(line, { clock }) {
+  const lifted = line.pctLow != null || line.building || clock.building || (line.loadKg != null && line.sets != null);
+  return line.movement === 'squat' && lifted ? { ...line, movement: 'back squat' } : line;
+}
+
 /** The lines of a complex share one bar. */
 function withOneBar(lines) {
   const complexes = [];
@@ -104,9 +110,9 @@ function settleSets(lines, draft) {
 /** `{ lines, sets, repScheme, writtenOut }`, where `writtenOut` says that the lines already list every round. */
 export function settleLines(draft) {
   const { topReps } = draft.clock;
-  const named = withoutSubject(draft).map((line) =>
-    topReps != null && isBare(line) ? { ...line, reps: topReps } : line,
-  );
+  const named = withoutSubject(draft)
+    .map((line) => (topReps != null && isBare(line) ? { ...line, reps: topReps } : line))
+    .map((line) => withLiftName(line, draft));
   const bySchemes = settleSchemes(withRepeatedLoads(withOneBar(named)), draft.clock);
   return bySchemes.repScheme || bySchemes.writtenOut ? bySchemes : settleSets(bySchemes.lines, draft);
 }

@@ -8,6 +8,7 @@ const CM_PER_METRE = 100;
 const TALLEST_TARGET_M = 7;
 const SHORTEST_UNMARKED_RUN_M = 100;
 const LONGEST_PRIMED_MINUTES = 20;
+const LONGEST_COUNTDOWN = 20;
 const HIGHEST_BOX_INCHES = 42;
 
 const onBox = ({ name }) => /box|step-(up|over)/.test(name);
@@ -37,7 +38,13 @@ const heightFields = (token, cm) => paired('heightCm', token, (value) => roundTo
 function repsFields(token) {
   const [low, high] = token.values;
   if (!token.values.every(Number.isInteger)) return null;
-  if (token.range) return high > low ? { reps: low, repsHigh: high } : { scheme: token.values };
+  if (token.range && high > low) return { reps: low, repsHigh: high };
+  // "10-1" counts down by ones.
+  if (token.range)
+    return {
+      scheme:
+        high === 1 && low <= LONGEST_COUNTDOWN ? Array.from({ length: low }, (_, done) => low - done) : token.values,
+    };
   return low === high ? { reps: low, perSide: true } : paired('reps', token);
 }
 

@@ -1,6 +1,6 @@
 // The words that open a part of the day, and the labels that open a row.
 import { pattern, source } from '../tokens/scan.js';
-import { TIME } from '../tokens/times.js';
+import { readTime, TIME } from '../tokens/times.js';
 
 const SECTIONS = {
   untimed: source`(?:general|specific|dynamic|group|team|barbell|cfgc)? warm[ -]?ups?|mobility|activation|primer|(?:workout|wod|movement)? prep(?:aration)?|cool[ -]?down|stretch(?:ing)?|aquecimento|calentamiento|[eé]chauffement|aufwärmen`,
@@ -12,7 +12,7 @@ const SECTIONS = {
 
 const HEADINGS = Object.entries(SECTIONS).map(([section, words]) => ({
   section,
-  pattern: pattern`^(${words})(?![a-z])(?: #?\d(?= (?:$|[:-])))?(?: \(?(?:\d+-)?${TIME}\)?(?= (?:$|:)))? (?:$|[:!.-]+ |(?=[("]|amrap|emom|for time|\d+ r))`,
+  pattern: pattern`^(${words})(?![a-z])(?: #?\d(?= (?:$|[:-])))?(?: \(?(?:\d+-)?${TIME}\)?(?= (?:$|:)))? (?:$|[:!.-]+ |(?=[("\d]|amrap|emom|for time|every))`,
 }));
 
 function firstMatch(rules, text) {
@@ -24,10 +24,30 @@ function firstMatch(rules, text) {
   return null;
 }
 
-/** `{ section, title, rest }` where a row opens with a heading. */
+const DEFINITION = /\b(?:is|consists of|equals)\b(?!.*\b(?:for time|amrap|emom)).*\bof:$/i;
+const TIMED_TITLE = /^[a-z][a-z &+/-]{2,40} \d\d? ?min$/i;
+
+function slotOf(title) {
+  const written = /\d+ ?min/i.exec(title)?.[0];
+  return written && readTime(written);
+}
+
+/** Any few words with the class's time for them: "upper back 8min". */
+export const readTimedTitle = (text) =>
+  TIMED_TITLE.test(text) && { section: 'workout', title: text, slot: slotOf(text) };
+
+/** `{ section, title, slot, rest }` where a row opens with a heading. */
 export function readHeading(text) {
+  if (DEFINITION.test(text)) return { section: 'aside', title: text.replace(/:$/, ''), rest: '' };
   const found = firstMatch(HEADINGS, text);
-  return found && { section: found.rule.section, title: found.match[0].replace(/[\s:!.-]+$/, ''), rest: found.rest };
+  return (
+    found && {
+      slot: slotOf(found.match[0]),
+      section: found.rule.section,
+      title: found.match[0].replace(/[\s:!.-]+$/, ''),
+      rest: found.rest,
+    }
+  );
 }
 
 const AFTER_LABEL = source`(?: [:.)=-]+(?!\d\d\b(?! [a-z])) |$)`;
@@ -40,12 +60,13 @@ const LABELS = [
     pattern: pattern`^(?:min(?:ute)?s?\.?|m|station) \d\d?(?: [-,&/] \d\d?(?= [:,&/)]))*(?:${AFTER_LABEL}|[ ])`,
   },
   { kind: 'turn', pattern: pattern`^\d(?:st|nd|rd|th)(?: min(?:ute)?)?${AFTER_LABEL}` },
+  { kind: 'who', pattern: pattern`^(?:partners?|athlete|team|p) (?:\d|[a-d])(?: & \d)?: ` },
   { kind: 'end', pattern: pattern`^(?:buy|cash)[ -]?(?:in|out)\b(?: with)?[ :.=-]*` },
   { kind: 'part', pattern: pattern`^(?:part|block|section) (?:\d|[a-f]|i+)\b[ :.)-]*` },
   { kind: 'paired', pattern: pattern`^[a-f][1-4](?:${AFTER_LABEL}|[ ])` },
   {
     kind: 'set',
-    pattern: pattern`^(?:(?:sets?|rounds?|rd) #?|#)\d\d?(?:-\d\d?)?${AFTER_LABEL}|^\d\d?:\d\d[ ](?=\d+ (?:@|x|reps))`,
+    pattern: pattern`^(?:(?:sets?|rounds?|rd) #?|#)\d\d?(?:-\d\d?)?${AFTER_LABEL}|^\d\d?:\d\d[ ](?=\d+ (?:@|x|reps|$))`,
   },
   {
     kind: 'stamp',

@@ -1,13 +1,20 @@
 // Rows that give loads for lines above them: "Barbell: 50/35", "♀ 80 lb ♂ 115 lb", "Rx 60/40".
 import { wordsOf } from '../../movements/spelling.js';
 import { QUANTITIES } from '../tokens/quantities.js';
-import { scan } from '../tokens/scan.js';
+import { scan, source } from '../tokens/scan.js';
 import { loadFields } from './fields.js';
 
-const SIDE = /(♀|♂|\b(?:wo)?m[ae]n(?:'?s)?\b|\b(?:fe)?males?\b|\bladies\b|^[mfw](?=:)|(?<= )[mfw](?=:))/i;
+const SIDE = /(♀|♂|\b(?:wo)?m[ae]n(?:'?s)?\b|\b(?:fe)?males?\b|\bladies\b|(?<![^ ])[mfw](?= ?[:-] ?\d))/i;
 const SECOND_SIDE = /^(♀|w|f|l)/i;
-const OPENING =
-  /^\(?(?:[♀♂@]|(?:(?:wo)?m[ae]n(?:'?s)?|(?:fe)?males?|ladies|rx'?d?|kilos?|kgs?|weights?|loads?|use|with)\b|[mfw]:|(?:barbell|bar|bb|dumbb?ell|db|kettlebell|kb|sandbag|sled|(?:wall ?|med(?:icine)? ?)?ball|box)s?\b[a-z ]{0,10}[:(=@-]? ?\(?\d)/i;
+const OPENING = new RegExp(
+  [
+    source`^\(?[♀♂@]`,
+    source`^\(?(?:(?:wo)?m[ae]n(?:'?s)?(?! ?maker)|(?:fe)?males?|ladies|rx'?d?|kilos?|kgs?|weights?|loads?|use)\b`,
+    source`^[mfw] ?[:-] ?\d`,
+    source`^\(?(?:barbell|bar|bb|dumbb?ell|db|kettlebell|kb|sandbag|sled|(?:med(?:icine)? ?)?ball|wall ?ball(?=:)|box)s?(?: (?:weight|load|kilo)s?)? ?[:=@-]? ?\(?\d`,
+  ].join('|'),
+  'i',
+);
 const FILLER = /^(rx|rxd|division|weights?|loads?|use|with|an?|and|the|for|to|on|kilos?|kgs?|of|all|each|x)$/;
 const MOST_WORDS_BESIDE_A_LOAD = 4;
 
@@ -17,7 +24,7 @@ const isLoad = (token) => token.kind === 'load' || (token.kind === 'number' && !
 function loadsIn(text, unit) {
   return text.split(/,|;| and (?=\D{0,3}\d)/).flatMap((piece) => {
     const { tokens, left } = scan(piece, QUANTITIES);
-    const words = wordsOf(left.replace(/[^a-z' -]/gi, ' ')).filter((word) => !FILLER.test(word));
+    const words = wordsOf(left.replace(/'s\b|[^a-z ]/gi, ' ')).filter((word) => !FILLER.test(word));
     const loads = tokens.filter(isLoad);
     const sameUnit = loads.filter((token) => token.unit === loads[0].unit);
     return words.length > MOST_WORDS_BESIDE_A_LOAD
@@ -28,12 +35,8 @@ function loadsIn(text, unit) {
 
 /** `[{ side, words, fields }]`, or null for any other row. `side` is 'second' for the women's load. */
 export function readLoadRow(text, unit) {
-  if (
-    !OPENING.test(text) ||
-    text.includes('%') ||
-    /^\(?(rx ?\+|box)|vest|scaled/i.test(text.replace(/(?<=\d.*)scaled.*/i, ''))
-  )
-    return null;
+  if (!OPENING.test(text) || text.includes('%') || /^\(?rx ?\+|vest|^\D*(scaled|option)/i.test(text)) return null;
+  if (/^box/i.test(text)) return [];
   const rx = text.replace(/\b(scaled|rx ?\+|intermediate|beginner).*/i, '');
   const inKilos = /^\W*([a-z]+ )?(kilos?|kgs?)\b/i.test(rx);
   const [opening, ...sides] = rx.split(SIDE);

@@ -1,18 +1,20 @@
 // Finds the movement's name in what is left of a row once its numbers are read.
 import { catalogue } from '../../movements/catalogue.js';
 import { singular, wordsOf } from '../../movements/spelling.js';
-import { knownPart, nameOf } from '../../movements/variants.js';
-import { blank } from '../tokens/scan.js';
+import { knownPart, readableName } from '../../movements/variants.js';
+import { blank, READ } from '../tokens/scan.js';
 import { JOINING_WORDS, LEAD_WORDS, MANNER_WORDS, PROSE_WORDS } from './vocabulary.js';
 
 const WORD = /c ?[&+] ?j(?:erk)?s?\b|[a-zà-öø-ÿа-я]+(?:2[a-z]+)?(?:'[a-z]?)?|&/gi;
 const INSIDE_A_PHRASE = /^(?:\.? ?|-|- )$/;
+const READ_GAP = new RegExp(`^[ ${READ}]+$`);
 const SHORTEST_MISSPELT_CHARS = 5;
 const LONGEST_WORD_CHARS = 24;
 const MOST_EXTRA_WORDS = 4;
-/** Words that follow a movement and change it. Any others after a known name are a remark. */
-const NAME_TAILS =
-  /^(?:(?:over|to|onto|through|facing)\b.+|hold|overs?|complex|hand release|steps?|negatives?|pulls?|jumps?|and .+|machine|ups?)$/;
+const MOST_TAIL_WORDS = 2;
+/** Words that follow a movement and change it, however many they are. */
+const NAME_TAIL = /^(?:over|to|onto|through|facing|and)\b/;
+const UNFINISHED = /^(?:over|to|onto)$/;
 
 const withOneLetterLess = (word) => [...word].map((_, index) => word.slice(0, index) + word.slice(index + 1));
 
@@ -64,21 +66,27 @@ function nameIn(phrase) {
   const spelt = phrase.flatMap((each) => respell(each.word).map((word) => ({ ...each, word })));
   const gains =
     (knownPart(plainWords(spelt))?.spelling.length ?? 0) > (knownPart(plainWords(phrase))?.spelling.length ?? 0);
-  let words = gains ? spelt : phrase;
+  const all = gains ? spelt : phrase;
+  const isManner = ({ word }, index) =>
+    word === 'arm' || word === 'leg'
+      ? /^(left|right|each)$/.test(all[index - 1]?.word)
+      : word === 'touch' || word === 'and'
+        ? all[index + (word === 'and' ? 1 : 2)]?.word === 'go'
+        : MANNER_WORDS.has(word);
+  let words = all.filter((each, index) => !isManner(each, index));
   while (words.length > 0 && LEAD_WORDS.has(words[0].word)) words = words.slice(1);
   const joint = words.findIndex(({ word }) => JOINING_WORDS.has(word));
-  const whole = joint < 0 ? words : words.slice(0, joint);
-  const manner = (each, index) =>
-    MANNER_WORDS.has(each.word)
-      ? each.word !== 'touch' || whole[index + 1]?.word === 'and'
-      : each.word === 'and' && whole[index + 1]?.word === 'go';
-  words = whole.filter((each, index) => !manner(each, index));
+  if (joint >= 0) words = words.slice(0, joint);
 
   const part = knownPart(plainWords(words));
-  if (part && !NAME_TAILS.test(plainWords(words.slice(part.to)).map(singular).join(' ')) && words.length - part.to > 1)
-    words = words.slice(0, part.to);
+  const tail = part ? plainWords(words.slice(part.to)) : [];
+  const isRemark =
+    tail.some((word) => PROSE_WORDS.has(word)) || (tail.length > MOST_TAIL_WORDS && !NAME_TAIL.test(tail[0]));
+  if (isRemark) words = words.slice(0, part.to);
   if (words.length === 0) return null;
-  const others = plainWords(part ? [...words.slice(0, part.from), ...words.slice(part.to)] : words);
+  const others = plainWords(part ? [...words.slice(0, part.from), ...words.slice(part.to)] : words).filter(
+    (word) => !(part && word === 'tempo'),
+  );
   return {
     words,
     known: part != null,
@@ -87,18 +95,30 @@ function nameIn(phrase) {
   };
 }
 
+/** A name can go on after a stroke ("KB/DB snatch") or a number ("burpees onto 45 lb plate"). */
+function resumed(name, nextPhrase, text) {
+  if (!name || !nextPhrase || (name.known && !UNFINISHED.test(name.words.at(-1).word))) return name;
+  const gap = text.slice(name.words.at(-1).to, nextPhrase[0].from);
+  const whole =
+    gap === '/' ? [...name.words, ...nextPhrase.slice(1)] : READ_GAP.test(gap) ? [...name.words, ...nextPhrase] : [];
+  const longer = nameIn(whole);
+  return longer?.known && name.strangers <= 1 ? longer : name;
+}
+
 /**
  * The first name in a text, as `{ name, known, strangers, from, to, left }`, or null where the text is a sentence.
  * `strangers` counts its words that the catalogue lacks, and `left` is the text without it.
  */
 export function findName(text) {
   const outsideBrackets = text.replace(/\([^)]*\)?/g, (inside) => '('.repeat(inside.length));
-  const [first, second] = phrasesOf(outsideBrackets).map(nameIn).filter(Boolean);
-  if (!first || first.prose) return null;
-  // In "KB/DB snatch" the name goes on after the stroke.
-  const alternative = !first.known && second?.known && !second.prose && text[first.words.at(-1).to] === '/';
-  const words = alternative ? [...first.words, ...second.words.slice(1)] : first.words;
-  const { known, strangers } = alternative ? second : first;
+  const phrases = phrasesOf(outsideBrackets);
+  const start = phrases.findIndex((phrase) =>
+    phrase.some(({ word }) => !LEAD_WORDS.has(word) && !MANNER_WORDS.has(word) && !JOINING_WORDS.has(word)),
+  );
+  if (start < 0) return null;
+  const name = resumed(nameIn(phrases[start]), phrases[start + 1], text);
+  if (!name || name.prose) return null;
+  const { words, known, strangers } = name;
   const left = words.reduce((rest, { from, to }) => blank(rest, from, to), text);
-  return { name: nameOf(plainWords(words)), known, strangers, from: words[0].from, to: words.at(-1).to, left };
+  return { name: readableName(plainWords(words)), known, strangers, from: words[0].from, to: words.at(-1).to, left };
 }

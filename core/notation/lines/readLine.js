@@ -1,18 +1,17 @@
-// A row as movement lines. Beside a record's fields, a line carries what only its block can settle:
-// `sets`, `scheme`, `percents`, `duration` (a time as read), `building`, and `sure` (it can be nothing but a movement).
+// One movement and its quantities. Beside a record's fields, a line carries what only its block can settle: `sets`,
+// `scheme`, `percents`, `duration` (a time as read), `building`, and `doubtful` (unknown words with no amount).
 import { findMovement, movementKey } from '../../movements/index.js';
 import { QUANTITIES } from '../tokens/quantities.js';
 import { blank, leftover, READ, scan } from '../tokens/scan.js';
 import { FIELDS_OF } from './fields.js';
 import { findName } from './names.js';
+import { PROSE_WORDS } from './vocabulary.js';
 
 const AMOUNT_FIELDS = ['reps', 'calories', 'distanceM', 'duration', 'scheme', 'max'];
 const AMOUNT_KINDS = new Set(['calories', 'distance', 'duration', 'scheme', 'max']);
 const SOMETIMES_LOADED = /lunge|step|squat|pistol|carry|sit-up|extension|twist|bridge|raise|pull-up|dip/;
-const MOST_REMARK_WORDS = { counted: 14, bare: 4 };
-/** Between two movements on a row. */
-const JOINT =
-  /(?<!\bc) ?\+ ?(?![^(]*\))|(?:,? (?:and|&|then) |, ?(?:then )?| [/-] )(?=\d|max\b|:\d)(?![^(]*\))|, (?![^(]*\))|(?<=[a-z)]) (?=\d+(?:\/\d+)? ?[a-z]{2})(?![^(]*\))/gi;
+const MOST_REMARK_WORDS = 4;
+const MOST_REPS_OF_UNKNOWN = 500;
 
 export const hasAmount = (line) => AMOUNT_FIELDS.some((field) => line[field] != null);
 export const hasLoad = (line) => line.loadKg != null || line.pctLow != null || line.percents != null;
@@ -54,6 +53,20 @@ function percentBase(left, token, line) {
   return blank(left, token.to, token.to + lift.to);
 }
 
+/** After an amount, "2x24" is two weights; "(2 x 250 m each)" is a remark. */
+function withLateSets(tokens) {
+  return tokens.flatMap((token, index) => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    const isLate = (sets) =>
+      sets?.kind === 'sets' && tokens[0].leads && tokens[0] !== sets && tokens[0].kind !== 'load';
+    const twoWeights = (sets, number) => sets.values[0] <= 2 && number?.kind === 'number';
+    if (isLate(token)) return twoWeights(token, next) ? [] : [{ ...token, kind: 'remark' }];
+    if (!isLate(previous)) return [token];
+    const load = { ...token, kind: 'load', from: previous.from, implementCount: previous.values[0] };
+    return [twoWeights(previous, token) ? load : { ...token, kind: 'remark' }];
+  });
+}
+
 function fill(text, tokens, name, unit) {
   const line = { movement: name?.name ?? null };
   let left = name?.left ?? tokens.reduce((rest, { from, to }) => blank(rest, from, to), text);
@@ -90,18 +103,27 @@ function fill(text, tokens, name, unit) {
   return note ? { ...line, note } : line;
 }
 
-function isPlausible(line, name, tokens) {
-  const remarkWords = (line.note ?? '').split(' ').length;
-  const counted = hasAmount(line) || hasLoad(line);
-  if (!name) return counted && remarkWords <= MOST_REMARK_WORDS.bare;
-  if (name.known) return counted ? remarkWords <= MOST_REMARK_WORDS.counted : name.strangers <= 1;
-  // A name with a number after it is as likely an athlete and a score.
-  const leads = tokens.some((token) => token.leads) && hasAmount(line);
+/** The words that nothing accounts for, brackets apart. */
+function spareWords(left) {
   return (
-    name.name.length > 2 &&
-    remarkWords <= MOST_REMARK_WORDS.bare &&
-    (leads || line.sets != null || line.pctLow != null || line.scheme != null)
+    left
+      .replace(/\([^)]*\)?/g, '')
+      .toLowerCase()
+      .match(/[a-zà-ÿ]{2,}/g) ?? []
   );
+}
+
+function isPlausible(line, name, tokens, spare) {
+  const leads = hasAmount(line) && tokens.some((token) => token.leads);
+  const terse = spare.length <= MOST_REMARK_WORDS;
+  const plain = terse && !spare.some((word) => PROSE_WORDS.has(word));
+  if (!name) return (hasAmount(line) || hasLoad(line)) && terse;
+  if (name.known && leads) return true;
+  if (name.known && hasAmount(line)) return plain || tokens[0].from <= name.to + 2;
+  if (name.known) return plain && name.strangers <= (hasLoad(line) ? 2 : 1);
+  // An unknown name with a number after it is as likely an athlete and a score.
+  const prescribed = leads || line.sets != null || line.pctLow != null || line.scheme != null;
+  return prescribed && terse && name.name.length > 2 && !(line.reps > MOST_REPS_OF_UNKNOWN);
 }
 
 /** One movement, or a set with no movement such as "3 @ 80%", or null. */
@@ -114,40 +136,14 @@ export function readLine(text, unit) {
     percent?.to <= found.from &&
     (/\bof\b|rm\b/i.test(text.slice(percent.from, found.from)) || /@ ?$/.test(text.slice(0, percent.from)));
   const name = namesBase ? null : found;
-  if (
-    !found &&
-    /[a-z]{3}.* .* .*[a-z]{3}|^[a-z]{3}/i.test(scanned.left.replace(/\(.*/, '')) &&
-    !/^(at|with|@)/i.test(text)
-  )
+  const spare = spareWords(name?.left ?? scanned.left);
+  if (!found && /^[a-z]{3}/i.test(scanned.left) && !/^with /i.test(text)) return null;
+  if (!found && spare.some((word) => !/^(at|of|with|reps?|your|max|each|set|sets)$/.test(word)) && !percent)
     return null;
-  const tokens = placed(scanned.tokens, text, name);
+  const tokens = withLateSets(placed(scanned.tokens, text, name));
   const line = fill(text, tokens, name, unit);
-  if (isPlausible(line, name, tokens)) return line;
-  return name && name.name.length > 2 && !line.note && !hasAmount(line) ? { ...line, doubtful: true } : null;
-}
-
-/** Every movement on a row: "5 pull-ups, 10 push-ups" or the complex "1 clean + 2 jerks". Empty for a sentence. */
-export function readLines(text, unit) {
-  const joints = [...text.matchAll(JOINT)];
-  const pieces = [{ from: 0 }];
-  joints.forEach((joint, index) => {
-    const from = joint.index + joint[0].length;
-    const [before, after] = [text.slice(pieces.at(-1).from, joint.index), text.slice(from, joints[index + 1]?.index)];
-    if (/\b(or|of|with|x|to|for|every|after|in|at)$/i.test(before)) return;
-    const [previous, next] = [readLine(before, unit), readLine(after, unit)];
-    const named = (line) => line?.movement != null && findMovement(line.movement) != null;
-    const spaced = joint[0] === ' ';
-    const bothSets = previous?.reps != null && hasLoad(previous) && next?.reps != null && hasLoad(next) && !spaced;
-    const alike = hasAmount(previous ?? {}) === hasAmount(next ?? {});
-    const bothNamed =
-      named(previous) &&
-      (named(next) || (next?.movement && next.reps != null && !spaced)) &&
-      (spaced ? alike && hasAmount(next) : alike || hasAmount(next) || joint[0].includes('+'));
-    if (!bothSets && !bothNamed) return;
-    pieces.at(-1).to = joint.index;
-    pieces.push({ from, complex: joint[0].includes('+') });
-  });
-  const lines = pieces.map(({ from, to }) => readLine(text.slice(from, to), unit));
-  if (lines.includes(null)) return [];
-  return lines.map((line, index) => (pieces[index].complex ? { ...line, sameBar: true } : line));
+  if (isPlausible(line, name, tokens, spare)) return line;
+  const mayBeAName =
+    name?.name.length > 2 && spare.length === 0 && tokens.every((token) => token.aside || token.kind === 'load');
+  return mayBeAName && !hasAmount(line) ? { ...line, doubtful: true } : null;
 }

@@ -10,7 +10,7 @@ const SIGNED_TIME = source`(?:(?<=[ ])-)?${TIME_OR_NUMBER}`;
 const ROUNDS_WORD = source`(?:rounds?|rds?|rnds?|(?:super|giant|working|work|drop)?[ -]?sets?|cycles?|intervals?|circuits?|rondas|tours|runden|series)(?![a-z])\.?`;
 const COUNT = source`(?<![\d.:/#])(\d{1,4})(?: (?:-|to) (\d+))?`;
 const EMOM = source`(?:emotm|emom|otm|every min(?:ute)?(?:,? on the min(?:ute)?)?|on the min(?:ute)?|each minute(?= for))`;
-const AMRAP = source`(?:amraps?|amrep|as many (?:rounds|reps|repetitions)(?: (?:and|&|\+|/) (?:reps|rounds))? as (?:possible|you can)|max(?:imum)? rounds(?: (?:and|&|\+) reps)?)`;
+const AMRAP = source`(?:amraps?|amrep|as many (?:rounds|reps|repetitions|sets)(?: (?:and|&|\+|/) (?:reps|rounds))? as (?:possible|you can)|max(?:imum)? rounds(?: (?:and|&|\+) reps)?)`;
 /** No movement follows, so the number before belongs to the clock. */
 const ALONE = source`(?= (?:$|[^a-z\d .]|\.(?!\d)|[ ]\d|(?:of|to|x|for|with|at|on|alt\w*|each|total|window|clock|running|timer?|continuous|work|build|find|max|as|do|perform|complete|rounds|sets|intervals|ladder|partner)\b))`;
 const BETWEEN = source`(?: (?:rest )?(between|b/w|b/t|btwn?|after(?= (?:each|every))|each|per|entre|before the next part)(?: (?:each|every|the|all))?(?: ([a-z]+))?)?`;
@@ -46,6 +46,14 @@ function readEveryFew([every, times, length]) {
 
 export const CLOCK_PHRASES = [
   {
+    pattern: pattern`\b(?:rest )?[1-5]:[1-5]\b(?: (?:work[ :/-]*(?:to )?)?rest)?(?<=rest.*)`,
+    read: () => ({ keepText: true }),
+  },
+  {
+    pattern: pattern`\b(?:start(?:ing|s)?|beginning|including|includes) (?:at|@|on|from|with)? (?:the )?(?:\d+ x )?${TIME}(?: rest)?`,
+    read: () => ({ keepText: true, weak: true }),
+  },
+  {
     pattern: pattern`^(?:and )?(?:(?:directly|straight|immediately|right) )?(?:then|into|followed by)\b|\b(?:and )?then\W*$`,
     read: () => ({ linked: true, weak: true }),
   },
@@ -55,7 +63,7 @@ export const CLOCK_PHRASES = [
     read: ([size]) => ({ teamSize: Number(size) }),
   },
   {
-    pattern: pattern`\b(?:with (?:a|your) partner|in pairs|partner (?:wod|workout))\b`,
+    pattern: pattern`\b(?:with (?:a|your) partner|in pairs|partner (?:wod|workout)|^partner(?= ${READ}|$))\b`,
     read: () => ({ teamSize: 2, weak: true }),
   },
   {
@@ -94,13 +102,17 @@ export const CLOCK_PHRASES = [
     pattern: pattern`\be (${TIME_OR_NUMBER}) (?:mo?t?m|om)(?![a-wyz])(?:${GAP}(?:(x) |for )?(${TIME_OR_NUMBER})${ALONE}(?! ${ROUNDS_WORD}))?`,
     read: ([every, times, length]) => readEveryFew([every, times && /^\d+$/.test(length), length]),
   },
+  {
+    pattern: pattern`^work (${TIME})(?: x (\d+))?(?=$|,)`,
+    read: ([work, count = 1]) => ({ work: readTime(work), off: readTime('0'), count: Number(count) }),
+  },
   { pattern: pattern`\bevery other minute`, read: () => ({ format: 'emom', every: minutes('2') }) },
   {
     pattern: pattern`(?<![a-z])(?:(?:on )?every (${SIGNED_TIME})(?! (?:reps|rounds?|m\b|meters|cal|st\b|nd\b|rd\b|th\b))(?:,? on the (?:${TIME}|minute))?|(?:on the|each) (?!0?0:00)(${TIME}))`,
     read: ([every, onThe]) => ({ every: readTime(every ?? onThe) }),
   },
   {
-    pattern: pattern`(?:(?<![\d:.])(\d+) )?(?<![a-z])(alternating )?${EMOM}(?:(?:${GAP}|(?= x))(?:(?:x|for|in|of) )?(${SIGNED_TIME})${ALONE}(?! ${ROUNDS_WORD})|(?![a-wyz]))`,
+    pattern: pattern`(?:(?<![\d:.])(\d+) )?(?<![a-z])(alternating )?${EMOM}(?:(?:${GAP}|(?= x))(?:(?:x|for|in|of) )?(${SIGNED_TIME})(?:${ALONE}|(?<=(?:x|for) \d+(?: min\w*)?)\b)(?! ${ROUNDS_WORD})|(?![a-wyz]))`,
     read: ([before, alternating, after]) => ({
       format: 'emom',
       ...(alternating && { rotate: true }),
@@ -131,8 +143,16 @@ export const CLOCK_PHRASES = [
     read: (groups, [text]) => (groups.some(Boolean) || /heav|max|top|tough/i.test(text) ? readBuild(groups) : null),
   },
   {
-    pattern: pattern`(?:\b(?:repeat )?(?:for )?(?:a total of|x|for) )?${COUNT} (?:total )?${ROUNDS_WORD}`,
+    pattern: pattern`(?:\b(?:repeat )?(?:for )?(?:a total of|x|for) )?${COUNT} (?:total |quality )?${ROUNDS_WORD}`,
     read: counting,
+  },
+  {
+    pattern: pattern`(?<![\d.])(\d+) x (${TIME}) (?:rounds|intervals|sets|windows|blocks|work)\b`,
+    read: ([count, time]) => ({ count: Number(count), total: minutes(time) }),
+  },
+  {
+    pattern: pattern`(\d+) reps? (?:each(?: of)?|of each)(?: (?:movement|exercise))?(?=:?$)`,
+    read: ([reps]) => ({ topReps: Number(reps) }),
   },
   { pattern: pattern`\b(?:rounds|sets): (\d+)$`, read: counting },
   { pattern: pattern`\brepeat (?:for )?x? (\d+)(?: (?:x|times))?`, read: counting },

@@ -17,7 +17,8 @@ const MAX_OF = source`(?:\d+[ -]?(?:rm|reps?[ -]?max)|max|best|pr)\b`;
 /** "24/20 in" and "24in/20in" alike. */
 const paired = (unit) =>
   source`${START}(?:${NUMBER}${unit}? [/-] ){0,3}${NUMBER}${unit}(?: / ${NUMBER}(?![\d:]| [a-z]))?`;
-export const SCHEME = source`${START}\d{1,4}(?: [-,] (?:and )?\d{1,4}(?![\d.:%/])){2,}`;
+const SCHEME_STEP = source`\d{1,4}(?![\d%/]|[.:]\d)`;
+export const SCHEME = source`${START}\d{1,4}(?:(?: - (?:and )?${SCHEME_STEP}){2,}|(?:, (?:and )?${SCHEME_STEP}){2,})`;
 
 export const numbersIn = (text) => (text.match(/\d*\.?\d+/g) ?? []).map(Number);
 const isRange = (text) => /\d[a-z%"']* ?(-|to) ?\d/i.test(text);
@@ -71,7 +72,7 @@ export const QUANTITIES = [
     read: remark,
   },
   {
-    pattern: pattern`\b(?:90/90|\d[ -]?(?:point|position|pos|count|stop|way)s?)\b|\d+% (?:effort|pace|intensity)`,
+    pattern: pattern`\b(?:90/90|\d[ -]?(?:point|position|pos|count|stop|way)s?)\b|\d+% (?:effort|pace|intensity)|\b\d-for-\d'?s?|(?<=[a-z] )x2(?= [a-z]{4})`,
     read: remark,
   },
   { pattern: pattern`${PLAIN_TIME} (?:pause|eccentric|negative|descent|down|lower|hold (?:at|in))\w*`, read: remark },
@@ -80,7 +81,7 @@ export const QUANTITIES = [
     read: readPercent,
   },
   {
-    pattern: pattern`(?<!no |\()(?:${START}(${NUMBER})(?:/([1-9]))? x? |(?<=@ |^|at ))(?:body[ -]?weight|bw)\b(?! (?:squat|lunge|only))`,
+    pattern: pattern`(?:${START}(${NUMBER})(?:/([1-9]))? x? |(?<=@ |^|at ))(?:body[ -]?weight|bw)\b(?! (?:squat|lunge|only))`,
     read: (groups, match) => (groups[0] > 3 ? null : readBodyWeight(groups)),
   },
   {
@@ -88,7 +89,7 @@ export const QUANTITIES = [
     read: ([reps]) => ({ kind: 'repMax', values: [+reps] }),
   },
   {
-    pattern: pattern`${START}(?:${WEIGHT}${WEIGHT_UNIT}? (?:[/-]|or) ){0,3}${WEIGHT}(?:${WEIGHT_UNIT}(?:'?s\b)?|(?<=\d'?s)(?<='s|/\d+s))(?: / ${WEIGHT}(?![\d%]| [a-z]))?(?:\)'s)?|${START}[12] x ${NUMBER}(?: / ${WEIGHT})+(?! (?:cal|m\b))`,
+    pattern: pattern`${START}(?:${WEIGHT}${WEIGHT_UNIT}? (?:[/-]|or) ){0,3}${WEIGHT}(?:${WEIGHT_UNIT}(?:'?s\b)?|(?<=\d'?s)(?<='s|/\d+s))(?: / ${WEIGHT}(?![\d%]| [a-z]))?(?:\)'s)?|${START}(?:[12] x ${NUMBER}|${TWO_OF}${NUMBER}(?= / ${TWO_OF}))(?: / ${WEIGHT})+(?! (?:cal|m\b|e/s|each))`,
     read: (_, [text]) => readWeight(text),
   },
   { pattern: pattern`${SCHEME}(?: ${REPS_WORD})?`, read: measured('scheme') },
@@ -106,12 +107,12 @@ export const QUANTITIES = [
   },
   { pattern: pattern`${paired(source`(?:[ -]?(?:k?cals?|calories?|calorias)${END})`)}`, read: measured('calories') },
   {
-    pattern: pattern`${START}(?:\d+ - )?(${PLAIN_TIME})`,
-    read: ([time]) => ({ kind: 'duration', time: readTime(time) }),
+    pattern: pattern`${START}(?:(\d+) [-/] )?(${PLAIN_TIME})`,
+    read: ([low, time]) => ({ kind: 'duration', time: readTime(time), range: low != null }),
   },
   { pattern: pattern`(?:\bfor )?\b(?:cals?|calories?)${END}`, read: () => ({ kind: 'inCalories' }) },
   {
-    pattern: pattern`(?:\bfor )?(?:\bmax(?:imum)?\b\.?(?: effort)?(?: ${REPS_WORD})?(?: of\b)?|\b(?:amrap|amsap)\b(?: of\b)?)|(?:\b(?:in|with|for) (?:the|any)? )?\b(?:remaining time|time remaining|time left)`,
+    pattern: pattern`(?:\bfor )?(?:\bmax(?:imum)?\b\.?(?:[ -]?(?:effort|duration))?(?: ${REPS_WORD})?(?: of\b)?|\b(?:amrap|amsap)\b(?: of\b)?)|(?:\b(?:in|with|for) (?:the|any)? )?\b(?:remaining time|time remaining|time left)`,
     read: () => ({ kind: 'max' }),
   },
   {

@@ -1,0 +1,71 @@
+// A header either adds to the block in hand or begins the next. Coaches write it above or below its lines,
+// so what follows decides.
+import { addNote, isNamedLine, openBlock, openNextPart } from './day.js';
+import { clashes, hasOnlySubject, isLift, isPaced, isStrengthWork, mergeClock, opensBlock } from './draft.js';
+
+const hasLength = (clock) => (clock.rounds ?? clock.count ?? clock.total) != null;
+
+function belongsHere({ draft }, { clock, row }, next) {
+  const leadsOn = isNamedLine(next) || next?.type === 'clock' || next?.kind === 'end';
+  const inline = isNamedLine(next) && next.row === row;
+  const clash = clashes(draft.clock, clock);
+  if (draft.lines.length === 0)
+    return !clash && !(draft.section === 'untimed' && draft.notes.length > 1 && clock.format);
+  if (!opensBlock(clock)) return !(clock.teamSize && leadsOn && !hasOnlySubject(draft));
+  if (draft.restAfter && leadsOn) return false;
+  if (hasOnlySubject(draft) && !draft.clock.building && !draft.clock.repScheme) return !clash;
+  if (clock.building && (draft.lines.every(isLift) || hasOnlySubject(draft)))
+    return inline ? draft.lines.some((line) => line.movement === next.line.movement) : true;
+  if (!leadsOn) return true;
+  const pacesTheLift = isStrengthWork(draft) && !isPaced(draft) && isPaced({ clock }) && !clock.work;
+  return pacesTheLift && !clash && !inline && !hasLength(clock);
+}
+
+/** "Every 2:00, 5 burpees" inside a task is no block of its own. */
+function interrupts({ draft }, { clock }, next) {
+  const recurs = (clock.every != null || clock.format === 'emom') && !hasLength(clock) && next?.type !== 'clock';
+  return recurs && !draft.restAfter && draft.lines.length > 0 && ['fortime', 'amrap'].includes(draft.clock.format);
+}
+
+/** Nor is "3 rounds of" inside an AMRAP. */
+function isInnerRounds({ draft, linking }, { clock }, next) {
+  const onlyRounds = clock.rounds != null && !clock.inSets && !clock.format && !clock.total && !isPaced({ clock });
+  const inAmrap = draft.clock.format === 'amrap' && draft.clock.total != null && !draft.restAfter;
+  return onlyRounds && inAmrap && isNamedLine(next) && (draft.lines.length === 0 ? !draft.clock.rest : linking);
+}
+
+/** A time on a row of its own under finished work is somebody's score. */
+const isScore = ({ draft }, { clock }) =>
+  Object.keys(clock).join() === 'total' &&
+  draft.lines.length > 0 &&
+  !isStrengthWork(draft) &&
+  !isPaced(draft) &&
+  draft.clock.format !== 'amrap';
+
+export function placeClock(day, statement, next) {
+  const { clock, title } = statement;
+  if (isScore(day, statement)) return addNote(day, statement);
+  if (day.draft.section !== 'untimed' && (interrupts(day, statement, next) || isInnerRounds(day, statement, next))) {
+    addNote(day, statement);
+    day.listing = true;
+    return;
+  }
+  if (!belongsHere(day, statement, next)) openNextPart(day, clock);
+  else if (day.draft.lines.length > 0 && clashes(day.draft.clock, clock)) return addNote(day, statement);
+
+  const { draft } = day;
+  // Work with a clock of its own ends a warm-up that had already begun.
+  if (draft.section === 'untimed' && !draft.headed && clock.format) draft.section = 'workout';
+  if (draft.clock.work && clock.rounds != null) draft.roundsCameLater = true;
+  if (!mergeClock(draft, clock)) addNote(day, statement);
+  if (title && draft.title == null) draft.title = title;
+  else if (title) draft.notes.push(title);
+  Object.assign(day, { linking: false, listing: draft.lines.length === 0 });
+}
+
+/** "One burpee the first minute, two the second…" is a Death By, or explains the one above it. */
+export function placeExplanation(day, { clock, lines }) {
+  if (day.draft.clock.format !== 'deathby' && day.draft.lines.length > 0) openBlock(day);
+  mergeClock(day.draft, clock);
+  if (day.draft.lines.length === 0) day.draft.lines.push(...lines.map((line) => ({ ...line })));
+}

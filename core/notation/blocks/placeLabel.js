@@ -1,0 +1,67 @@
+// What a label does to the block in hand, by its kind (see lines/headings.js).
+import { addNote, openBlock, openNextPart, openSection } from './day.js';
+import { isBare, isClocked, isEmpty, isPaced, isStrengthWork, repeats } from './draft.js';
+
+function takeTurn(day, { label }) {
+  day.turn = label;
+  day.draft.turns = (day.draft.turns ?? 0) + 1;
+}
+
+function openPart(day, { label }) {
+  const { draft } = day;
+  if (!isEmpty(draft) || draft.section === 'untimed' || draft.section === 'aside')
+    openSection(day, draft.section === 'strength' ? 'strength' : 'workout');
+  day.draft.title ??= label;
+}
+
+/** A buy-in or a cash-out is done once, so beside rounds it is a block of its own on the same clock. */
+function placeEnd(day, { label }) {
+  const { draft } = day;
+  if (repeats(draft) && draft.lines.length > 0) openNextPart(day);
+  else if (repeats(draft) && !isClocked(draft)) {
+    const { cap, ...rounds } = draft.clock;
+    day.afterBuyIn = rounds;
+    draft.clock = { format: 'fortime', cap };
+  }
+  day.remark = label;
+}
+
+const marksTurn = ({ draft }, next) =>
+  isPaced(draft) && ['line', 'rest'].includes(next?.type) && (draft.lines.length === 0 || draft.turns > 0);
+
+function placeItem(day, statement, next) {
+  const { draft } = day;
+  const line = next?.line;
+  const listsALine = line && !line.sets && !isBare(line) && !isEmpty(draft) && !isStrengthWork(draft);
+  const lettered = /[a-f]/i.test(statement.label);
+  if (marksTurn(day, next)) takeTurn(day, statement);
+  else if (lettered && !listsALine) openPart(day, statement);
+}
+
+function placePaired(day, statement, next) {
+  if (marksTurn(day, next) && !next.line?.sets) return takeTurn(day, statement);
+  if (statement.label.endsWith('1') && day.draft.lines.length > 0) openBlock(day);
+  day.draft.superset = true;
+}
+
+function placeStamp(day, { label }, next) {
+  if (next?.type === 'clock' && day.draft.lines.length > 0) openBlock(day);
+  if (next?.type === 'line') day.remark = label;
+  else addNote(day, { text: label });
+}
+
+const BY_KIND = {
+  turn: takeTurn,
+  part: openPart,
+  end: placeEnd,
+  item: placeItem,
+  paired: placePaired,
+  stamp: placeStamp,
+  who: (day, { label }) => (day.remark = label),
+  set: (day, { label }) => (day.setLabel = label),
+};
+
+export function placeLabel(day, statement, next) {
+  BY_KIND[statement.kind](day, statement, next);
+  day.listing = true;
+}

@@ -1,0 +1,46 @@
+// A lift's sets listed by the clock ("0:00 5 @ 60%", "3:00 3 @ 70%") say all that its block needs.
+// Whatever stands between the lift's name and its last set is then a coach's cue, however like a line it looks.
+import { parseClock } from '../../clock.js';
+
+const MOST_STATEMENTS = 200;
+
+const isStamp = (statement) => statement.type === 'label' && /^\d+:\d\d$/.test(statement.label);
+const asNote = ({ row, text }) => ({ type: 'note', row, text });
+
+function tidied(section) {
+  const stamps = section.filter(isStamp);
+  const subject = section.find((statement) => statement.line?.movement != null);
+  const stamped = new Set(stamps.map(({ row }) => row));
+  const namesMovements = section.some(({ row, line, clock }) => stamped.has(row) && (clock || line?.movement != null));
+  if (stamps.length < 2 || !subject || namesMovements || (subject.line.reps != null && !subject.line.sets))
+    return section;
+
+  const [first, second] = stamps.map(({ label }) => parseClock(label).value);
+  if (!(second > first)) return section;
+  const last = section.findLastIndex(({ row }) => stamped.has(row));
+  const clock = { format: 'emom', every: { raw: stamps[1].label, sec: second - first }, count: stamps.length };
+  const planned = section.find(({ line }) => line?.sets)?.line.reps;
+  const sets = stamps.map(({ row }) => {
+    const set = section.find((statement) => statement.row === row && statement.line)?.line ?? { reps: planned };
+    return { type: 'line', row, line: { ...set, movement: subject.line.movement, ofSubject: true } };
+  });
+  const cues = section.slice(0, last).filter((statement) => !stamped.has(statement.row) && statement !== subject);
+  return [
+    ...cues.map((statement) => (['heading', 'name'].includes(statement.type) ? statement : asNote(statement))),
+    { type: 'clock', clock, row: subject.row, title: subject.text },
+    ...(sets.every(({ line }) => line.reps == null)
+      ? [{ ...subject, line: { movement: subject.line.movement } }]
+      : sets),
+    ...section.slice(last + 1),
+  ];
+}
+
+export function withTimetables(statements) {
+  if (!statements.some(isStamp)) return statements;
+  const sections = [[]];
+  for (const statement of statements) {
+    if (statement.type === 'heading') sections.push([]);
+    sections.at(-1).push(statement);
+  }
+  return sections.flatMap((section) => (section.length > MOST_STATEMENTS ? section : tidied(section)));
+}

@@ -1,0 +1,76 @@
+// A row that holds clock phrases, and perhaps its movements too: "EMOM 10: 3 power cleans".
+import { CLOCK_PHRASES, HEADER_WORDS } from '../tokens/clockPhrases.js';
+import { leftover, READ, scan } from '../tokens/scan.js';
+import { readLines } from './readLines.js';
+import { PROSE_WORDS } from './vocabulary.js';
+
+const MOST_STRAY_WORDS = 4;
+const HEADER_END = /(?<!\d):|:(?!\d)/;
+const EMPTY_BRACKETS = new RegExp(`\\([${READ} ,]*\\)`, 'g');
+const READ_PARTS = new RegExp(`[${READ} ]+`, 'g');
+const BEFORE_THE_LINES =
+  /^(?:[\s:,./)-]|(?:of|complete|perform|do|each|the following|alternating between|reps|with|for)\b)+/i;
+const WORTH_KEEPING = /alternat|quality|each/i;
+
+export const noteOf = (text) => ({ type: 'note', text });
+const wordsIn = (text) => text.toLowerCase().match(/[a-zà-ÿ]+|\d+/g) ?? [];
+const strayWords = (left) => wordsIn(left).filter((word) => !HEADER_WORDS.has(word));
+const isWeak = (token) => token.weak === true;
+
+/** A weak phrase alone may be a movement's own time or scheme, but "AMRAP burpees in 5 min" sets a clock. */
+const setsClock = (tokens) =>
+  !tokens.every(isWeak) || (tokens[0].format === 'amrap' && tokens.some(({ total }) => total?.sec >= 60));
+
+function statementsFor(tokens, { title, lines = [], remark }) {
+  const strongLast = [...tokens.filter(isWeak), ...tokens.filter((token) => !isWeak(token))];
+  const { rest, linked, keepText, weak, from, to, ...clock } = Object.assign({}, ...strongLast);
+  const restLeads = rest != null && rest.scope == null && tokens[0].rest != null;
+  const repeated = (clock.rounds ?? clock.count) != null;
+  return [
+    restLeads && { type: 'rest', ...rest },
+    linked && { type: 'link' },
+    Object.keys(clock).length > 0 && { type: 'clock', clock, title },
+    ...lines.map((line) => ({ type: 'line', line })),
+    rest && !restLeads && { type: 'rest', ...rest, scope: rest.scope ?? (repeated ? 'rounds' : null) },
+    remark && noteOf(remark),
+  ].filter(Boolean);
+}
+
+/** "3 rounds: …", where what follows the colon is a row in its own right. */
+function readHeaderAndBody(text, { readText }) {
+  const colon = HEADER_END.exec(text)?.index;
+  const body = colon > 0 && text.slice(colon + 1).trim();
+  if (!body || !/[a-z]/i.test(body.replace(/min\w*|sec\w*/gi, ''))) return null;
+  const { tokens, left } = scan(text.slice(0, colon), CLOCK_PHRASES);
+  if (tokens.length === 0 || strayWords(left).length > 0 || /^(emom|amrap)$/i.test(text.slice(0, colon))) return null;
+  if (!setsClock(tokens) && !tokens.some((token) => token.repScheme)) return null;
+  return [...readClockRow(text.slice(0, colon), { readText }), ...readText(body)];
+}
+
+export function readClockRow(text, reading) {
+  const { tokens, left } = scan(text, CLOCK_PHRASES);
+  if (tokens.length === 0) return null;
+  const kept = tokens.some(({ keepText }) => keepText) ? text : null;
+  const stray = strayWords(left);
+  if (stray.length === 0) return statementsFor(tokens, { remark: kept ?? (WORTH_KEEPING.test(left) ? text : null) });
+
+  const inTwo = readHeaderAndBody(text, reading);
+  if (inTwo) return inTwo;
+  if (!setsClock(tokens)) {
+    const [{ linked, from, to }] = tokens;
+    return linked && from === 0 ? [{ type: 'link' }, ...reading.readText(text.slice(to).replace(/^\W+/, ''))] : null;
+  }
+
+  const body = left.replace(EMPTY_BRACKETS, ' ').replace(READ_PARTS, ' ').replace(BEFORE_THE_LINES, '');
+  const lines = readLines(body.replace(/[\s:,/-]+$/, ''), reading.unit);
+  const namesItsMovement = tokens.some(({ format }) => format === 'deathby' || format === 'tabata');
+  const isWork = (line) => (line.movement == null ? line.reps != null || line.pctLow != null : !line.doubtful);
+  if (lines.some(isWork) || (namesItsMovement && lines.length > 0))
+    return statementsFor(tokens, { lines, remark: kept });
+
+  const before = leftover(left.slice(0, tokens[0].from));
+  const isSentence = strayWords(before).some((word) => PROSE_WORDS.has(word)) || stray.length > MOST_STRAY_WORDS;
+  if (before && isSentence && !tokens.some(({ building }) => building)) return [noteOf(text)];
+  const isTitle = before !== '' && before === leftover(left) && !kept;
+  return statementsFor(tokens, isTitle ? { title: before } : { remark: text });
+}

@@ -1,0 +1,52 @@
+// Several movements on one row: "5 pull-ups, 10 push-ups", or the complex "1 clean + 2 jerks".
+import { findMovement } from '../../movements/index.js';
+import { source } from '../tokens/scan.js';
+import { hasAmount, hasLoad, readLine } from './readLine.js';
+
+const JOINT = new RegExp(
+  source`(?:(?<!\bc ?) ?\+ ?|(?:,? (?:and|&|then) |, ?(?:then )?| [/-] )(?=\d|max\b|amrap\b|:\d)|, |(?<=[a-z)%]) (?=\d+(?:/\d+)? ?[a-z]{2})|(?<=\)) (?=[a-z]{3}))(?![^(]*\))`,
+  'gi',
+);
+const UNFINISHED = /\b(or|of|with|x|to|for|every|after|in|at|on|holding)$/i;
+const BRACKETED_SETS = /\((\d+ ?x ?\d[^()]*,[^()]*)\)/i;
+const MOST_JOINTS = 24;
+
+const isNamed = (line) => line?.movement != null && findMovement(line.movement) != null;
+const isLoadedSet = (line) => line?.reps != null && hasLoad(line);
+
+function areSeparate(before, after, joint) {
+  if (!before || !after) return false;
+  const spaced = joint === ' ';
+  if (isLoadedSet(before) && isLoadedSet(after) && (!spaced || after.pctLow != null)) return true;
+  if (!isNamed(before)) return false;
+  if (spaced) return isNamed(after) && (hasAmount(before) ? hasAmount(after) : hasLoad(before) && !after.note);
+  if (!isNamed(after)) return after.movement != null && after.reps != null;
+  return hasAmount(after) || !hasAmount(before) || joint.includes('+');
+}
+
+/** Every line on a row, or none for a sentence. A line after a plus sign has `sameBar`. */
+export function readLines(written, unit) {
+  const text = written.replace(BRACKETED_SETS, '$1');
+  const joints = [...text.matchAll(JOINT)].slice(0, MOST_JOINTS);
+  const known = new Map();
+  const read = (from, to) => {
+    const piece = text.slice(from, to);
+    if (!known.has(piece)) known.set(piece, readLine(piece, unit));
+    return known.get(piece);
+  };
+
+  const pieces = [{ from: 0 }];
+  joints.forEach(({ 0: joint, index: at }, index) => {
+    const piece = pieces.at(-1);
+    const from = at + joint.length;
+    if (UNFINISHED.test(text.slice(piece.from, at))) return;
+    const after = read(from, joints[index + 1]?.index);
+    if (!after || !areSeparate(read(piece.from, at), after, joint)) return;
+    piece.to = at;
+    pieces.push({ from, sameBar: joint.includes('+') });
+  });
+  const lines = pieces.map(({ from, to }) => read(from, to));
+  return lines.includes(null)
+    ? []
+    : lines.map((line, index) => (pieces[index].sameBar ? { ...line, sameBar: true } : line));
+}

@@ -1,0 +1,47 @@
+// Where one line of text holds several rows. Some exports drop their line breaks altogether:
+// "4 ROUNDS:12 Burpees9 Thrusters (95/65)Rest 1:00". Capitals are the only sign of that, so case counts here.
+import { findMovement } from '../../movements/index.js';
+import { source } from './scan.js';
+
+const AMOUNT_AND_WORD = source`\d+(?:[/,-] ?\d+)*(?: [A-Za-z][A-Za-z-]|[A-Z][a-z]{2}| x |m |' |-\d|:\d\d )`;
+const LOST_BREAK = new RegExp(
+  [
+    source`(?<=[a-z]{3}|[a-z]\.|[Uu]p|\))(?=[A-Z][a-z]|[A-Z]{2})`,
+    source`(?<=[A-Za-z]{2}[a-wyzA-WYZ]|[Uu]p|\)|[a-z]\.)(?=${AMOUNT_AND_WORD})`,
+    source`(?<=[A-Z]{3}|\d[-:]\d\d?)(?=[A-Z][a-z]{3})`,
+    source`(?<=[a-z)])(?=\*[A-Z ])`,
+  ].join('|'),
+);
+const TAKES_A_NUMBER = /\b(?:amrap|e\d?mom|otm|cap|min|every|rest|for|set|day|part|rpe)$/i;
+const BRAND_START = /\b(?:cross|you|sugar|comp|wod)$/i;
+
+const ABBREVIATED =
+  'lbs?|ft|cals?|mins?|sec|in|kg|scap|alt|max|approx|vs|pd|rds?|med|deg|mon|tues?|wed|thu|fri|sat|sun';
+const PLAIN_BREAK = new RegExp(
+  [
+    source`(?<=[a-z)]{2}[.!?] |; )(?<!(?<![a-z])(?:${ABBREVIATED})\. )(?![^(]{0,80}\))`,
+    source`(?<=[^|] )(?=(?:#\d\d?|(?:min(?:ute)?|set|station) \d\d?|(?:odd|even)s?(?: min(?:ute)?s?)?):(?!\d\d))`,
+  ].join('|'),
+  'i',
+);
+
+function isOneWord(before, after) {
+  const [end, start] = [/[a-z]*$/i.exec(before.slice(-20))[0], /^[a-z]*/i.exec(after)[0]];
+  if (end === '') return false;
+  if (start === '') return TAKES_A_NUMBER.test(end);
+  const joined = findMovement(end + start);
+  return BRAND_START.test(end) || (joined != null && joined.variantOf == null) || /^(erg|bike|dyne)$/i.test(start);
+}
+
+function atLostBreaks(text) {
+  const rows = [];
+  let previous = '';
+  for (const piece of text.split(LOST_BREAK)) {
+    if (isOneWord(previous, piece)) rows[rows.length - 1] += piece;
+    else rows.push(piece);
+    previous = piece;
+  }
+  return rows;
+}
+
+export const splitAtBreaks = (line) => line.split(PLAIN_BREAK).flatMap(atLostBreaks);
