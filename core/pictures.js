@@ -9,3 +9,18 @@ export function readableSize({ width, height }) {
   const scale = Math.min(1, wanted, LONGEST_SIDE_PX / long);
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
+
+/** A crop gives its edges as shares of the picture's width and height. */
+export const NO_CROP = { left: 0, top: 0, right: 1, bottom: 1 };
+
+/** The pixels that a crop keeps: never none, and never past the picture's edge. */
+export function croppedRegion({ left, top, right, bottom }, { width, height }) {
+  const originX = Math.min(width - 1, Math.round(left * width));
+  const originY = Math.min(height - 1, Math.round(top * height));
+  return {
+    originX,
+    originY,
+    width: Math.max(1, Math.round(right * width) - originX),
+    height: Math.max(1, Math.round(bottom * height) - originY),
+  };
+}

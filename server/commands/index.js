@@ -1,3 +1,4 @@
+import { standIns } from '../standIns/command.js';
 import { grant, resetPassword } from './accounts.js';
 import { backup } from './backup.js';
 import { demo } from './demo.js';
@@ -13,4 +14,5 @@ export const COMMANDS = new Map([
   ['reset-password', resetPassword],
   ['demo', demo],
   ['backup', backup],
+  ['stand-ins', standIns],
 ]);

@@ -1,1 +1,74 @@
-export async function scanRoutes() {}
+import { z } from 'zod';
+import { parseWorkoutText } from '../../core/notation/index.js';
+import { unit } from '../../core/records/fields.js';
+import { snapshotSchema } from '../../core/records/workout.js';
+import { ApiError } from '../errors.js';
+import { readPreferences } from '../sync/preferences.js';
+import { findImage, storeImage } from './images.js';
+import { scanRefusal } from './refusals.js';
+import { createScanner } from './scanner.js';
+import { acceptUploads, uploadedImage } from './upload.js';
+import { gymWordCount } from './vocabulary.js';
+
+const MIN_GYM_WORDS_IN_NOTE = 3;
+
+const scanSchema = {
+  summary: 'Read the workouts in a picture, and keep the picture',
+  description: 'The body is multipart form data with the picture in the file field `image`.',
+  querystring: z.object({
+    unit: unit.optional().describe('The unit of bare loads such as 135/95; the athlete’s own by default'),
+  }),
+  response: {
+    200: z.object({
+      imageUrl: z.string().nullable().describe('A path on this server; null when the account has no room for it'),
+      workouts: z.array(snapshotSchema.extend({ dayLabel: z.string().nullable(), sourceText: z.string() })),
+    }),
+  },
+};
+
+const imageSchema = {
+  summary: 'A scanned picture, as a JPEG, for its owner only',
+  params: z.object({ id: z.string().regex(/^[\w-]+$/) }),
+};
+
+// Any text parses as a note, a shop's sign too. A warm-up or a run in prose has numbers and a gym's words.
+const isTraining = ({ blocks, sourceText }) =>
+  blocks.some(({ format }) => format !== 'note')
+    ? gymWordCount(sourceText) > 0
+    : blocks.length > 0 && /\d/.test(sourceText) && gymWordCount(sourceText) >= MIN_GYM_WORDS_IN_NOTE;
+
+/** Aborts when the caller hangs up. */
+function hangUpOf(reply) {
+  const controller = new AbortController();
+  reply.raw.once('close', () => controller.abort());
+  return controller.signal;
+}
+
+/** The scan routes, over the scanner that `makeScanner` returns. */
+export const scanRoutesWith = (makeScanner) => async (app) => {
+  const { db } = app;
+  const scanner = makeScanner();
+  app.addHook('onClose', scanner.stop);
+  await acceptUploads(app);
+
+  app.post('/scans', { onRequest: app.requireUser, schema: scanSchema }, async (request, reply) => {
+    const userId = request.user.id;
+    const signal = hangUpOf(reply);
+    scanner.requirePlace();
+    const { text, jpeg } = await scanner.read(await uploadedImage(request), signal);
+
+    const workouts = parseWorkoutText(text, { unit: request.query.unit ?? (await readPreferences(db, userId)).unit });
+    if (!workouts.some(isTraining)) throw scanRefusal('unreadable');
+    return { imageUrl: await storeImage(db, { userId, jpeg, now: app.now() }), workouts };
+  });
+
+  app.get('/images/:id', { onRequest: app.requireUser, schema: imageSchema }, async ({ user, params }, reply) => {
+    const jpeg = await findImage(db, user.id, params.id);
+    if (!jpeg) throw new ApiError(404, 'notFound', 'There is no such picture.');
+    // The device's own cache is what shows a photo offline.
+    reply.headers({ 'cache-control': 'private, max-age=31536000, immutable', vary: 'authorization' });
+    return reply.type('image/jpeg').send(jpeg);
+  });
+};
+
+export const scanRoutes = scanRoutesWith(createScanner);

@@ -1,1 +1,2 @@
-export {};
+export { ImportWeekScreen } from './ImportWeekScreen';
+export { ScanScreen } from './ScanScreen';

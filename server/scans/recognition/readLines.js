@@ -1,0 +1,53 @@
+import { frameReader } from './alphabet.js';
+import { decodeLine } from './decode.js';
+import { inked } from './ink.js';
+import { sampleBox } from './sample.js';
+
+const STRIP_HEIGHT_PX = 48;
+const STRIP_STEP_PX = 8;
+const STRIP_WIDTH_PX = { min: 32, max: 2000 };
+const SURE_CONFIDENCE = 0.93;
+// Handwriting is read differently at each framing, and the text that fits them all is right more often than any one.
+const FIRST_FRAMING = {};
+const FURTHER_FRAMINGS = [
+  { ink: true, padTo: 320, stretch: 0.7 },
+  { ink: true, padTo: 320, height: 0.85 },
+];
+const SIDE_MARGIN = 0.3;
+
+// The model was trained on strips filled out with grey to a fixed width, and reads short ones better that way.
+function padded(strip, width) {
+  if (strip.width >= width) return strip;
+  const planes = new Float32Array(3 * strip.height * width);
+  for (let row = 0; row < 3 * strip.height; row++) {
+    planes.set(strip.planes.subarray(row * strip.width, (row + 1) * strip.width), row * width);
+  }
+  return { ...strip, planes, width };
+}
+
+/** Returns `look(box)`, which reads a box once, and `lookAgain(line)`, which rereads it if it was doubtful. */
+export function lineReader(models, picture) {
+  const framesOf = frameReader(models.characters);
+
+  async function framesAt(box, { height = 1, stretch = 1, ink, padTo = 0 }) {
+    const framed = { ...box, width: box.width + SIDE_MARGIN * box.height, height: box.height * height };
+    const steps = Math.round((stretch * STRIP_HEIGHT_PX * framed.width) / framed.height / STRIP_STEP_PX);
+    const width = Math.min(STRIP_WIDTH_PX.max, Math.max(STRIP_WIDTH_PX.min, steps * STRIP_STEP_PX));
+    const strip = sampleBox(picture, framed, width, STRIP_HEIGHT_PX);
+    return framesOf(await models.recognise(padded(ink ? inked(strip) : strip, padTo)));
+  }
+
+  async function look(box) {
+    const looks = [await framesAt(box, FIRST_FRAMING)];
+    return { ...box, ...decodeLine(looks), looks };
+  }
+
+  async function lookAgain(line) {
+    if (line.confidence >= SURE_CONFIDENCE) return line;
+    const looks = [...line.looks];
+    for (const framing of FURTHER_FRAMINGS) looks.push(await framesAt(line, framing));
+    return { ...line, ...decodeLine(looks) };
+  }
+
+  return { look, lookAgain };
+}

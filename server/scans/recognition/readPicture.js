@@ -1,0 +1,70 @@
+import { sumOf } from '../geometry.js';
+import { turnPicture } from '../picture.js';
+import { gymWordCount, withNearMissesMended } from '../vocabulary.js';
+import { glanceAt, lookCloser } from './detect.js';
+import { lineReader } from './readLines.js';
+import { unstack } from './stacks.js';
+
+const MAX_BOXES = 400;
+const SAMPLED_LINES = 3;
+const UPRIGHT_CONFIDENCE = 0.9;
+const PRINT_CONFIDENCE = 0.97;
+const MIN_CONFIDENCE = 0.4;
+// Rereading is the slow part, so a crowded picture spends it on its most doubtful lines.
+const MAX_REREADS = 8;
+
+export class TooMuchText extends Error {}
+
+const flipped = (box) => ({ ...box, angle: box.angle + Math.PI });
+const lengthOf = (box) => box.width / box.height;
+const legibilityOf = (lines) =>
+  sumOf(lines, ({ text, confidence }) => confidence ** 2 * text.length + 2 * gymWordCount(text));
+
+const mended = ({ looks, ...line }) =>
+  line.confidence < PRINT_CONFIDENCE ? { ...line, text: withNearMissesMended(line.text) } : line;
+
+async function eachInTurn(items, step) {
+  const results = [];
+  for (const item of items) results.push(await step(item));
+  return results;
+}
+
+/** Finds the text, turning the picture first if its lines run up and down. */
+async function findText(models, upload) {
+  let picture = upload;
+  let glance = await glanceAt(models, picture);
+  if (glance.sideways || glance.boxes.length === 0) {
+    const turned = await turnPicture(upload, 90);
+    const second = await glanceAt(models, turned);
+    if (!second.sideways && second.boxes.length > 0) [picture, glance] = [turned, second];
+  }
+  const boxes = glance.boxes.length > 0 ? await lookCloser(models, picture, glance) : [];
+  return { picture, boxes: boxes.flatMap((box) => unstack(picture, box)) };
+}
+
+/** The lines of text in a picture, as boxes with `text`, and the picture turned so that they read upright. */
+export async function readPicture(models, upload) {
+  let { picture, boxes } = await findText(models, upload);
+  if (boxes.length > MAX_BOXES) throw new TooMuchText();
+  boxes.sort((a, b) => lengthOf(b) - lengthOf(a));
+
+  let reader = lineReader(models, picture);
+  let sample = await eachInTurn(boxes.slice(0, SAMPLED_LINES), reader.look);
+  if (!sample.some(({ text, confidence }) => confidence > UPRIGHT_CONFIDENCE && gymWordCount(text) > 0)) {
+    const upsideDown = await eachInTurn(boxes.slice(0, SAMPLED_LINES).map(flipped), reader.look);
+    if (legibilityOf(upsideDown) > legibilityOf(sample)) {
+      picture = await turnPicture(picture, 180);
+      reader = lineReader(models, picture);
+      boxes = boxes.map((box) => ({ ...box, x: picture.width - box.x, y: picture.height - box.y }));
+      sample = upsideDown.map((line, index) => ({ ...line, ...boxes[index] }));
+    }
+  }
+
+  const first = [...sample, ...(await eachInTurn(boxes.slice(SAMPLED_LINES), reader.look))];
+  first.sort((a, b) => a.confidence - b.confidence);
+  const lines = [...(await eachInTurn(first.slice(0, MAX_REREADS), reader.lookAgain)), ...first.slice(MAX_REREADS)];
+  const legible = lines.filter(
+    ({ text, confidence }) => (confidence > MIN_CONFIDENCE || gymWordCount(text) > 0) && /[\da-z+&]/i.test(text),
+  );
+  return { picture, lines: legible.map(mended) };
+}

@@ -1,0 +1,67 @@
+import { searchMovements } from '../../core/movements/index.js';
+
+const wordsIn = (text) => text.toLowerCase().match(/[a-z]+/g) ?? [];
+
+/** Words that go with a number and name no work by themselves. */
+export const UNIT_WORDS = new Set(
+  wordsIn(`x m k s kg kgs lb lbs cal cals calorie calories min mins minute minutes sec secs second seconds km mi mile miles
+  meter meters metre metres ft in cm rep reps rd rds round rounds set sets rm rpm rpe rir pood rft st nd th am pm`),
+);
+
+const BOARD_WORDS =
+  wordsIn(`amrap amraps amreps emom otm tabata rft wod metcon hyrox rx rxd scaled death by for time cap
+  tc every each on off the of and or then with at to into after before between per in from your you a as many possible
+  rest work max effort reps total score warm up warmup cool down cooldown strength skill conditioning accessory
+  mobility core finisher finish main part block buy cash out odd even alternating alt interval intervals ladder team
+  teams partner pairs build find heavy light moderate easy hard fast slow steady pace tempo pause unbroken ub side arm
+  leg legs arms left right weight body bodyweight bw load complete perform remaining until add increase go no not is
+  if all one two three four five today day week workout class coach notes men women male female recovery active open gym
+  minute station stations quality hold single double
+  monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat sun
+  january february march april may june july august september october november december
+  jan feb mar apr jun jul aug sep sept oct nov dec`);
+
+const movementWords = searchMovements('').flatMap(({ name, aliases = [] }) => wordsIn([name, ...aliases].join(' ')));
+
+// The catalogue spells out short forms, such as DU and HSPU, without listing them.
+const SHORT_FORMS =
+  wordsIn(`bb bbj bbjo bfb bj bjo bmu btn cj ctb db dl du dub ghd ghr gtoh hpc hps hr hrpu hs hspu hsw kb kbs
+  kte mb med mu oh ohp ohs rdl rmu sa sb sdhp stoh su tgu ttb wb`);
+
+const withPlurals = (words) => words.flatMap((word) => [word, /(s|ch|x)$/.test(word) ? `${word}es` : `${word}s`]);
+
+const GYM_WORDS = new Set([
+  ...UNIT_WORDS,
+  ...BOARD_WORDS,
+  ...withPlurals([...SHORT_FORMS, ...movementWords].filter((word) => word.length > 1)),
+]);
+const BEGINNINGS = new Set([...GYM_WORDS].flatMap((word) => [...word].map((_, index) => word.slice(0, index + 1))));
+
+const withOneBlank = (word) => [...word].map((_, index) => `${word.slice(0, index)}_${word.slice(index + 1)}`);
+const BY_BLANKED = new Map(
+  [...GYM_WORDS].reverse().flatMap((word) => withOneBlank(word).map((blanked) => [blanked, word])),
+);
+
+/** Turns a long word that is one letter from a gym's word, such as "Evevy", into that word. */
+export const withNearMissesMended = (text) =>
+  text.replace(/[a-z]{5,}/gi, (written) => {
+    const word = written.toLowerCase();
+    const blanked = !GYM_WORDS.has(word) && withOneBlank(word).find((each) => BY_BLANKED.has(each));
+    if (!blanked) return written;
+    const index = blanked.indexOf('_');
+    const letter = BY_BLANKED.get(blanked)[index];
+    return (
+      written.slice(0, index) +
+      (written[index] === word[index] ? letter : letter.toUpperCase()) +
+      written.slice(index + 1)
+    );
+  });
+
+export const isGymWord = (word) => GYM_WORDS.has(word);
+export const startsGymWord = (letters) => BEGINNINGS.has(letters);
+
+/** Whether the text holds more than numbers and their units. */
+export const namesSomething = (text) =>
+  wordsIn(text).some((word) => word.length > 1 && !UNIT_WORDS.has(word) && word !== 'of');
+
+export const gymWordCount = (text) => wordsIn(text).filter((word) => word.length > 1 && isGymWord(word)).length;

@@ -1,0 +1,75 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { NO_CROP } from '@core/pictures';
+import { takeInterruptedPick } from '@/platform/picker';
+import { pictureExists } from '@/platform/pictures';
+import { setLocal, useLocal, useOnline } from '@/state';
+import { cropPicture, preparePicture } from '../services/preparePicture';
+import { scanPicture } from '../services/scanPicture';
+import { useCancellable } from './useCancellable';
+
+const PENDING_SCAN = 'pendingScan';
+const WORTH_KEEPING = ['offline', 'scannerBusy'];
+
+/** One picture, from the picker to `onRead(workouts)`. One that could not be sent is kept for the next visit. */
+export function useScan(onRead) {
+  const dispatch = useDispatch();
+  const online = useOnline();
+  const kept = useLocal(PENDING_SCAN);
+  const [chosen, setChosen] = useState(() =>
+    kept && pictureExists(kept) ? { picture: kept, originalUri: kept.uri, wasKept: true } : null,
+  );
+  const [crop, setCrop] = useState(NO_CROP);
+  const [problem, setProblem] = useState(null);
+  const [preparing, setPreparing] = useState(false);
+  const { running, run, cancel } = useCancellable();
+  const keep = (picture) => dispatch(setLocal(PENDING_SCAN, picture));
+
+  function replaceWith(next) {
+    setChosen(next);
+    setCrop(NO_CROP);
+    setProblem(null);
+    keep(next && !online ? next.picture : null);
+  }
+
+  async function accept({ assets, problem: refusal }) {
+    if (refusal) setProblem(refusal);
+    if (assets.length === 0) return;
+    setPreparing(true);
+    const prepared = await preparePicture(assets[0]);
+    setPreparing(false);
+    if (prepared.problem) setProblem(prepared.problem);
+    else replaceWith({ picture: prepared.picture, originalUri: assets[0].uri });
+  }
+
+  const resumePick = useEffectEvent(accept);
+  useEffect(() => {
+    takeInterruptedPick().then((picked) => resumePick(picked));
+  }, []);
+
+  const read = () =>
+    run(async (signal) => {
+      setProblem(null);
+      // The crop is cut from the original, so that a distant board keeps its detail.
+      const { picture = chosen.picture } = crop === NO_CROP ? {} : await cropPicture(chosen.originalUri, crop);
+      const outcome = await dispatch(scanPicture(picture, signal));
+      if (signal.aborted) return;
+      keep(WORTH_KEEPING.includes(outcome.problem) ? picture : null);
+      if (outcome.workouts) onRead(outcome.workouts);
+      else setProblem(outcome.problem);
+    });
+
+  return {
+    picture: chosen?.picture,
+    wasKept: chosen?.wasKept,
+    crop,
+    setCrop,
+    problem,
+    preparing,
+    reading: running,
+    pick: (picker) => picker().then(accept),
+    remove: () => replaceWith(null),
+    read,
+    cancel,
+  };
+}
