@@ -22,6 +22,10 @@ const origin = z
 
 const A_PORT = 'a number from 0 to 65535';
 const PROXIES = 'the addresses of your proxies, such as 127.0.0.1 or 10.0.0.0/8';
+// Trusting everyone would let any caller choose the address that it is counted under.
+const proxy = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXIES)
+  .refine((range) => !range.endsWith('/0'), PROXIES);
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 
 // Each message completes "NAME must be …".
@@ -31,7 +35,7 @@ const settingsSchema = z.object({
   DATA_DIR: z.string().default('data'),
   PUBLIC_URL: origin.optional(),
   DATABASE_URL: matching(/^postgres(ql)?:\/\//, 'a postgres:// address, or unset for SQLite').optional(),
-  TRUST_PROXY: listOf(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXIES)),
+  TRUST_PROXY: listOf(proxy),
   CORS_ORIGINS: listOf(origin),
   LOG_LEVEL: z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(', ')}`).default('warn'),
   GOOGLE_CLIENT_ID: z.string().optional(),

@@ -25,6 +25,7 @@ test('a bad setting is named with what it should be, and its value is never echo
     ['PUBLIC_URL', 'https://gym.example/app', /no path/],
     ['DATABASE_URL', 'mysql://user:secret@host/db', /postgres/],
     ['TRUST_PROXY', 'true', /addresses of your proxies/],
+    ['TRUST_PROXY', '0.0.0.0/0', /addresses of your proxies/],
     ['CORS_ORIGINS', '*', /address/],
     ['LOG_LEVEL', 'loud', /one of/],
     ['IOS_APP_ID', 'org.gym', /team ID/],

@@ -23,12 +23,14 @@ const CONTENT_SOURCES = {
 /** Security headers, cross-origin rules and the general rate limit. */
 export async function addProtection(app) {
   const { publicUrl, corsOrigins } = app.config;
+  const secure = Boolean(publicUrl?.startsWith('https:'));
   await app.register(helmet, {
     // Helmet's own list upgrades every request to HTTPS, which breaks a gym's server on plain http.
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SOURCES },
-    strictTransportSecurity: publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
+    strictTransportSecurity: secure && { includeSubDomains: false },
     // Any opener policy cuts Google's sign-in window off from the page that waits for it.
     crossOriginOpenerPolicy: false,
+    originAgentCluster: secure,
     crossOriginResourcePolicy: { policy: corsOrigins.length > 0 ? 'cross-origin' : 'same-origin' },
   });
   if (corsOrigins.length > 0) {
