@@ -16,6 +16,7 @@ export function attemptInsight({ group, result, earlier }, athlete) {
   return {
     kind: change.trend === 'better' ? 'attemptBetter' : 'attemptWorse',
     weight: WEIGHT.notable,
+    group,
     percent,
     day: alike[0].day,
     rank: 1 + alike.filter((attempt) => compareResults(attempt.result, result) < 0).length,

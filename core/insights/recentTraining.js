@@ -7,7 +7,8 @@ import { meanOf, percentChange, WEIGHT } from './figures.js';
 
 const NORM_WEEKS = 4;
 const FEWEST_NORM_WEEKS = 3;
-const NOTABLE_PERCENT = 30;
+// Tonnage swings more from week to week than time does.
+const NOTABLE_PERCENT = { time: 30, tonnage: 40 };
 const MIX_WEEKS = 4;
 const FEWEST_MIX_SESSIONS = 8;
 const NEGLECTED_PERCENT = 10;
@@ -31,11 +32,14 @@ export function weekLoadInsight(sessions, day) {
   const [weekSec, usualSec] = loadIn(sessionDurationSec);
   const [weekKg, usualKg] = loadIn(sessionTonnageKg);
   if (usualSec === 0) return null;
-  const percent = percentChange(usualSec, weekSec);
-  const figures = { weekSec, usualSec, weekKg, usualKg, percent: Math.abs(percent) };
-  if (percent >= NOTABLE_PERCENT) return { kind: 'weekHeavy', weight: WEIGHT.actionable, ...figures };
-  if (percent <= -NOTABLE_PERCENT) return { kind: 'weekLight', weight: WEIGHT.notable, ...figures };
-  return { kind: 'weekUsual', weight: WEIGHT.reassuring, ...figures };
+  const changes = { time: percentChange(usualSec, weekSec), tonnage: usualKg > 0 ? percentChange(usualKg, weekKg) : 0 };
+  const notable = Object.keys(changes).find((measure) => Math.abs(changes[measure]) >= NOTABLE_PERCENT[measure]);
+  const measure = notable ?? 'time';
+  const figures = { measure, percent: Math.abs(changes[measure]), weekSec, usualSec, weekKg, usualKg };
+  if (!notable) return { kind: 'weekUsual', weight: WEIGHT.reassuring, ...figures };
+  return changes[measure] > 0
+    ? { kind: 'weekHeavy', weight: WEIGHT.actionable, ...figures }
+    : { kind: 'weekLight', weight: WEIGHT.notable, ...figures };
 }
 
 /** The modality that has had under a tenth of the last four weeks' training time. */

@@ -1,15 +1,31 @@
 import { sumOf } from '../numbers.js';
-import { isScoredBySets, scoreTypeOf } from './scoreType.js';
+import { endsByTheClock, isScoredBySets, scoreTypeOf } from './scoreType.js';
 import { impliedSets } from './sets.js';
 import { normalizeRounds, openEfforts, prescribedReps, roundsInAll } from './tally.js';
 
-/** Paced work that ended early keeps its count of rounds, so that the rest are not logged. */
-const cutShort = (group, rounds) => (rounds != null && rounds < roundsInAll(group) ? { rounds } : {});
+/**
+ * Paced work that ended early keeps its count of rounds, so that the rest are not logged. Rounds that the athlete
+ * counts are no such evidence, since many never tap.
+ */
+const cutShort = (group, rounds) =>
+  rounds != null && endsByTheClock(group) && rounds < roundsInAll(group) ? { rounds: Math.max(1, rounds) } : {};
+
+/** The counts of the intervals that were reached. One with reps in it was reached, though the clock was stopped. */
+function countedIntervals(group, { rounds, intervalReps }, athlete) {
+  const openWithin = (count) => openEfforts(group, athlete, count).length || intervalReps.length;
+  const wentOn = rounds != null && intervalReps.slice(openWithin(rounds)).some((reps) => reps > 0);
+  const reached = cutShort(group, wentOn ? rounds + 1 : rounds);
+  return {
+    ...reached,
+    intervalReps: intervalReps.slice(0, openWithin(reached.rounds)),
+    extraReps: sumOf(intervalReps),
+  };
+}
 
 const SCORE_FIELDS = {
   time(group, { timeSec, capped, rounds, extraReps }, athlete) {
-    if (!capped) return { timeSec: timeSec ?? null, capped: false };
-    const reps = extraReps ?? (rounds ? prescribedReps(group, athlete, rounds) : 0);
+    if (!capped) return { ...cutShort(group, rounds), timeSec: timeSec ?? null, capped: false };
+    const reps = extraReps ?? (rounds ? prescribedReps(group, athlete, rounds) : null);
     return { timeSec: timeSec ?? null, capped: true, extraReps: reps };
   },
   rounds(group, { rounds, extraReps }, athlete) {
@@ -19,12 +35,12 @@ const SCORE_FIELDS = {
       : normalizeRounds(group, { rounds: begun, extraReps }, athlete);
   },
   reps(group, { rounds, extraReps, intervalReps }, athlete) {
+    if (intervalReps?.length) return countedIntervals(group, { rounds, intervalReps }, athlete);
     const reached = cutShort(group, rounds);
-    if (intervalReps?.length) return { ...reached, intervalReps, extraReps: sumOf(intervalReps) };
-    const isKnown = openEfforts(group, athlete).length === 0 && (rounds ?? roundsInAll(group)) != null;
-    return { ...reached, extraReps: extraReps ?? ((isKnown && prescribedReps(group, athlete, rounds)) || null) };
+    const counted = roundsInAll(group) == null ? (rounds ?? 0) : reached.rounds;
+    const implied = openEfforts(group, athlete).length === 0 && prescribedReps(group, athlete, counted);
+    return { ...reached, extraReps: extraReps ?? (implied || null) };
   },
-  // An athlete who lifts without touching the timer has still done the sets.
   load: (group, { rounds }) => cutShort(group, rounds || null),
 };
 

@@ -153,3 +153,26 @@ test('a bare clock keeps the score that it is given', () => {
   const result = prefill(block('amrap', { capSec: 600 }), { rounds: 4, extraReps: 90 });
   assert.deepEqual([formatScore(result), result.sets], ['4+90', []]);
 });
+
+test('a Tabata stopped in its third interval keeps the reps of all three, and no more', () => {
+  const tabata = block('tabata', {}, { movement: 'air squat' });
+  const result = prefill(tabata, { rounds: 2, intervalReps: [20, 15, 4, 0, 0, 0, 0, 0] });
+  assert.deepEqual(result.intervalReps, [20, 15, 4]);
+  assert.deepEqual(fieldOf(result, 'air squat'), [20, 15, 4]);
+});
+
+test('an athlete who never taps Round+ still did every round of a piece for reps or time', () => {
+  const forReps = block('fortime', { rounds: 3 }, { movement: 'push-up', max: true });
+  assert.deepEqual(fieldOf(prefill(forReps, { rounds: 0, extraReps: 60 }), 'push-up'), [20, 20, 20]);
+  assert.equal(prefill(FRAN, { rounds: 0, timeSec: 272 }).sets.length, 6);
+});
+
+test('repeats on a clock that were stopped early log only those reached, though scored by time', () => {
+  const repeats = block('emom', { everySec: 180, rounds: 6, scoreType: 'time' }, { movement: 'row', distanceM: 500 });
+  assert.equal(prefill(repeats, { rounds: 4, timeSec: 720 }).sets.length, 4);
+});
+
+test('a team shares its cash-out too', () => {
+  const cashOut = block('fortime', { id: 'out', linked: true }, { movement: 'burpee', reps: 30 });
+  assert.deepEqual(fieldOf(prefill([{ ...FRAN, teamSize: 2 }, cashOut]), 'burpee'), [15]);
+});

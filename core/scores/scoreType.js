@@ -32,6 +32,8 @@ export function scoredBlocks(group) {
   return paced.length > 0 ? paced : group;
 }
 
+export const endsByTheClock = (group) => scoredBlocks(group).every(isPaced);
+
 /** How a group of blocks on one clock is scored: as the coach said, else as its format and lines imply. */
 export function scoreTypeOf(group) {
   const stated = group.find((block) => block.scoreType)?.scoreType;

@@ -47,15 +47,17 @@ function amountDone(effort) {
 }
 
 /** Divides team work. Odd reps are carried from set to set, so that each movement's total is right. */
-function teamSharer() {
+function teamSharer(group) {
+  // One score is one team's, though only the first of the linked blocks may say so.
+  const teamSize = Math.max(...group.map((block) => block.teamSize ?? 1));
   const totals = new Map();
   return (amount, { block, line }) => {
-    if (!amount || !(block.teamSize > 1) || block.format === 'strength') return amount;
+    if (!amount || teamSize <= 1 || block.format === 'strength') return amount;
     const share = { ...amount };
     for (const measure of ['calories', 'distanceM', 'durationSec'])
-      if (amount[measure] != null) share[measure] = roundTo(amount[measure] / block.teamSize, 1);
+      if (amount[measure] != null) share[measure] = roundTo(amount[measure] / teamSize, 1);
     const before = totals.get(line.movement) ?? 0;
-    const after = before + amount.reps / block.teamSize;
+    const after = before + amount.reps / teamSize;
     totals.set(line.movement, after);
     share.reps = Math.round(roundTo(after, 6)) - Math.round(roundTo(before, 6));
     return amount.reps > 0 && share.reps === 0 ? null : share;
@@ -64,7 +66,7 @@ function teamSharer() {
 
 /** Each set that a score implies, still without its weight, beside the line that asked for it. */
 export function impliedWork(group, score, athlete) {
-  const shareOf = teamSharer();
+  const shareOf = teamSharer(group);
   return effortsBehind(group, score, athlete)
     .map((effort) => ({ line: effort.line, amount: shareOf(amountDone(effort), effort) }))
     .filter(({ amount }) => amount);

@@ -2,7 +2,7 @@
 // nobody counted.
 import { sumOf } from '../numbers.js';
 import { blockLengthSec } from '../records/formats.js';
-import { scoredBlocks } from './scoreType.js';
+import { endsByTheClock, scoredBlocks } from './scoreType.js';
 import {
   effortsOfBlock,
   effortsOfRound,
@@ -134,7 +134,7 @@ export function effortsBehind(group, score, athlete) {
   const { scoreType, rounds, extraReps, capped } = score;
   if (scoreType === 'reps') return effortsForReps(group, score, athlete);
   if (scoreType === 'time' && capped) return upTo(effortsOfGroup(group, athlete), extraReps ?? 0);
-  if (scoreType === 'time' || rounds == null) return inFull(effortsOfGroup(group, athlete));
+  if (rounds == null || (scoreType === 'time' && !endsByTheClock(group))) return inFull(effortsOfGroup(group, athlete));
   return effortsAfterRounds(group, { rounds, extraReps }, athlete);
 }
 

@@ -66,6 +66,7 @@ export const results = {
     unfinished: 'Did not finish',
     repsDone: 'Reps done',
     outOf: 'Out of {{count}}. A calorie is a rep, and so is each distance or hold.',
+    noRepsYet: 'How many of the {{count}} did you get through? Only those are logged.',
     rounds: 'Rounds',
     extraReps: 'Extra reps',
     totalReps: 'Total reps',
@@ -199,8 +200,9 @@ export const results = {
     lockedDetail: 'Your pacing, your week against your norm, and where each lift is heading.',
     none: 'Nothing to say yet. Insights come from splits, repeated workouts and a few weeks of training.',
     laps: { rounds: 'rounds', runs: 'runs' },
+    measures: { time: 'training time', tonnage: 'tonnage' },
     best: 'This is the best of your {{attempts}} attempts.',
-    ranked: 'This ranks {{rank}} of your {{attempts}} attempts.',
+    ranked: 'This is number {{rank}} of your {{attempts}} attempts.',
     tonnage: 'You lifted {{lifted}}, against a usual {{usual}}.',
     paceFaded: {
       title: 'Your pace faded {{percent}}%',
@@ -211,8 +213,8 @@ export const results = {
       detail: 'Your {{laps}} went from {{opening}} to {{closing}}. You may have room to open at {{even}}.',
     },
     paceEven: { title: 'Even pacing', detail: 'Your {{laps}} averaged {{even}}, all within {{spread}} of each other.' },
-    attemptBetter: { title: '{{percent}}% better than on {{day}}', detail: '{{standing}}' },
-    attemptWorse: { title: '{{percent}}% short of {{day}}', detail: '{{standing}}' },
+    attemptBetter: { title: '{{percent}}% better than last time', detail: '{{piece}}, against {{day}}. {{standing}}' },
+    attemptWorse: { title: '{{percent}}% short of last time', detail: '{{piece}}, against {{day}}. {{standing}}' },
     liftRising: {
       title: '{{lift}} is up {{percent}}%',
       detail: 'Over {{weeks}} weeks, your best e1RM went from {{from}} to {{to}}.',
@@ -224,11 +226,11 @@ export const results = {
     },
     liftLevel: { title: '{{lift}} is holding', detail: 'Your best e1RM has stayed near {{to}} for {{weeks}} weeks.' },
     weekHeavy: {
-      title: '{{percent}}% more training than usual',
+      title: '{{percent}}% more {{measure}} than usual',
       detail: '{{minutes}} min in these 7 days, against a usual {{usualMinutes}}. {{tonnage}} Leave room to recover.',
     },
     weekLight: {
-      title: '{{percent}}% less training than usual',
+      title: '{{percent}}% less {{measure}} than usual',
       detail: '{{minutes}} min in these 7 days, against a usual {{usualMinutes}}. {{tonnage}}',
     },
     weekUsual: {

@@ -1,7 +1,9 @@
 import { formatClock } from '@core/clock';
 import { movementLabel } from '@core/movements/index';
 import { formatEstimate, formatTonnage } from '@core/statistics/index';
+import { fromKg, toKg } from '@core/units';
 import { formatDay } from '@/shared/copy/dates';
+import { describePart } from './words';
 
 const clock = (seconds) => formatClock(Math.round(seconds));
 const minutes = (seconds) => Math.round(seconds / 60);
@@ -14,7 +16,8 @@ const pace = ({ of, openingSec, closingSec, evenSec, spreadSec = 0 }, _unit, t) 
   spread: clock(spreadSec),
 });
 
-const attempt = ({ day, rank, attempts }, _unit, t) => ({
+const attempt = ({ group, day, rank, attempts }, _unit, t) => ({
+  piece: describePart({ group }).title,
   day: formatDay(day, 'withYear'),
   standing: t(rank === 1 ? 'results.insights.best' : 'results.insights.ranked', { rank, attempts }),
 });
@@ -25,9 +28,10 @@ const lift = ({ movement, fromKg, toKg }, unit) => ({
   to: formatEstimate(toKg, unit),
 });
 
-function week({ weekSec, usualSec, weekKg, usualKg }, unit, t) {
-  const [lifted, usual] = [weekKg, usualKg].map((kg) => formatTonnage(kg, unit));
+function week({ measure, weekSec, usualSec, weekKg, usualKg }, unit, t) {
+  const [lifted, usual] = [weekKg, usualKg].map((kg) => formatTonnage(toKg(Math.round(fromKg(kg, unit)), unit), unit));
   return {
+    measure: t(`results.insights.measures.${measure}`),
     minutes: minutes(weekSec),
     usualMinutes: minutes(usualSec),
     tonnage: usualKg > 0 ? t('results.insights.tonnage', { lifted, usual }) : '',

@@ -10,7 +10,7 @@ import { prescriptionOfSets } from '@core/scores/rescore';
 import { scaledSet } from '@core/scores/secondLook';
 import { openingSet } from '@core/scores/sessions';
 import { formatWeight } from '@core/units';
-import { Button, Callout, Card, ChipChoice, Field, IconButton, Row, Segmented, Sheet } from '@/shared/components';
+import { Button, Callout, Card, Chip, ChipChoice, Field, IconButton, Row, Segmented, Sheet } from '@/shared/components';
 import { MovementPicker } from '@/shared/inputs';
 import { colors, layoutStyles, space } from '@/shared/theme';
 import { useLiftHistory } from '@/state/history';
@@ -111,16 +111,12 @@ export function PartEntry({ part, athlete, editor, showsMissing }) {
         <Callout tone="error" message={t('results.entry.needsReps', { name: movementLabel(repless.movement) })} />
       )}
       {scaled ? <ScaledSuggestion scaled={scaled} onAccept={() => editor.result({ rx: false })} /> : null}
-      {(result.splitsSec.length > 0 || ['time', 'rounds'].includes(result.scoreType)) && (
-        <Splits splitsSec={result.splitsSec} accent={accent} onChange={(splitsSec) => editor.result({ splitsSec })} />
-      )}
-      <Button
-        compact
-        variant="quiet"
-        icon="plus"
-        label={t('results.entry.addMovement')}
-        onPress={() => setSheet('movement')}
-      />
+      <View style={[layoutStyles.wrap, styles.additions]}>
+        {(result.splitsSec.length > 0 || ['time', 'rounds'].includes(result.scoreType)) && (
+          <Splits splitsSec={result.splitsSec} accent={accent} onChange={(splitsSec) => editor.result({ splitsSec })} />
+        )}
+        <Chip icon="plus" label={t('results.entry.addMovement')} onPress={() => setSheet('movement')} />
+      </View>
       {sheet === 'movement' && <MovementPicker allowOwn onPick={addMovement} onClose={() => setSheet(null)} />}
       {sheet === 'options' && <PartOptions part={part} editor={editor} onClose={() => setSheet(null)} />}
     </Card>
@@ -149,5 +145,6 @@ export function LeftOutPart({ part, editor }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.ms, paddingHorizontal: space.ms, paddingBottom: space.sm },
+  card: { gap: space.ms, padding: space.ms },
+  additions: { paddingTop: space.ms, borderTopWidth: 1, borderColor: colors.border },
 });

@@ -37,7 +37,7 @@ function TimeScore(props) {
 
   function changeCapped(capped) {
     const timeSec = capped ? (capSec ?? result.timeSec) : result.timeSec;
-    editor.result({ capped, timeSec, extraReps: capped ? allReps : null }, { timeSec: null, extraReps: null });
+    editor.result({ capped, timeSec, extraReps: null }, { timeSec: null, extraReps: null });
   }
 
   return (
@@ -54,7 +54,8 @@ function TimeScore(props) {
         <NumberField
           label={t('results.entry.repsDone')}
           max={allReps || undefined}
-          hint={allReps > 0 ? t('results.entry.outOf', { count: allReps }) : null}
+          start={Math.ceil(allReps / 2) || 1}
+          hint={allReps > 0 ? t(`results.entry.${result.extraReps ? 'outOf' : 'noRepsYet'}`, { count: allReps }) : null}
           {...bind(props, 'extraReps')}
         />
       )}

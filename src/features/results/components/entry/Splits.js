@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatClock } from '@core/clock';
 import { removeAt, replaceAt } from '@core/scores/movementSets';
 import { Field } from '@/shared/components';
@@ -16,7 +17,7 @@ export function Splits({ splitsSec, accent, onChange }) {
   }
 
   return (
-    <Field label={t('results.splits')}>
+    <Field label={splitsSec.length > 0 && t('results.splits')} style={splitsSec.length > 0 && styles.wholeLine}>
       <ItemChips
         items={splitsSec}
         accent={accent}
@@ -38,3 +39,7 @@ export function Splits({ splitsSec, accent, onChange }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  wholeLine: { width: '100%' },
+});

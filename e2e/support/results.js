@@ -1,0 +1,58 @@
+// Logging results, by the names on the controls.
+import { seedAccount } from '../../server/testing/seedAccount.js';
+import { button, field, signIn, tap } from './steps.js';
+
+export const named = (scope, role, name) => scope.getByRole(role, { name, exact: true });
+
+/** A figure of a strip, which reads as one phrase. */
+export const figure = (page, phrase) => named(page, 'group', phrase).filter({ visible: true });
+
+export const maxOf = (movement, oneRmKg) => ({
+  id: movement,
+  movement,
+  oneRmKg,
+  source: 'entered',
+  updatedAt: '2024-01-01T00:00:00Z',
+});
+
+export async function signInWith(page, server, records) {
+  const account = await seedAccount(server.url, records);
+  await signIn(page, account);
+  return account;
+}
+
+export const openLogResult = (page) => page.goto('/log-result');
+
+export async function pickMovement(page, name) {
+  await field(page, 'Search movements').fill(name);
+  await tap(page.getByRole('dialog').last(), name);
+}
+
+export async function enterSet(page, name, weight, reps) {
+  await field(page, `${name} weight`).fill(weight);
+  await field(page, `${name} reps`).fill(reps);
+}
+
+/** From anywhere to Result Entry, with one set of a lift filled in. */
+export async function enterLift(page, name, weight, reps) {
+  await openLogResult(page);
+  await tap(page, 'Log a lift');
+  await pickMovement(page, name);
+  await enterSet(page, name, weight, reps);
+}
+
+export async function enterBenchmark(page, name, day) {
+  await openLogResult(page);
+  if (day) await page.getByLabel('Date', { exact: true }).fill(day);
+  await field(page, 'What did you do?').fill(name);
+  await page
+    .getByRole('button', { name: new RegExp(`^${name} `) })
+    .first()
+    .click();
+  await button(page, 'Save').waitFor();
+}
+
+export async function saveResult(page) {
+  await tap(page, 'Save');
+  await named(page, 'heading', 'Session Review').waitFor();
+}
