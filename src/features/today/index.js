@@ -1,3 +1,3 @@
 export { WorkoutCard } from './components/WorkoutCard';
-export { usePlan } from './hooks/usePlan';
+export { DAYS_AHEAD, usePlan } from './hooks/usePlan';
 export { useReschedule } from './hooks/useReschedule';

@@ -40,9 +40,11 @@ export function useEditorDraft(id, blank) {
     setSteps(steps.slice(0, -1));
   }
 
+  /** False if the store refused it, in which case the draft stays. */
   function save(workout) {
-    dispatch(saveWorkouts([workout]));
-    drafts.remove(id);
+    const saved = dispatch(saveWorkouts([workout]));
+    if (saved) drafts.remove(id);
+    return saved;
   }
 
   /** Returns a function that brings the draft back. */

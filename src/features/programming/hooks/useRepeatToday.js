@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { copyWorkout } from '@core/programming/plan';
@@ -12,10 +13,13 @@ export function useRepeatToday() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const today = useToday();
-  return (workout) => {
-    const copy = copyWorkout(workout, today, newId);
-    dispatch(saveWorkouts([copy]));
-    dispatch(notify({ message: t('programming.detail.repeated') }));
-    navigation.navigate('WorkoutDetail', { workoutId: copy.id });
-  };
+  return useCallback(
+    (workout) => {
+      const copy = copyWorkout(workout, today, newId);
+      if (!dispatch(saveWorkouts([copy]))) return;
+      dispatch(notify({ message: t('programming.detail.repeated') }));
+      navigation.navigate('WorkoutDetail', { workoutId: copy.id });
+    },
+    [dispatch, navigation, t, today],
+  );
 }

@@ -34,8 +34,8 @@ function Editor({ editor, navigation }) {
   function save() {
     // A title that the app made up follows the blocks; one that somebody wrote stays.
     const madeUp = workout.title.trim() === '' || (stored && workout.title === titleOf(stored.blocks));
-    editor.save({ ...workout, title: madeUp ? titleOf(workout.blocks) : workout.title.trim() });
-    navigation.popTo('WorkoutDetail', { workoutId: workout.id });
+    const title = madeUp ? titleOf(workout.blocks) : workout.title.trim();
+    if (editor.save({ ...workout, title })) navigation.popTo('WorkoutDetail', { workoutId: workout.id });
   }
 
   function discard() {

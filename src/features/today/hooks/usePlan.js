@@ -4,6 +4,8 @@ import { planOfDays } from '@core/programming/plan';
 import { useToday } from '@/shared/hooks/useToday';
 import { useSessionsBetween, useWorkoutsBetween } from '@/state';
 
+/** How far Today looks ahead. */
+export const DAYS_AHEAD = 6;
 // A workout done up to a week early or late still counts as done.
 const SLACK_DAYS = 7;
 

@@ -11,7 +11,7 @@ export function useReschedule() {
   const offerUndo = (message, onPress) => dispatch(notify({ message, action: { label: t('common.undo'), onPress } }));
 
   function move(workouts, dayCount, message) {
-    dispatch(saveWorkouts(moveWorkouts(workouts, dayCount)));
+    if (!dispatch(saveWorkouts(moveWorkouts(workouts, dayCount)))) return;
     // Undo puts back only the date, since a workout may have been edited or deleted in between.
     offerUndo(message, async () => {
       const current = await Promise.all(workouts.map(({ id }) => dispatch(loadWorkout(id))));
@@ -23,7 +23,7 @@ export function useReschedule() {
 
   function copy(workouts, dayCount, message) {
     const copies = copyWorkouts(workouts, dayCount, newId);
-    dispatch(saveWorkouts(copies));
+    if (!dispatch(saveWorkouts(copies))) return;
     offerUndo(message, () => copies.forEach(({ id }) => dispatch(deleteWorkout(id))));
   }
 

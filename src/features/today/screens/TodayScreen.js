@@ -9,10 +9,7 @@ import { Unfinished } from '../components/Unfinished';
 import { MainWays, OtherWays } from '../components/WaysToAdd';
 import { WeekGlance } from '../components/WeekGlance';
 import { WorkoutCard } from '../components/WorkoutCard';
-import { usePlan } from '../hooks/usePlan';
-
-// Six days each way also covers the calendar week, whichever day it starts on.
-const DAYS_AROUND = 6;
+import { DAYS_AHEAD, usePlan } from '../hooks/usePlan';
 
 const entriesOf = (days) => days.flatMap((day) => day.entries);
 
@@ -36,7 +33,8 @@ export function TodayScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const { weekStart } = useProfile();
-  const { days, ready } = usePlan(shiftDay(today, -DAYS_AROUND), shiftDay(today, DAYS_AROUND));
+  // Looking as far back as ahead also covers the calendar week, whichever day it starts on.
+  const { days, ready } = usePlan(shiftDay(today, -DAYS_AHEAD), shiftDay(today, DAYS_AHEAD));
 
   const week = weekRange(today, weekStart);
   const later = ready ? entriesOf(days.filter(({ day }) => day > today)) : [];
@@ -56,7 +54,7 @@ export function TodayScreen({ navigation }) {
       <Unfinished />
       <WeekGlance days={days.filter(({ day }) => day >= week.from && day <= week.to)} today={today} />
       {ready ? (
-        <TodaysWorkouts entries={days[DAYS_AROUND].entries} today={today} hasLater={later.length > 0} />
+        <TodaysWorkouts entries={days[DAYS_AHEAD].entries} today={today} hasLater={later.length > 0} />
       ) : (
         <Loading />
       )}

@@ -1,11 +1,12 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@core/limits';
 import { blankBlock, hasRoomForBlock, insertBlock, moveBlock } from '@core/programming/blockEdits';
 import { timedIndexes } from '@core/programming/outline';
 import { withRace } from '@core/programming/race';
 import { newId } from '@/platform/ids';
 import { Button, Section, Sheet, Text } from '@/shared/components';
-import { LIMITS } from '@core/limits';
+
 import { BlockOrder } from './BlockOrder';
 import { EditableBlock } from './EditableBlock';
 import { EditorSheets } from './EditorSheets';

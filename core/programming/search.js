@@ -1,0 +1,39 @@
+import { movementKey } from '../movements/index.js';
+
+// "Pull-up", "pull up" and "pullup" are one word to a search, and accents don't matter.
+const squashed = (text) =>
+  text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s'’"“”.\-\u2010-\u2015]/g, '');
+
+function remembered(compute) {
+  const known = new Map();
+  return (key) => known.get(key) ?? known.set(key, compute(key)).get(key);
+}
+
+/**
+ * Returns `search(summaries, { query, format })` over `{ title, formats, movements }`, which keeps their order.
+ * Every word must be in the title, a format's name or a movement; "T2B" also finds "toes to bar".
+ * It remembers the text of each summary, so make it once and search many times.
+ */
+export function workoutSearch({ formatName, movementMap }) {
+  const textOfMovement = remembered((name) => `${squashed(name)}|${squashed(movementKey(name, movementMap))}`);
+  const textOfFormat = remembered((format) => `${format}|${squashed(formatName(format))}`);
+  const textOfTitle = remembered(squashed);
+  const spellings = (words) => [squashed(words), squashed(movementKey(words, movementMap))].filter(Boolean);
+
+  function matcher(words) {
+    const wanted = spellings(words);
+    const within = (textOf) => remembered((name) => wanted.some((spelling) => textOf(name).includes(spelling)));
+    const [inTitle, inFormat, inMovement] = [textOfTitle, textOfFormat, textOfMovement].map(within);
+    return ({ title, formats, movements }) => inTitle(title) || formats.some(inFormat) || movements.some(inMovement);
+  }
+
+  return (summaries, { query = '', format = null }) => {
+    const words = query.split(/[\s,]+/).filter((word) => squashed(word) !== '');
+    const [whole, each] = [matcher(words.join(' ')), words.map(matcher)];
+    const matches = (summary) => each.every((holds) => holds(summary)) || (words.length > 1 && whole(summary));
+    return summaries.filter((summary) => (!format || summary.formats.includes(format)) && matches(summary));
+  };
+}

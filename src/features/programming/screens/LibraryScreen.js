@@ -1,0 +1,131 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { LIMITS } from '@core/limits';
+import { formatNumber } from '@core/numbers';
+import { FORMATS } from '@core/records/formats';
+import { Button, Chip, Empty, Loading, Page, Segmented, Text, TextField } from '@/shared/components';
+import { useToday } from '@/shared/hooks/useToday';
+import { formatColors, layoutStyles } from '@/shared/theme';
+import { loadWorkout } from '@/state';
+import { BenchmarkSheet } from '../components/library/BenchmarkSheet';
+import { LibraryRow } from '../components/library/LibraryRow';
+import { useLibrary } from '../hooks/useLibrary';
+import { useRepeatToday } from '../hooks/useRepeatToday';
+
+const SHELVES = ['mine', 'benchmarks'];
+const TIMED_FORMATS = FORMATS.filter((format) => format !== 'note');
+const ROWS_ON_A_SCREEN = 7;
+
+function FormatFilter({ value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={layoutStyles.row}
+    >
+      {TIMED_FORMATS.map((format) => (
+        <Chip
+          key={format}
+          role="checkbox"
+          label={t(`common.formats.${format}`)}
+          accent={formatColors[format]}
+          selected={format === value}
+          onPress={() => onChange(format === value ? null : format)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+function NothingFound({ isBare, onBenchmarks }) {
+  const { t } = useTranslation();
+  const words = isBare ? 'empty' : 'noMatch';
+  return (
+    <Empty
+      icon={isBare ? 'libraryBig' : 'search'}
+      title={t(`programming.library.${words}`)}
+      detail={t(`programming.library.${words}Detail`)}
+    >
+      {onBenchmarks && (
+        <Button variant="secondary" label={t('programming.library.tryBenchmarks')} onPress={onBenchmarks} />
+      )}
+    </Empty>
+  );
+}
+
+export function LibraryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const today = useToday();
+  const repeatToday = useRepeatToday();
+  const [shelf, setShelf] = useState('mine');
+  const [query, setQuery] = useState('');
+  const [format, setFormat] = useState(null);
+  const [previewed, setPreviewed] = useState(null);
+  const { found, ready, isBare } = useLibrary({ shelf, query, format });
+
+  const open = useCallback(
+    ({ id, benchmark }) =>
+      benchmark ? setPreviewed(benchmark) : navigation.navigate('WorkoutDetail', { workoutId: id }),
+    [navigation],
+  );
+  const repeat = useCallback(
+    async ({ id, benchmark }) => {
+      const workout = benchmark ?? (await dispatch(loadWorkout(id)));
+      if (workout) repeatToday(workout);
+    },
+    [dispatch, repeatToday],
+  );
+
+  const count = ready && (
+    <Text variant="small" role="status">
+      {t('programming.library.found', { count: found.length, formatted: formatNumber(found.length) })}
+    </Text>
+  );
+  return (
+    <Page scroll={false} title={t('programming.library.title')} actions={count}>
+      <View style={layoutStyles.stack}>
+        <Segmented
+          label={t('programming.library.shelf')}
+          options={SHELVES.map((value) => ({ value, label: t(`programming.library.${value}`) }))}
+          value={shelf}
+          onChange={setShelf}
+        />
+        <TextField
+          hideLabel
+          label={t('programming.library.search')}
+          placeholder={t('programming.library.searchHint')}
+          autoCorrect={false}
+          autoCapitalize="none"
+          returnKeyType="search"
+          maxLength={LIMITS.titleChars}
+          value={query}
+          onChangeText={setQuery}
+        />
+        <FormatFilter value={format} onChange={setFormat} />
+      </View>
+      <FlatList
+        data={found}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={ROWS_ON_A_SCREEN}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={layoutStyles.stack}
+        renderItem={({ item }) => <LibraryRow summary={item} today={today} onOpen={open} onRepeat={repeat} />}
+        ListEmptyComponent={
+          ready ? (
+            <NothingFound isBare={isBare} onBenchmarks={shelf === 'mine' && (() => setShelf('benchmarks'))} />
+          ) : (
+            <Loading />
+          )
+        }
+      />
+      {previewed && <BenchmarkSheet workout={previewed} onRepeat={repeatToday} onClose={() => setPreviewed(null)} />}
+    </Page>
+  );
+}
