@@ -1,3 +1,3 @@
 export { CueSettings } from './components/CueSettings';
+export { TimerHost } from './components/TimerHost';
 export { useStartTimer } from './hooks/useStartTimer';
-export const TimerHost = () => null;

@@ -1,22 +1,51 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { Section, SwitchRow } from '@/shared/components';
-import { updateProfile, useProfile } from '@/state';
+import { Button, Callout, Section, SwitchRow, Text } from '@/shared/components';
+import { useProfile } from '@/state';
+import { useCueChoices } from '../hooks/useCueChoices';
+import { useMoment, useRunner } from '../hooks/useRunner';
+import { playCueTest } from '../services/cueTest';
 
 export function CueSettings() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const runner = useRunner();
+  const choices = useCueChoices();
   const { cues } = useProfile();
+  const running = useMoment((moment) => moment.running);
+  const [testing, setTesting] = useState(false);
+  const [voiceFailed, setVoiceFailed] = useState(false);
+
+  useEffect(() => {
+    if (!testing || running) return undefined;
+    return playCueTest({
+      wanted: cues,
+      onFlash: runner.flash,
+      onVoiceFailure: () => setVoiceFailed(true),
+      onEnd: () => setTesting(false),
+    });
+  }, [cues, runner, running, testing]);
+
   return (
     <Section title={t('timer.cues.title')}>
-      {Object.entries(cues).map(([kind, on]) => (
+      {choices.map(({ kind, on, icon, toggle }) => (
         <SwitchRow
           key={kind}
+          icon={icon}
           title={t(`timer.cues.${kind}`)}
+          detail={t(`timer.cues.${kind}Detail`)}
           value={on}
-          onChange={(value) => dispatch(updateProfile({ cues: { ...cues, [kind]: value } }))}
+          onChange={toggle}
         />
       ))}
+      <Button
+        variant="secondary"
+        icon={testing ? 'x' : 'play'}
+        label={t(testing ? 'timer.cues.stopTest' : 'timer.cues.test')}
+        disabled={running || !choices.some(({ on }) => on)}
+        onPress={() => setTesting(!testing)}
+      />
+      {running && <Text variant="small">{t('timer.cues.testBusy')}</Text>}
+      {voiceFailed && <Callout tone="warning" message={t('timer.cues.noVoice')} />}
     </Section>
   );
 }

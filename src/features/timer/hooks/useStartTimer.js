@@ -1,15 +1,50 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
+import { canStart } from '@core/records/blockProblems';
+import { snapshotOf } from '@core/records/workout';
+import { clockGroups } from '@core/rounds';
+import { activeTimeAt, playRun, segmentAt } from '@core/timer/play';
 import { newRun } from '@core/timer/run';
 import { newId } from '@/platform/ids';
-import { setLocal } from '@/state';
+import { i18n } from '@/shared/copy';
+import { notify } from '@/state';
+import { draftResult, dropDraft, selectHasDraft, selectRun, storeRun } from '../services/storedRun';
+import { titleOfRun } from '../services/wording';
 
-/** Returns `start(workout, { blockId })`, which begins the lead-in and opens the Timer. */
+/** Whether a run is the very one that Start would begin, and still under way. */
+function isUnderWay(run, workout, blockId) {
+  if (run.workoutId == null || run.workoutId !== workout.id) return false;
+  if (JSON.stringify(run.workoutSnapshot) !== JSON.stringify(snapshotOf(workout))) return false;
+  const play = playRun(run);
+  const group = play.groups[segmentAt(play, activeTimeAt(run, play, Date.now())).groupIndex];
+  return Boolean(group) && (blockId == null ? run.blockId == null : group.some((block) => block.id === blockId));
+}
+
+const beginRun = (workout, blockId) => (dispatch, getState) => {
+  const earlier = selectRun(getState());
+  if (earlier && isUnderWay(earlier, workout, blockId)) return;
+  const setAside = earlier && !selectHasDraft(getState()) && dispatch(draftResult(earlier));
+  dispatch(storeRun(newRun(workout, { id: newId(), now: Date.now(), blockId })));
+  if (!setAside) return;
+  function putBack() {
+    dispatch(storeRun(earlier));
+    dispatch(dropDraft(earlier.id));
+  }
+  const action = { label: i18n.t('common.undo'), onPress: putBack };
+  dispatch(notify({ message: i18n.t('timer.setAside', { title: titleOfRun(earlier) }), action }));
+};
+
+/**
+ * Returns `start(workout, { blockId, replace })`, which begins the lead-in and opens the Timer. The same workout's run
+ * is returned to; another's is stopped and kept as a draft. A block with an impossible time is never started.
+ */
 export function useStartTimer() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  return (workout, { blockId } = {}) => {
-    dispatch(setLocal('run', newRun(workout, { id: newId(), now: Date.now(), blockId })));
-    navigation.navigate('Timer');
+  return (workout, { blockId, replace } = {}) => {
+    const alone = clockGroups(workout.blocks).find((group) => group.some((block) => block.id === blockId));
+    if (!canStart({ blocks: alone ?? workout.blocks })) return;
+    dispatch(beginRun(workout, alone ? blockId : null));
+    navigation.dispatch((replace ? StackActions.replace : StackActions.push)('Timer'));
   };
 }

@@ -1,1 +1,2 @@
-export {};
+export { QuickTimerScreen } from './QuickTimerScreen';
+export { TimerScreen } from './TimerScreen';

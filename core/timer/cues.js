@@ -1,0 +1,172 @@
+// What is heard and seen, and when. A cue is `{ key, atMs, sound, flash, phrase }` in active time. A phrase is
+// `{ rank, parts }`; each part is a word `{ say, ...values }` or a `{ task }`, and the app puts it into language.
+import { hasDeadline, interruptAfter } from './clockFace.js';
+import { lapsIn, leadSec } from './laps.js';
+import { segmentAt, segmentsUpTo } from './play.js';
+import { nextSetOf } from './sets.js';
+import { setsAt, tasksAt, upNext } from './scene.js';
+import { roundsToTime, runsOnIntervals } from './steps.js';
+
+/** A phrase may cut in on one of its own rank or lower. */
+export const RANK = { aside: 0, news: 1, change: 2 };
+
+const COUNTDOWN_MS = [3000, 2000, 1000];
+/** Leaves six seconds to say what is next before the countdown. */
+const HEADS_UP_MS = 9000;
+const SHORT_REST_MS = 12_000;
+const LONG_REST_MS = 30_000;
+const LONG_WORK_MS = 30_000;
+const MINUTE_MS = 60_000;
+
+const word = (say, values) => ({ say, ...values });
+const asParts = (tasks) => tasks.map((task) => ({ task }));
+const phrase = (rank, parts) => (parts.length > 0 ? { rank: RANK[rank], parts } : undefined);
+const lengthOf = ({ startMs, dueMs }) => dueMs - startMs;
+const halfwayOf = ({ fromMs, untilMs }) => (untilMs - fromMs >= MINUTE_MS ? (fromMs + untilMs) / 2 : null);
+const sameWork = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+function nextParts(stage, segment, opener = 'next') {
+  const next = upNext(stage, segment);
+  if (next?.isRest) return [word('nextRest')];
+  return next?.tasks.length ? next.tasks.map((task, index) => ({ task, ...(index === 0 && { opener }) })) : [];
+}
+
+/** How the lap that a tap closed compares with the best earlier attempt. */
+function paceParts({ best }, segment, tap) {
+  if (!best || !segment?.attempt || !['round', 'split'].includes(tap?.type)) return [];
+  const laps = lapsIn(segmentsUpTo(segment)).filter((lap) => lap.atMs <= tap.at);
+  const sec = leadSec(laps, best);
+  return sec == null ? [] : [word(sec === 0 ? 'level' : sec > 0 ? 'ahead' : 'behind', { sec: Math.abs(sec) })];
+}
+
+function workParts(stage, segment, before) {
+  const { block, round, leg, limit, startMs } = segment;
+  const tasks = tasksAt(stage, segment);
+  const pace = paceParts(stage, before, before.endTap);
+  if (block.format === 'strength' && !runsOnIntervals(block)) {
+    const sets = setsAt(stage, segment);
+    const row = nextSetOf(sets);
+    return row
+      ? [word('set', { number: row.index + 1 }), ...asParts(tasks)]
+      : [word(sets.length > 0 ? 'setsDone' : 'go')];
+  }
+  const count = roundsToTime(block);
+  if (leg != null || count === 1)
+    return [...(before.attempt === segment.attempt ? pace : [word('go')]), ...asParts(tasks)];
+
+  // The athlete who taps Round+ knows the round by now, unless its reps change.
+  const repeats = before.endTap?.type === 'round' && before.block === block && sameWork(tasks, tasksAt(stage, before));
+  return [
+    ...(hasDeadline(limit) && halfwayOf(limit) === startMs ? [word('halfway')] : []),
+    round + 1 === count ? word('lastRound') : word('round', { number: round + 1 }),
+    ...pace,
+    ...asParts(repeats ? tasks.slice(0, 1) : tasks),
+  ];
+}
+
+function restParts(stage, segment, before) {
+  const lengthMs = lengthOf(segment);
+  const isLong = lengthMs >= LONG_REST_MS;
+  return [
+    isLong ? word('restFor', { sec: Math.round(lengthMs / 1000) }) : word('rest'),
+    ...paceParts(stage, before, before.endTap),
+    ...(isLong || lengthMs < SHORT_REST_MS ? nextParts(stage, segment) : []),
+  ];
+}
+
+/** The end of a block, heard at the start of whatever follows it. */
+function endingOf(stage, before) {
+  const { attempt, endTap } = before;
+  if (attempt.forgotten) return null;
+  const said = endTap ? word('done') : word(attempt.capped ? 'timeCap' : 'time');
+  return [said, ...paceParts(stage, before, endTap)];
+}
+
+/** The cue that opens a segment, without its key and time; null where it opens in silence. */
+export function openingCue(stage, segment) {
+  const { kind } = segment;
+  const before = stage.play.segments[segment.index - 1];
+  if (kind === 'leadIn') return { phrase: phrase('change', [word('getReady'), ...nextParts(stage, segment, 'first')]) };
+  if (kind === 'rest')
+    return { sound: 'rest', flash: 'rest', phrase: phrase('change', restParts(stage, segment, before)) };
+  if (kind === 'work') {
+    const followsOn = before.attempt === segment.attempt && before.kind === 'work' && before.endTap != null;
+    const change = followsOn ? { sound: 'tap' } : { sound: 'work', flash: 'work' };
+    return { ...change, phrase: phrase('change', workParts(stage, segment, before)) };
+  }
+  const ending = before?.attempt && endingOf(stage, before);
+  if (!ending) return null;
+  const following = kind === 'break' ? restParts(stage, segment, {}) : nextParts(stage, segment);
+  return { sound: 'finish', flash: 'finish', phrase: phrase('change', [...ending, ...following]) };
+}
+
+/** Whether the clock will end a segment with a beep, so that it is counted down. */
+const endsByClock = (segment) => segment.isTimed || hasDeadline(segment.limit);
+
+const countdownTo = (dueMs) => COUNTDOWN_MS.map((ms) => ({ name: 'countdown', atMs: dueMs - ms, sound: 'countdown' }));
+
+function warningsOf(stage, segment) {
+  const { kind, limit, dueMs, isTimed, block } = segment;
+  const aside = (name, atMs) => ({ name, atMs, phrase: phrase('aside', [word(name)]) });
+  const warnings = [];
+  if (hasDeadline(limit)) {
+    if (halfwayOf(limit) != null)
+      warnings.push(aside(limit.kind === 'cap' ? 'halfwayToCap' : 'halfway', halfwayOf(limit)));
+    if (limit.untilMs - limit.fromMs > 2 * MINUTE_MS) warnings.push(aside('oneMinute', limit.untilMs - MINUTE_MS));
+  }
+  if (isTimed && lengthOf(segment) >= 3 * MINUTE_MS) warnings.push(aside('oneMinute', dueMs - MINUTE_MS));
+  if (!endsByClock(segment) || kind === 'leadIn') return warnings;
+
+  const following = stage.play.segments[segment.index + 1];
+  const changesWork = kind === 'work' && isTimed && following.kind === 'work' && block.rotate;
+  const lengthMs = isTimed ? lengthOf(segment) : limit.untilMs - limit.fromMs;
+  if (lengthMs < (kind === 'work' ? LONG_WORK_MS : SHORT_REST_MS)) return warnings;
+  const next = kind !== 'work' || changesWork ? nextParts(stage, segment) : [];
+  const headsUp = { name: 'next', atMs: dueMs - HEADS_UP_MS, phrase: phrase('news', next) };
+  return [...warnings, next.length > 0 ? headsUp : aside('tenSeconds', dueMs - 10_000)];
+}
+
+function interruptsOf(segment, fromMs, untilMs) {
+  const cues = [];
+  const sec = segment.block?.everySec;
+  const said = phrase('change', [word(sec === 60 ? 'onTheMinute' : 'interrupt', { sec })]);
+  for (
+    let atMs = interruptAfter(segment, Math.max(fromMs - 1, segment.startMs));
+    atMs <= untilMs + COUNTDOWN_MS[0];
+    atMs = interruptAfter(segment, atMs)
+  ) {
+    const countdown = countdownTo(atMs).filter((cue) => atMs - cue.atMs < sec * 1000);
+    cues.push(...countdown, { name: 'interrupt', atMs, sound: 'work', flash: 'work', phrase: said });
+  }
+  return cues;
+}
+
+function cuesOfSegment(stage, segment, fromMs, untilMs) {
+  const { index, startMs, endMs, dueMs, marks } = segment;
+  const within = ({ atMs }) => atMs >= fromMs && atMs <= untilMs;
+  const opening = within({ atMs: startMs }) && openingCue(stage, segment);
+  const timed = [
+    ...warningsOf(stage, segment),
+    ...interruptsOf(segment, fromMs, untilMs),
+    ...(endsByClock(segment) ? countdownTo(dueMs) : []),
+  ].filter((cue) => cue.atMs > startMs && cue.atMs < endMs && within(cue));
+  const tapped = marks
+    .filter((tap) => ['round', 'split', 'tick'].includes(tap.type) && within({ atMs: tap.at }))
+    .map((tap) => ({
+      name: tap.type,
+      atMs: tap.at,
+      sound: 'tap',
+      phrase: phrase('news', paceParts(stage, segment, tap)),
+    }));
+  const cues = [...(opening ? [{ ...opening, name: `open ${index}`, atMs: startMs }] : []), ...timed, ...tapped];
+  return cues.map(({ name, ...cue }) => ({ ...cue, key: `${cue.atMs} ${name}` }));
+}
+
+/** The cues from one active time to another, both included, in order. */
+export function cuesBetween(stage, fromMs, untilMs) {
+  const { segments } = stage.play;
+  const cues = [];
+  for (let index = segmentAt(stage.play, fromMs - 1).index; segments[index]?.startMs <= untilMs; index += 1)
+    cues.push(...cuesOfSegment(stage, segments[index], fromMs, untilMs));
+  return [...new Map(cues.map((cue) => [cue.key, cue])).values()].sort((a, b) => a.atMs - b.atMs);
+}

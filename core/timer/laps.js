@@ -1,0 +1,48 @@
+// Rounds and splits, and how they compare with the athlete's best earlier attempt.
+import { sumOf } from '../numbers.js';
+import { compareResults } from '../scores/compare.js';
+import { roundsToTime, runsOnIntervals } from './steps.js';
+
+const LAP_TAPS = ['round', 'split'];
+
+/**
+ * The laps in some segments of an attempt, as `{ type, atMs, sec, totalSec, segment }`. Rests are left out, and on an
+ * interval clock a lap starts with its interval. Whole seconds are cut from the running total, so that laps add up.
+ * With `closed`, a last lap runs to the end of the last segment.
+ */
+export function lapsIn(segments, { closed = false } = {}) {
+  const laps = [];
+  let workedMs = 0;
+  for (const segment of segments.filter(({ kind }) => kind === 'work')) {
+    const { marks, endTap, startMs, endMs, block } = segment;
+    const closes = LAP_TAPS.includes(endTap?.type) || (closed && endTap && segment === segments.at(-1));
+    const taps = [...marks.filter(({ type }) => LAP_TAPS.includes(type)), ...(closes ? [endTap] : [])];
+    for (const { type, at } of taps) {
+      const totalSec = Math.floor((workedMs + at - startMs) / 1000);
+      laps.push({ type, atMs: at, sec: totalSec - (laps.at(-1)?.totalSec ?? 0), totalSec, segment });
+    }
+    workedMs = runsOnIntervals(block) ? (laps.at(-1)?.totalSec ?? 0) * 1000 : workedMs + endMs - startMs;
+  }
+  return laps;
+}
+
+/** The best of some earlier results that has splits to race against, or null. */
+export function resultToBeat(results) {
+  return results.filter((result) => result.splitsSec?.length > 0).sort(compareResults)[0] ?? null;
+}
+
+/** Whether an earlier result's splits are its rounds, rather than wherever the athlete chose to tap. */
+function hasRoundSplits(best, group) {
+  const rounds = best.scoreType === 'rounds' ? best.rounds : sumOf(group, (block) => roundsToTime(block) ?? 0);
+  return best.splitsSec.length === rounds;
+}
+
+/** Seconds ahead of `best` at the last of some laps, negative when behind; null where no split of it matches. */
+export function leadSec(laps, best) {
+  const last = laps.at(-1);
+  if (!last || !best) return null;
+  const byRounds = !runsOnIntervals(last.segment.block) && hasRoundSplits(best, last.segment.attempt.group);
+  if (byRounds && last.type !== 'round') return null;
+  const count = byRounds ? laps.filter((lap) => lap.type === 'round').length : laps.length;
+  return count > best.splitsSec.length ? null : Math.round(sumOf(best.splitsSec.slice(0, count))) - last.totalSec;
+}

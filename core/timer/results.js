@@ -1,0 +1,113 @@
+// From what was tapped to the session that Result Entry opens with.
+import { localDay } from '../days.js';
+import { prefillResult } from '../scores/prefill.js';
+import { scoredBlocks } from '../scores/scoreType.js';
+import { plannedRounds } from '../scores/work.js';
+import { openEfforts } from '../scores/tally.js';
+import { sumOf } from '../numbers.js';
+import { lapsIn } from './laps.js';
+import { finishedAttempts, tapsIn } from './play.js';
+import { setsWithin } from './sets.js';
+import { isAgainstTheClock, runsOnIntervals } from './steps.js';
+
+const isStrength = (block) => block.format === 'strength';
+
+/** Whether the athlete counts a block's rounds with Round+, as in repeated AMRAPs, rather than the clock. */
+export const countsByHand = (block) =>
+  block.format !== 'deathby' && (!runsOnIntervals(block) || plannedRounds(block) == null);
+
+/** The rounds of a block that were completed within some segments. */
+export function roundsDone(segments, block) {
+  const own = segments.filter((segment) => segment.block === block);
+  const legs = own.filter((segment) => segment.leg != null);
+  if (legs.length > 0) return legs.at(-1).round;
+  if (countsByHand(block)) return tapsIn(own).filter((tap) => tap.type === 'round').length;
+  return own.filter((segment) => (segment.kind === 'work' || segment.isRestSlot) && !segment.endTap).length;
+}
+
+/** The reps entered for each round of a block, with gaps where none were. */
+export function repsByRound(segments, block) {
+  const reps = [];
+  for (const tap of tapsIn(segments.filter((segment) => segment.block === block)))
+    if (tap.type === 'reps') reps[tap.round] = tap.reps;
+  return reps;
+}
+
+/** One count for each open effort. An interval's reps go to its first; the others, and gaps, are left at 0. */
+function intervalRepsOf({ group, segments }, athlete) {
+  const entered = new Map(group.map((block) => [block, repsByRound(segments, block)]));
+  if ([...entered.values()].every((reps) => reps.length === 0)) return undefined;
+  const open = openEfforts(group, athlete);
+  if (open.length === 0) return [...entered.values()].flatMap((reps) => Array.from(reps, (count) => count ?? 0));
+  const isFirst = ({ block, round }, index) => open[index - 1]?.block !== block || open[index - 1].round !== round;
+  return open.map((effort, index) => (isFirst(effort, index) && entered.get(effort.block)[effort.round]) || 0);
+}
+
+function scoreOf(attempt, athlete) {
+  const { group, segments, startMs, endMs, capped, forgotten } = attempt;
+  if (segments.length === 0) return {};
+  const laps = lapsIn(segments, { closed: isAgainstTheClock(segments.at(-1).block) });
+  const counted = scoredBlocks(group);
+  return {
+    // Nobody knows when a forgotten workout ended, so the athlete is asked.
+    timeSec: forgotten ? null : Math.floor((endMs - startMs) / 1000) || null,
+    capped,
+    rounds: forgotten && !counted.every(countsByHand) ? null : sumOf(counted, (block) => roundsDone(segments, block)),
+    // The time of the whole is no split.
+    splitsSec: laps.length === 1 && laps[0].type === 'finish' ? [] : laps.map((lap) => lap.sec),
+    intervalReps: intervalRepsOf(attempt, athlete),
+  };
+}
+
+/** The ticked sets; or all of them, as corrected, for an athlete who lifted without touching the phone. */
+function liftedSets({ group, segments }, athlete, earlier) {
+  return group.filter(isStrength).flatMap((block) => {
+    const rows = setsWithin(segments, block, athlete, earlier);
+    return (rows.some((row) => row.done) ? rows.filter((row) => row.done) : rows).map((row) => row.set);
+  });
+}
+
+function resultOf(attempt, athlete, earlier) {
+  const { group } = attempt;
+  const score = scoreOf(attempt, athlete);
+  const sets = liftedSets(attempt, athlete, earlier);
+  const others = group.filter((block) => !isStrength(block));
+  if (others.length === 0) return prefillResult(group, { sets }, athlete, earlier);
+  if (sets.length > 0) sets.push(...prefillResult(others, score, athlete, earlier).sets);
+  return prefillResult(group, { ...score, sets }, athlete, earlier);
+}
+
+/** The results of the blocks that had ended by an active time. */
+export function resultsAt(play, activeMs, athlete) {
+  const results = [];
+  for (const attempt of finishedAttempts(play, activeMs))
+    results.push(
+      resultOf(
+        attempt,
+        athlete,
+        results.flatMap((result) => result.sets),
+      ),
+    );
+  return results;
+}
+
+/** When training stopped: at the end, or at the last sign of life on a clock that was then forgotten. */
+function trainedMs({ segments, endMs }) {
+  const last = segments.at(-2);
+  if (last?.attempt?.forgotten) return tapsIn(last.attempt.segments).at(-1)?.at ?? last.attempt.startMs;
+  return last?.kind === 'waiting' && !last.endTap ? last.startMs : endMs;
+}
+
+/** The session of a run that is over. Its length leaves out pauses, so one left paused overnight stays sensible. */
+export function sessionOf(run, play, athlete) {
+  return {
+    id: run.id,
+    workoutId: run.workoutId,
+    day: localDay(run.startedAt),
+    workoutSnapshot: run.workoutSnapshot,
+    startedAt: new Date(run.startedAt).toISOString(),
+    endedAt: new Date(run.startedAt + trainedMs(play)).toISOString(),
+    state: 'finished',
+    blockResults: resultsAt(play, play.endMs, athlete),
+  };
+}

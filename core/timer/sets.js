@@ -1,0 +1,52 @@
+// The sets of a strength block: what the coach wrote, with the athlete's ticks and corrections laid over it.
+import { impliedWork, loadAfter, weightOf } from '../scores/sets.js';
+import { tapsIn } from './play.js';
+
+const asksTheSame = (a, b) => ['movement', 'loadKg', 'pctLow', 'pctOf'].every((field) => a[field] === b[field]);
+
+function valuesOf({ reps, kg, unit }) {
+  return { reps, kg, ...(unit && { unit }) };
+}
+
+/**
+ * `[{ index, line, load, done, set }]`, where `set` is what would be logged. A changed weight carries over to the later
+ * sets that ask for the same, since nobody strips the bar back to a wrong number. `lifted` is the day's earlier sets.
+ */
+export function setsOf(block, taps, athlete, lifted = []) {
+  const rows = impliedWork([block], { scoreType: 'load' }, athlete).map((work) => ({ ...work, done: false }));
+  for (const tap of taps) {
+    const row = rows[tap.index];
+    if (tap.type === 'addSet' && rows.length > 0) rows.push({ ...rows.at(-1), own: null, done: false, repeats: true });
+    else if (row && tap.type === 'untick') row.done = false;
+    else if (row)
+      Object.assign(row, { own: tap.kg == null ? row.own : valuesOf(tap), done: row.done || tap.type === 'tick' });
+  }
+
+  const resolved = [];
+  for (const [index, { line, amount, own, done, repeats }] of rows.entries()) {
+    const load = loadAfter(line, athlete, [...lifted, ...resolved.map((row) => row.set)]);
+    const before = resolved.findLast((row) => asksTheSame(row.line, line))?.set;
+    const set = {
+      movement: line.movement,
+      ...amount,
+      ...(repeats && { reps: before.reps }),
+      ...weightOf(before ?? load),
+      ...(line.implements > 1 && { implements: line.implements }),
+      ...own,
+    };
+    resolved.push({ index, line, load, done, set });
+  }
+  return resolved;
+}
+
+export const setsWithin = (segments, block, athlete, lifted) =>
+  setsOf(block, tapsIn(segments.filter((segment) => segment.block === block)), athlete, lifted);
+
+/** The set to do now: the first one left after the last that was ticked, else the first that was passed over. */
+export function nextSetOf(sets) {
+  const lastDone = sets.findLastIndex((row) => row.done);
+  return sets[lastDone + 1] ?? sets.find((row) => !row.done) ?? null;
+}
+
+/** The action that ticks a set. It carries the values, so a later correction elsewhere leaves it as it was lifted. */
+export const tickOf = ({ index, set }) => ({ type: 'tick', index, ...valuesOf(set) });

@@ -1,0 +1,100 @@
+// A block's timeline, as steps. A step is `{ kind, round, leg, lengthSec, endsOn }`: it lasts `lengthSec`, or until a
+// tap of a type in `endsOn`, or until the block's time is up. Each `yield` gets back the tap that ended its step.
+import { blockLengthSec, clockOf, isRestLine } from '../records/formats.js';
+import { linesOfRound } from '../rounds.js';
+import { isPaced, plannedRounds, workLines } from '../scores/work.js';
+
+const restStep = (round, lengthSec, endsOn = []) => ({ kind: 'rest', round, lengthSec, endsOn });
+
+/** Whether the clock begins each round, so that there is nothing to count. */
+export const runsOnIntervals = (block) =>
+  isPaced(block) || block.format === 'deathby' || (block.format === 'strength' && block.everySec != null);
+
+/** How many rounds the timer counts through, or null where they go on until the time or the athlete is spent. */
+export function roundsToTime(block) {
+  if (block.format === 'deathby') return null;
+  if (runsOnIntervals(block)) return clockOf(block).rounds;
+  const isBareStopwatch = block.lines.length === 0 && clockOf(block).rounds == null;
+  return isBareStopwatch ? null : plannedRounds(block);
+}
+
+function* roundNumbers(block) {
+  const count = roundsToTime(block) ?? Infinity;
+  for (let round = 0; round < count; round += 1) yield { round, isLast: round === count - 1 };
+}
+
+function* intervalSteps(block) {
+  const { workSec, restSec, everySec } = clockOf(block);
+  const hasRests = block.format === 'tabata' || block.format === 'intervals';
+  for (const { round, isLast } of roundNumbers(block)) {
+    const lines = linesOfRound(block, round);
+    const isRestSlot = lines.length > 0 && lines.every(isRestLine);
+    yield {
+      kind: isRestSlot ? 'rest' : 'work',
+      isRestSlot,
+      round,
+      lengthSec: hasRests ? workSec : everySec,
+      endsOn: [],
+    };
+    if (hasRests && restSec > 0 && (!isLast || block.format === 'tabata')) yield restStep(round, restSec);
+  }
+}
+
+/** Coaches write the rest between rounds in the header, or as the round's last line. */
+function restBetweenSec({ restSec, lines }) {
+  const closing = lines.at(-1);
+  return restSec || (closing && isRestLine(closing) && closing.durationSec) || 0;
+}
+
+function* roundSteps(block) {
+  const restSec = restBetweenSec(block);
+  const legs = block.format === 'racesim' ? workLines(block.lines).length : 0;
+  for (const { round, isLast } of roundNumbers(block)) {
+    for (let leg = 0; leg < legs; leg += 1) yield { kind: 'work', round, leg, endsOn: ['split'] };
+    if (legs === 0) yield { kind: 'work', round, endsOn: ['round'] };
+    if (restSec > 0 && !isLast) yield restStep(round, restSec, ['skip']);
+  }
+}
+
+/** A superset rests after its last movement; a set-by-set list of one lift rests after each line. */
+function restsAfterSet(block, index) {
+  const lines = workLines(block.lines);
+  const count = (roundsToTime(block) ?? Infinity) * lines.length;
+  if (index === count - 1 && count > 1) return false;
+  const isSuperset = block.rounds > 1 && !block.rotate && new Set(lines.map((line) => line.movement)).size > 1;
+  return !isSuperset || (index + 1) % lines.length === 0;
+}
+
+function* strengthSteps(block) {
+  const restSec = restBetweenSec(block);
+  for (let tap = null; ;) {
+    const rests = tap?.type === 'tick' && restSec > 0 && restsAfterSet(block, tap.index);
+    tap = yield rests ? restStep(0, restSec, ['tick', 'skip']) : { kind: 'work', round: 0, endsOn: ['tick'] };
+  }
+}
+
+export function stepsOf(block) {
+  if (runsOnIntervals(block)) return intervalSteps(block);
+  return block.format === 'strength' ? strengthSteps(block) : roundSteps(block);
+}
+
+export const isAgainstTheClock = (block) => block.format === 'fortime' || block.format === 'racesim';
+
+/**
+ * A group's blocks in stretches that share one limit, as `{ blocks, kind, lengthSec }`. Linked For Time parts share
+ * their longest `cap`; a buy-in uses up the `amrap` after it; anything else has its own `length`.
+ */
+export function stretchesOf(group) {
+  const stretches = [];
+  for (const block of group) {
+    const last = stretches.at(-1);
+    const lengthSec = blockLengthSec(block);
+    const kind = isAgainstTheClock(block) ? 'cap' : block.format === 'amrap' ? 'amrap' : 'length';
+    const joins = kind === 'cap' || (kind === 'amrap' && (last?.lengthSec ?? lengthSec) === lengthSec);
+    if (last?.kind === 'cap' && joins) {
+      const longest = Math.max(last.lengthSec ?? 0, lengthSec ?? 0) || null;
+      Object.assign(last, { blocks: [...last.blocks, block], kind, lengthSec: longest });
+    } else stretches.push({ blocks: [block], kind, lengthSec });
+  }
+  return stretches;
+}

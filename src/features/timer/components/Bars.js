@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, Text } from '@/shared/components';
+import { colors, layoutStyles, space } from '@/shared/theme';
+import { useCueChoices } from '../hooks/useCueChoices';
+import { useMoment } from '../hooks/useRunner';
+
+/** Back leaves the run going; Today has the way back in. `children` stand between the title and the lock. */
+export const TopBar = memo(function TopBar({ title, detail, locked, onLock, onMore, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        plain
+        icon="chevronLeft"
+        label={t('common.back')}
+        disabled={locked}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <Text variant="strong" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+      <IconButton
+        plain
+        role="switch"
+        aria-checked={locked}
+        icon={locked ? 'lock' : 'lockOpen'}
+        color={locked ? colors.onAccent : colors.text}
+        label={t('timer.lock')}
+        style={locked && styles.locked}
+        onPress={() => onLock(!locked)}
+      />
+      <IconButton plain icon="ellipsis" label={t('timer.more')} disabled={locked} onPress={onMore} />
+    </View>
+  );
+});
+
+/** The cue switches, Undo, and Finish where no big button is one. `tight` leaves out what words it can. */
+export const Tools = memo(function Tools({ locked, hasFinish, tight, act }) {
+  const { t } = useTranslation();
+  const choices = useCueChoices();
+  const canUndo = useMoment((moment) => moment.canUndo);
+  const undo = {
+    icon: 'undo2',
+    label: t('common.undo'),
+    disabled: locked || !canUndo,
+    onPress: () => act({ type: 'undo' }),
+  };
+  return (
+    <View style={styles.bar}>
+      {choices.map(({ kind, on, icon, toggle }) => (
+        <IconButton
+          key={kind}
+          plain
+          role="switch"
+          aria-checked={on}
+          icon={icon}
+          color={on ? colors.text : colors.borderStrong}
+          label={t(`timer.cues.${kind}`)}
+          disabled={locked}
+          onPress={toggle}
+        />
+      ))}
+      <View style={[layoutStyles.row, styles.end]}>
+        {tight ? <IconButton {...undo} /> : <Button compact variant="secondary" {...undo} />}
+        {hasFinish && (
+          <Button
+            compact
+            variant="secondary"
+            icon={tight ? undefined : 'flag'}
+            label={t('timer.pads.finish')}
+            disabled={locked}
+            onPress={() => act({ type: 'finish' })}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, overflow: 'hidden' },
+  end: { flexGrow: 1, justifyContent: 'flex-end', marginLeft: space.xs },
+  locked: { backgroundColor: colors.warn },
+});

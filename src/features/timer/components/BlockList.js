@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { formatScore } from '@core/scores/index';
+import { resultsAt } from '@core/timer/results';
+import { Button, Disc, Row } from '@/shared/components';
+import { formatColors } from '@/shared/theme';
+import { useMoment, useRunner } from '../hooks/useRunner';
+import { nameOfBlock } from '../services/wording';
+
+/** The day's blocks with their scores so far. Any can be started out of turn, or done again. */
+export function BlockList({ onStart }) {
+  const { t } = useTranslation();
+  const runner = useRunner();
+  const scene = useMoment((moment) => moment.scene);
+  if (!scene) return null;
+  const { play, athlete } = runner.getSnapshot().stage;
+  const results = resultsAt(play, scene.segment.startMs, athlete);
+
+  return play.groups.map(([block], groupIndex) => {
+    const name = nameOfBlock(block);
+    const result = results.find(({ blockId }) => blockId === block.id);
+    const isNow = scene.segment.attempt?.groupIndex === groupIndex;
+    const again = result || isNow;
+    return (
+      <Row
+        key={block.id}
+        leading={
+          <Disc
+            size={32}
+            color={formatColors[block.format]}
+            label={groupIndex + 1}
+            icon={result && !isNow ? 'check' : undefined}
+          />
+        }
+        title={name}
+        detail={isNow ? t('timer.options.now') : result && formatScore(result, athlete.unit)}
+        trailing={
+          <Button
+            compact
+            variant="secondary"
+            label={t(again ? 'timer.options.redo' : 'timer.pads.start')}
+            name={t(again ? 'timer.options.redoBlock' : 'timer.options.startBlock', { block: name })}
+            onPress={() => {
+              runner.act({ type: 'start', groupIndex });
+              onStart?.();
+            }}
+          />
+        }
+      />
+    );
+  });
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '@core/clock';
+import { Text } from '@/shared/components';
+import { colors, radii, space } from '@/shared/theme';
+import { useMoment } from '../hooks/useRunner';
+
+// The clock font's measures, as shares of its size.
+const DIGIT_WIDTH = 0.5;
+const COLON_WIDTH = 0.3;
+const DIGIT_HEIGHT = 0.78;
+const LINE_HEIGHT = 1.2;
+const RAISE = 0.05;
+
+function sizeToFit(text, { width, height }) {
+  const colons = text.split(':').length - 1;
+  return Math.floor(
+    Math.min(width / ((text.length - colons) * DIGIT_WIDTH + colons * COLON_WIDTH), height / DIGIT_HEIGHT),
+  );
+}
+
+function Progress({ color }) {
+  const progress = useMoment(({ face }) => face?.progress);
+  return (
+    <View style={[styles.track, progress == null && styles.idle]}>
+      <View style={[styles.done, { backgroundColor: color, transform: [{ scaleX: progress ?? 0 }] }]} />
+    </View>
+  );
+}
+
+/** The digits, as large as `box` allows, above a bar for how much of the interval or the cap has gone. */
+export function Clock({ box, color, accent }) {
+  const text = useMoment(({ face }) => formatClock(face?.sec ?? 0));
+  const fontSize = sizeToFit(text, box);
+  // The line is taller than its digits, and hangs over the box rather than being clipped.
+  const line = {
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT,
+    top: (box.height - fontSize * LINE_HEIGHT) / 2 - fontSize * RAISE,
+  };
+  return (
+    <View style={styles.clock}>
+      <View style={{ height: box.height }}>
+        <Text
+          role="timer"
+          variant="clock"
+          allowFontScaling={false}
+          centered
+          color={color}
+          style={[styles.digits, line]}
+        >
+          {text}
+        </Text>
+      </View>
+      <Progress color={accent} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: { gap: space.sm, pointerEvents: 'none' },
+  digits: { position: 'absolute', left: -space.sm, right: -space.sm, includeFontPadding: false },
+  track: {
+    height: space.sm,
+    marginHorizontal: space.sm,
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: colors.inset,
+  },
+  idle: { opacity: 0 },
+  done: { flex: 1, transformOrigin: 'left' },
+});

@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '@core/clock';
+import { Text } from '@/shared/components';
+import { space } from '@/shared/theme';
+import { useMoment } from '../hooks/useRunner';
+
+const MOST_FIGURES = 4;
+
+/** The figures that the big clock does not already show, the most useful first, as `[name, value]`. */
+function figuresOf({ segment, block, race, laps, roundsDone, roundCount }, face) {
+  if (!segment.attempt) return [];
+  const time = (name, sec) => sec != null && [name, formatClock(sec)];
+  const showsElapsed = !segment.isTimed && block.format !== 'strength' && segment.limit.kind !== 'amrap';
+  const showsLeft = !segment.isTimed && segment.limit.kind === 'amrap';
+  const left = !showsLeft && time(segment.limit?.kind === 'cap' ? 'cap' : 'left', face.leftSec);
+  const figures = race
+    ? [
+        time('leg', face.legSec),
+        time('runs', race.runSec),
+        time('stations', race.stationSec),
+        time('projected', race.projectedSec),
+        left,
+      ]
+    : [
+        roundsDone != null && roundCount !== 1 && block.format !== 'strength' && ['rounds', String(roundsDone)],
+        time('interrupt', face.interruptSec),
+        !showsElapsed && time('elapsed', face.elapsedSec),
+        left,
+        time('lap', laps.at(-1)?.sec),
+      ];
+  return figures.filter(Boolean).slice(0, MOST_FIGURES);
+}
+
+const Figure = memo(function Figure({ label, value, type, inline }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.figure, inline && styles.inline]}>
+      <Text variant="figure" maxFontSizeMultiplier={1.2} style={inline ? type.small : type.medium}>
+        {value}
+      </Text>
+      <Text variant="label" maxFontSizeMultiplier={1.2} numberOfLines={1} style={type.label}>
+        {label}
+      </Text>
+    </View>
+  );
+});
+
+/** `inline` puts each label beside its figure, where height is short. */
+export function Figures({ scene, type, inline }) {
+  const { t } = useTranslation();
+  // As text, so that a tick which changes no figure draws nothing.
+  const figures = JSON.parse(
+    useMoment((moment) => JSON.stringify(moment.scene === scene ? figuresOf(scene, moment.face) : [])),
+  );
+  if (figures.length === 0) return null;
+  return (
+    <View style={styles.strip}>
+      {figures.map(([name, value]) => (
+        <Figure
+          key={name}
+          label={t(`timer.figures.${name}`, { number: scene.laps.length })}
+          value={value}
+          type={type}
+          inline={inline}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', columnGap: space.sm },
+  figure: { alignItems: 'center' },
+  inline: { flexDirection: 'row-reverse', gap: space.sm },
+});

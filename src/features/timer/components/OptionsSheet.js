@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useStore } from 'react-redux';
+import { formatClock } from '@core/clock';
+import { HAS_KEYS } from '@/platform/keys';
+import { Button, Section, Sheet, Text } from '@/shared/components';
+import { layoutStyles } from '@/shared/theme';
+import { notify } from '@/state';
+import { useMoment, useRunner } from '../hooks/useRunner';
+import { dropRun, selectRun, storeRun } from '../services/storedRun';
+import { BlockList } from './BlockList';
+
+const SHIFTS_SEC = [-10, -1, 1, 10];
+
+function ClockShift() {
+  const { t } = useTranslation();
+  const runner = useRunner();
+  const elapsedSec = useMoment(({ face }) => face?.elapsedSec);
+  if (elapsedSec == null) return null;
+
+  function shift(sec) {
+    const { activeMs, scene } = runner.getSnapshot();
+    runner.act({ type: 'shift', byMs: Math.max(sec * 1000, scene.segment.attempt.startMs - activeMs) });
+  }
+
+  return (
+    <Section title={t('timer.options.late')} action={<Text variant="figure">{formatClock(elapsedSec)}</Text>}>
+      <Text variant="small">{t('timer.options.lateDetail')}</Text>
+      <View style={layoutStyles.columns}>
+        {SHIFTS_SEC.map((sec) => (
+          <Button
+            key={sec}
+            compact
+            variant="secondary"
+            style={layoutStyles.fill}
+            label={`${sec < 0 ? '−' : '+'}${Math.abs(sec)}s`}
+            name={t(sec < 0 ? 'timer.options.back' : 'timer.options.forward', { count: Math.abs(sec) })}
+            onPress={() => shift(sec)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+export function OptionsSheet({ onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const store = useStore();
+  const runner = useRunner();
+  const isUnderWay = useMoment(({ scene }) => Boolean(scene?.segment.attempt));
+  const canPass = useMoment(
+    ({ scene, stage }) => ['leadIn', 'break'].includes(scene?.kind) && stage.play.groups.length > 1,
+  );
+
+  function discard() {
+    const run = selectRun(store.getState());
+    const putBack = () => selectRun(store.getState()) ?? dispatch(storeRun(run));
+    dispatch(dropRun());
+    dispatch(notify({ message: t('timer.discarded'), action: { label: t('common.undo'), onPress: putBack } }));
+  }
+
+  function pass() {
+    runner.act({ type: 'pass' });
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('timer.more')} onClose={onClose}>
+      <ClockShift />
+      <Section title={t('timer.options.blocks')}>
+        <BlockList onStart={onClose} />
+        {isUnderWay && <Text variant="small">{t('timer.options.dropsCurrent')}</Text>}
+        {canPass && <Button variant="secondary" icon="skipForward" label={t('timer.pass')} onPress={pass} />}
+      </Section>
+      {HAS_KEYS && (
+        <Section title={t('timer.options.keys')}>
+          <Text variant="small">{t('timer.options.keysDetail')}</Text>
+        </Section>
+      )}
+      <Button variant="danger" icon="trash" label={t('timer.options.discard')} onPress={discard} />
+    </Sheet>
+  );
+}

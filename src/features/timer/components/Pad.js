@@ -1,0 +1,67 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { pressableWithoutTouch } from '@/platform/keys';
+import { Icon, Text } from '@/shared/components';
+import { colors, radii, sizes, space } from '@/shared/theme';
+
+// A tired hand lands heavily and slides.
+const LONGEST_TAP_MS = 2000;
+const FURTHEST_SLIDE_PX = 60;
+
+/** One of the timer's big buttons. With an `accent` it is the main one. `onPress` gets its `name`. */
+export const Pad = memo(function Pad({ name, label, icon, accent, disabled, textSize, style, onPress }) {
+  const [pressed, setPressed] = useState(false);
+  const tap = useMemo(
+    () =>
+      Gesture.Tap()
+        .runOnJS(true)
+        .enabled(!disabled)
+        .maxDuration(LONGEST_TAP_MS)
+        .maxDistance(FURTHEST_SLIDE_PX)
+        .onBegin(() => setPressed(true))
+        .onEnd((_event, tapped) => tapped && onPress(name))
+        .onFinalize(() => setPressed(false)),
+    [disabled, name, onPress],
+  );
+  const ink = accent ? colors.onAccent : colors.text;
+  return (
+    <GestureDetector gesture={tap}>
+      <View
+        role="button"
+        aria-label={label}
+        aria-disabled={disabled}
+        collapsable={false}
+        {...pressableWithoutTouch(() => disabled || onPress(name))}
+        style={[
+          styles.pad,
+          style,
+          accent && { backgroundColor: accent },
+          pressed && styles.pressed,
+          disabled && styles.disabled,
+        ]}
+      >
+        {icon && <Icon name={icon} size={textSize.fontSize * 0.8} color={ink} />}
+        <Text variant="figure" color={ink} maxFontSizeMultiplier={1.1} numberOfLines={1} style={textSize}>
+          {label}
+        </Text>
+      </View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  pad: {
+    flexGrow: 1,
+    flexBasis: sizes.timerTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minWidth: sizes.timerTarget,
+    minHeight: sizes.timerTarget,
+    borderRadius: radii.card,
+    backgroundColor: colors.inset,
+  },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.35 },
+});

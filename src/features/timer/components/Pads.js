@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '@/shared/theme';
+import { actionOf, padNames } from '../services/pads';
+import { Pad } from './Pad';
+
+const ICONS = { split: 'timer', pause: 'pause', resume: 'play' };
+
+/** The big buttons: a row above a full-width main one, a single row on a short screen, a column in landscape. */
+export function Pads({ scene, paused, locked, accent, layout, press }) {
+  const { t } = useTranslation();
+  const { wide, short, padPx, type } = layout;
+  const names = padNames(scene);
+  const ownRow = !wide && !short && names.length > 2;
+  return (
+    <View style={wide ? [styles.column, { width: padPx }] : styles.rows}>
+      {names.map((name, index) => {
+        const shown = name === 'pause' && paused ? 'resume' : name;
+        const isMain = index === names.length - 1;
+        const mainAccent = name === 'fail' ? colors.bad : accent;
+        return (
+          <Pad
+            key={index}
+            name={name}
+            label={t(`timer.pads.${shown}`)}
+            icon={locked ? 'lock' : ICONS[shown]}
+            accent={shown === 'resume' ? colors.text : isMain ? mainAccent : undefined}
+            disabled={!actionOf(name, { scene, paused })}
+            textSize={isMain && !short ? type.large : type.medium}
+            style={isMain && (ownRow ? styles.ownRow : styles.larger)}
+            onPress={press}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  column: { gap: space.sm },
+  ownRow: { flexBasis: '100%', minHeight: sizes.timerTarget + space.md },
+  larger: { flexGrow: 4 },
+});

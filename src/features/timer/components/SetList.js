@@ -1,0 +1,129 @@
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { writeLineParts } from '@core/notation/write';
+import { nextSetOf, tickOf } from '@core/timer/sets';
+import { formatWeight } from '@core/units';
+import { Button, Icon, Tappable, Text } from '@/shared/components';
+import { colors, layoutStyles, radii, sizes, space, surfaceStyles, tintedSurface } from '@/shared/theme';
+import { SetSheet } from './SetSheet';
+
+const ROW_PX = sizes.button + space.xs;
+
+function wordsOf({ line, set }, t) {
+  const { name, amount, load } = writeLineParts(line);
+  const times = set.implements > 1 ? `${set.implements} × ` : '';
+  const weight = set.kg > 0 ? times + formatWeight(set.kg, set.unit) : load;
+  const count = set.reps > 0 ? t('timer.reps.count', { count: set.reps }) : amount || t('timer.sets.open');
+  return { name, figures: [count, weight].filter(Boolean).join(' · ') };
+}
+
+const SetRow = memo(function SetRow({ index, name, figures, done, isNext, accent, locked, onToggle, onEdit }) {
+  const { t } = useTranslation();
+  const number = index + 1;
+  return (
+    <View style={[surfaceStyles.row, styles.row, isNext && [tintedSurface(accent), { borderColor: accent }]]}>
+      <Tappable
+        role="checkbox"
+        aria-checked={done}
+        label={t('timer.sets.set', { number })}
+        disabled={locked}
+        style={styles.tickArea}
+        onPress={() => onToggle(index)}
+      >
+        <View style={[styles.tick, done && { backgroundColor: accent, borderColor: accent }]}>
+          {done ? <Icon name="check" color={colors.onAccent} /> : <Text variant="figureSmall">{number}</Text>}
+        </View>
+      </Tappable>
+      <Tappable
+        label={t('timer.sets.change', { number, set: `${name}, ${figures}` })}
+        disabled={locked}
+        style={styles.words}
+        onPress={() => onEdit(index)}
+      >
+        <View style={layoutStyles.fill}>
+          <Text
+            variant="figure"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+            color={done ? colors.muted : colors.text}
+          >
+            {figures}
+          </Text>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            {name}
+          </Text>
+        </View>
+        <Icon name="pencil" size={18} color={colors.muted} />
+      </Tappable>
+    </View>
+  );
+});
+
+/** A strength block's sets: tick one off, or tap it to correct its weight and reps. */
+export function SetList({ sets, note, accent, locked, act }) {
+  const { t } = useTranslation();
+  const [editing, setEditing] = useState(null);
+  const scroller = useRef(null);
+  const latest = useRef(sets);
+  const nextIndex = nextSetOf(sets)?.index ?? sets.length;
+
+  useEffect(() => {
+    latest.current = sets;
+  }, [sets]);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: Math.max(0, nextIndex - 1) * (ROW_PX + space.xs), animated: false });
+  }, [nextIndex]);
+
+  const toggle = useCallback(
+    (index) => {
+      const row = latest.current[index];
+      act({ ...(row.done ? { type: 'untick', index } : tickOf(row)), via: `set ${index}` });
+    },
+    [act],
+  );
+
+  return (
+    <ScrollView ref={scroller} contentContainerStyle={styles.list}>
+      {sets.map((row) => (
+        <SetRow
+          key={row.index}
+          index={row.index}
+          {...wordsOf(row, t)}
+          done={row.done}
+          isNext={row.index === nextIndex}
+          accent={accent}
+          locked={locked}
+          onToggle={toggle}
+          onEdit={setEditing}
+        />
+      ))}
+      <Button
+        compact
+        variant="quiet"
+        icon="plus"
+        label={t('timer.sets.add')}
+        disabled={locked}
+        onPress={() => act({ type: 'addSet' })}
+      />
+      {note ? <Text variant="small">{note}</Text> : null}
+      {sets[editing] && <SetSheet row={sets[editing]} accent={accent} act={act} onClose={() => setEditing(null)} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.xs },
+  row: { flexDirection: 'row', height: ROW_PX },
+  tickArea: { width: ROW_PX + space.xs, alignItems: 'center', justifyContent: 'center' },
+  tick: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.borderStrong,
+    borderRadius: radii.round,
+  },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+});

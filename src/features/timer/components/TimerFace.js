@@ -1,0 +1,115 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { writeBlockHeader } from '@core/notation/write';
+import { clockOf } from '@core/records/formats';
+import { keepScreenAwake } from '@/platform/keepAwake';
+import { Text } from '@/shared/components';
+import { colors, formatColors, layoutStyles, space } from '@/shared/theme';
+import { useControls } from '../hooks/useControls';
+import { useFaceLayout } from '../hooks/useFaceLayout';
+import { useMoment } from '../hooks/useRunner';
+import { titleOfRun } from '../services/wording';
+import { Tools, TopBar } from './Bars';
+import { Clock } from './Clock';
+import { Figures } from './Figures';
+import { OptionsSheet } from './OptionsSheet';
+import { Pads } from './Pads';
+import { PHASE_COLORS } from './phaseColors';
+import { PhaseLine } from './PhaseLine';
+import { RepPicker } from './RepPicker';
+import { SetList } from './SetList';
+import { Tasks } from './Tasks';
+
+const ROOMY_PX = 360;
+
+function colorsOf({ kind, block }, paused) {
+  const accent = formatColors[block.format];
+  if (paused || kind === 'waiting') return { accent, phase: colors.text, clock: colors.muted };
+  if (kind === 'work') return { accent, phase: accent, clock: colors.text };
+  const color = kind === 'leadIn' ? colors.warn : PHASE_COLORS.rest;
+  return { accent, phase: color, clock: color };
+}
+
+function useHeading({ block, segment }) {
+  const { t } = useTranslation();
+  const runTitle = useMoment(({ run }) => run && titleOfRun(run));
+  const count = useMoment(({ stage }) => stage?.play.groups.length);
+  const title = block.title || runTitle;
+  const header = writeBlockHeader(block);
+  const place = count > 1 && t('timer.blockOf', { number: segment.groupIndex + 1, count });
+  return { title, detail: [place, header !== title && header].filter(Boolean).join(' · ') };
+}
+
+/** A run under way. It draws again at a tap or a change of segment; the seconds belong to Clock and Figures. */
+export function TimerFace({ scene }) {
+  const { t } = useTranslation();
+  const { locked, setLocked, act, press } = useControls();
+  const paused = useMoment((moment) => moment.paused);
+  const voiceFailed = useMoment((moment) => moment.voiceFailed);
+  const heading = useHeading(scene);
+  const [showsOptions, setShowsOptions] = useState(false);
+  const showOptions = useCallback(() => setShowsOptions(true), []);
+  useEffect(() => keepScreenAwake('timer screen'), []);
+
+  const { sets, repCounts, kind, block } = scene;
+  const hasSets = sets?.length > 0;
+  const layout = useFaceLayout({ hasList: hasSets, hasPicker: repCounts.length > 0 });
+  const { wide, short, split, type, clockBox, faceWidth } = layout;
+  const { accent, phase, clock } = colorsOf(scene, paused);
+  const remark = locked ? t('timer.locked') : voiceFailed && !short && !wide && t('timer.cues.noVoice');
+  const tools = (
+    <Tools locked={locked} hasFinish={!scene.pads.includes('finish')} tight={wide || faceWidth < ROOMY_PX} act={act} />
+  );
+
+  return (
+    <GestureHandlerRootView style={[styles.screen, layout.padding, wide && styles.across]}>
+      <View style={styles.face}>
+        <TopBar {...heading} locked={locked} onLock={setLocked} onMore={showOptions}>
+          {wide && tools}
+        </TopBar>
+        <PhaseLine scene={scene} paused={paused} color={phase} type={type} act={act} />
+        <View style={[styles.body, split && styles.across]}>
+          <View style={[layoutStyles.stack, split && { width: clockBox.width }]}>
+            <Clock box={clockBox} color={clock} accent={phase} />
+            <Figures scene={scene} type={type} inline={wide || short} />
+          </View>
+          <View style={styles.body}>
+            {hasSets ? (
+              <SetList sets={sets} note={block.note} accent={accent} locked={locked} act={act} />
+            ) : (
+              <Tasks scene={scene} accent={accent} type={type} wide={wide && !split} />
+            )}
+            {repCounts.length > 0 && (
+              <RepPicker
+                key={scene.segment.index}
+                counts={repCounts}
+                asksEarlier={kind === 'work' && !clockOf(block).restSec}
+                columns={wide || faceWidth < ROOMY_PX ? 4 : 5}
+                accent={accent}
+                locked={locked}
+                act={act}
+              />
+            )}
+          </View>
+        </View>
+        {remark ? (
+          <Text variant="caption" role="status" centered color={locked ? colors.warn : undefined}>
+            {remark}
+          </Text>
+        ) : null}
+        {!wide && tools}
+      </View>
+      <Pads scene={scene} paused={paused} locked={locked} accent={accent} layout={layout} press={press} />
+      {showsOptions && <OptionsSheet onClose={() => setShowsOptions(false)} />}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, gap: space.sm, overflow: 'hidden', backgroundColor: colors.black },
+  across: { flexDirection: 'row', gap: space.md },
+  face: { flex: 1, gap: space.xs },
+  body: { flex: 1, gap: space.sm },
+});

@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'react-redux';
+import { runnerOf } from '../services/runner';
+
+export const useRunner = () => runnerOf(useStore());
+
+/** One part of the runner's latest moment. A component draws again only when what `pick` returns changes. */
+export function useMoment(pick) {
+  const runner = useRunner();
+  return useSyncExternalStore(runner.subscribe, () => pick(runner.getSnapshot()));
+}

@@ -1,0 +1,71 @@
+import { StackActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button, Empty, Loading, Page, Section } from '@/shared/components';
+import { BlockList } from '../components/BlockList';
+import { TimerFace } from '../components/TimerFace';
+import { useMoment, useRunner } from '../hooks/useRunner';
+import { draftResult, selectHasDraft, selectRun } from '../services/storedRun';
+import { titleOfRun } from '../services/wording';
+
+/** Reached by Undo where no tap ended the run: its blocks can be done again, or its result entered after all. */
+function Finished() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const run = useSelector(selectRun);
+  return (
+    <Page
+      title={titleOfRun(run)}
+      footer={<Button label={t('timer.enterResult')} onPress={() => dispatch(draftResult(run))} />}
+    >
+      <Empty icon="flag" title={t('timer.phase.over')} detail={t('timer.overDetail')} />
+      <Section title={t('timer.options.blocks')}>
+        <BlockList />
+      </Section>
+    </Page>
+  );
+}
+
+function NoRun() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Page
+      title={t('timer.title')}
+      footer={<Button icon="timer" label={t('timer.quick.title')} onPress={() => navigation.replace('QuickTimer')} />}
+    >
+      <Empty icon="timer" title={t('timer.none')} detail={t('timer.noneDetail')} />
+    </Page>
+  );
+}
+
+export function TimerScreen() {
+  const navigation = useNavigation();
+  const undoFinish = useRoute().params?.undoFinish;
+  const focused = useIsFocused();
+  const runner = useRunner();
+  const scene = useMoment((moment) => moment.scene);
+  const runId = useSelector((state) => selectRun(state)?.id);
+  const handedOver = useSelector((state) => selectRun(state)?.handedOver);
+  const hasDraft = useSelector(selectHasDraft);
+  const hadRun = useRef(false);
+
+  useEffect(() => {
+    if (!undoFinish) return;
+    runner.reopen();
+    // A reload must not undo a second tap.
+    navigation.setParams({ undoFinish: undefined });
+  }, [navigation, runner, undoFinish]);
+
+  useEffect(() => {
+    hadRun.current ||= Boolean(runId);
+    if (!focused) return;
+    if (hasDraft) navigation.dispatch(StackActions.replace('ResultEntry', { draftId: runId }));
+    else if (!runId && hadRun.current) navigation.goBack();
+  }, [focused, hasDraft, navigation, runId]);
+
+  if (!runId) return <NoRun />;
+  if (scene && scene.kind !== 'over') return <TimerFace scene={scene} />;
+  return scene && handedOver && !hasDraft && !undoFinish ? <Finished /> : <Loading />;
+}

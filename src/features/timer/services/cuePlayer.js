@@ -1,0 +1,60 @@
+// Turns due cues into beeps, speech and flashes, as far as the athlete wants each.
+import { AppState } from 'react-native';
+import { closeSound, openSound, playSound } from '@/platform/sound';
+import { warmUpVoice } from '@/platform/voice';
+import { createSpeaker } from './speaker';
+
+/** The voice waits for the beep before it. */
+const SOUND_MS = { work: 450, rest: 450, finish: 1150, tap: 0, countdown: 0 };
+/** Keeps flashes well under the three a second that can bring on a seizure. */
+const FLASH_GAP_MS = 900;
+/** Lets the finish and its words play out before the audio is handed back. */
+const LINGER_MS = 10_000;
+
+/** Times are the caller's milliseconds, which must never run backwards. */
+export function createCuePlayer({ onFlash, onVoiceFailure }) {
+  const speaker = createSpeaker({ onFailure: onVoiceFailure });
+  let flashedAtMs = -Infinity;
+  let closesAtMs = null;
+
+  function close() {
+    speaker.silence();
+    if (closesAtMs != null) closeSound();
+    closesAtMs = null;
+  }
+
+  return {
+    /** Takes the audio, or keeps it. `options` are those of `openSound`. */
+    open(options) {
+      if (closesAtMs === Infinity) return;
+      closesAtMs = Infinity;
+      openSound(options);
+      warmUpVoice();
+    },
+    closeSoon(now) {
+      if (closesAtMs === Infinity) closesAtMs = now + LINGER_MS;
+    },
+    close,
+    silence: speaker.silence,
+
+    /** Plays cues that fell due together. `roomMs` is how long it is until the next beep. */
+    play(cues, { wanted, now, roomMs }) {
+      const { sound, flash } = cues.findLast((cue) => cue.flash) ?? cues.findLast((cue) => cue.sound) ?? {};
+      if (sound && wanted.beeps) playSound(sound);
+      if (sound && sound !== 'tap') speaker.silence();
+      if (flash && wanted.flash && now - flashedAtMs >= FLASH_GAP_MS && AppState.currentState !== 'background') {
+        flashedAtMs = now;
+        onFlash(flash);
+      }
+      const fromMs = now + (sound && wanted.beeps ? SOUND_MS[sound] : 0);
+      for (const { phrase } of cues)
+        if (phrase && wanted.voice) speaker.offer(phrase, { fromMs, untilMs: now + roomMs });
+    },
+
+    /** Does what was waiting for `now`, and returns when to call again. */
+    tick(now) {
+      if (closesAtMs != null && now >= closesAtMs) close();
+      return Math.min(speaker.tick(now), closesAtMs ?? Infinity);
+    },
+  };
+}

@@ -1,0 +1,50 @@
+// What stands in for the screen once the phone is locked: notifications at each change, and the lock-screen clock.
+import { hasDeadline } from '@core/timer/clockFace';
+import { changesAhead } from '@core/timer/schedule';
+import { cancelAlerts, MOST_ALERTS, planAlerts } from '@/platform/alerts';
+import { hideLockScreenClock, showLockScreenClock } from '@/platform/lockScreenClock';
+import { i18n } from '@/shared/copy';
+import { formatColors } from '@/shared/theme';
+import { sentencesOf } from './phrases';
+import { nameOfBlock, placeWords, titleOfRun } from './wording';
+
+/** The clock of the block that is running, or of the one that a lead-in or a rest leads to. */
+function blockClock({ run, stage, scene, activeMs, paused }, wallTimeOf) {
+  const { attempt, limit } = scene.segment.limit ? scene.segment : stage.play.segments[scene.segment.index + 1];
+  const countsDown = hasDeadline(limit) && limit.kind !== 'cap';
+  // An interval's number would go stale if the app were suspended.
+  const place = (!scene.segment.isTimed && placeWords(scene)) || nameOfBlock(scene.block);
+  return {
+    title: titleOfRun(run),
+    format: i18n.t(`common.formats.${scene.block.format}`),
+    detail: paused ? i18n.t('timer.phase.paused') : place,
+    color: formatColors[scene.block.format],
+    fromMs: wallTimeOf(countsDown ? limit.fromMs : attempt.startMs),
+    untilMs: wallTimeOf(limit.untilMs),
+    countsDown,
+    pausedAtMs: paused ? wallTimeOf(activeMs) : 0,
+  };
+}
+
+export function clearLockedPhone() {
+  cancelAlerts();
+  hideLockScreenClock();
+}
+
+/** `now` is the wall-clock time of the moment's `activeMs`. */
+export function coverLockedPhone(moment, { now, wanted }) {
+  const { run, stage, scene, activeMs, paused } = moment;
+  if (scene.kind === 'over' || scene.kind === 'waiting') return clearLockedPhone();
+  const wallTimeOf = (atMs) => now + atMs - activeMs;
+  showLockScreenClock(blockClock(moment, wallTimeOf));
+  if (paused) return cancelAlerts();
+
+  const alertOf = ({ atMs, sound, phrase }) => ({
+    atMs: wallTimeOf(atMs),
+    title: titleOfRun(run),
+    body: sentencesOf(phrase).join(' '),
+    sound: wanted.beeps || wanted.voice ? sound : null,
+  });
+  const channelNames = i18n.t('timer.channels', { returnObjects: true });
+  planAlerts(() => changesAhead(stage, activeMs, MOST_ALERTS).map(alertOf), { channelNames });
+}

@@ -1,0 +1,62 @@
+// Puts a cue's phrase into words, as a coach would call it.
+import { findMovement } from '@core/movements/index';
+import { weightIn } from '@core/units';
+import { i18n } from '@/shared/copy';
+
+const say = (key, values) => i18n.t(`timer.say.${key}`, values);
+
+/** After "Round 3.", a voice would read "12" as the rest of a decimal. */
+function inWords(count) {
+  if (!Number.isInteger(count) || count >= 100) return String(count);
+  const units = say('units').split(' ');
+  if (count < units.length) return units[count];
+  const tens = say('tens').split(' ')[Math.floor(count / 10) - 2];
+  return count % 10 === 0 ? tens : `${tens}-${units[count % 10]}`;
+}
+
+function spokenTime(sec) {
+  const [minutes, seconds] = sec < 120 && sec !== 60 ? [0, sec] : [Math.floor(sec / 60), sec % 60];
+  return [minutes > 0 && say('minutes', { count: minutes }), seconds > 0 && say('seconds', { count: seconds })]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const rangeOf = (low, high) => (high == null || high === low ? low : say('range', { low, high }));
+
+function spokenWork(line) {
+  const known = findMovement(line.movement);
+  const [name, names] = [known?.spoken ?? line.movement, known?.spokenPlural ?? line.movement];
+  const { reps, repsHigh, calories, distanceM, durationSec } = line;
+  if (distanceM != null) {
+    const inKm = distanceM >= 1000 && distanceM % 1000 === 0;
+    const leg = say(inKm ? 'kilometres' : 'metres', {
+      amount: inWords(inKm ? distanceM / 1000 : Math.round(distanceM)),
+      name,
+    });
+    return reps > 1 ? say('times', { number: inWords(reps), what: leg }) : leg;
+  }
+  if (calories != null) return say('calories', { amount: inWords(calories), name });
+  if (reps != null)
+    return `${rangeOf(inWords(reps), repsHigh == null ? null : inWords(repsHigh))} ${reps === 1 && !repsHigh ? name : names}`;
+  const many = known?.modality === 'cardio' ? name : names;
+  const work = line.max ? say('max', { name: many }) : many;
+  return durationSec == null ? work : say('held', { name: line.max ? work : name, time: spokenTime(durationSec) });
+}
+
+function spokenLoad({ line, load }) {
+  if (!load || load.kg === 0) return null;
+  if (load.kind === 'unknown') return say('percent', { amount: rangeOf(load.pctLow, load.pctHigh) });
+  const [low, high] = [load.kg, load.barHighKg ?? load.kg].map((kg) => weightIn(kg, load.unit));
+  const weight = say(load.unit, { amount: rangeOf(low, high) });
+  return line.implements > 1 ? say('times', { number: line.implements, what: weight }) : weight;
+}
+
+function sentenceOf({ task, opener, say: key, sec, ...values }) {
+  if (!task) return say(key, { ...values, time: sec == null ? '' : spokenTime(sec) });
+  const work = task.line.perSide ? say('eachSide', { task: spokenWork(task.line) }) : spokenWork(task.line);
+  const text = `${[work, spokenLoad(task)].filter(Boolean).join(', ')}.`;
+  return opener ? say(opener, { task: text }) : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** A phrase's sentences, the most needed first, so that the last can be left out when time is short. */
+export const sentencesOf = (phrase) => phrase.parts.map(sentenceOf);

@@ -1,0 +1,164 @@
+// The one scheduler. Each tick reads the time, plays what is due, publishes what to show, and aims at the next
+// boundary. Ticks are idempotent, so timeouts, audio pulses, taps and returns to the app can all simply call it.
+import { AppState } from 'react-native';
+import { reopenedAt } from '@core/timer/endings';
+import { momentOf, NO_MOMENT } from '@core/timer/moment';
+import { withAction } from '@core/timer/run';
+import { comingUp, dueCues, heardUpTo, STALE_MS } from '@core/timer/schedule';
+import { dismissAlerts } from '@/platform/alerts';
+import { selectAthlete, selectProfile } from '@/state';
+import { createCuePlayer } from './cuePlayer';
+import { clearLockedPhone, coverLockedPhone } from './lockedPhone';
+import { createRunClock } from './runClock';
+import { selectRun, storeLog } from './storedRun';
+import { titleOfRun } from './wording';
+
+const NO_SIGNALS = { flash: null, voiceFailed: false };
+/** These make whatever is being said untrue. */
+const SILENCING = ['pause', 'undo', 'shift'];
+
+const inputsOf = (state) => ({
+  stored: selectRun(state),
+  athlete: selectAthlete(state),
+  wanted: selectProfile(state).cues,
+});
+
+function createRunner(store) {
+  const listeners = new Set();
+  const clock = createRunClock(store);
+  let moment = NO_MOMENT;
+  let signals = NO_SIGNALS;
+  let snapshot = { ...moment, ...signals };
+  let inputs = {};
+  let best = null;
+  let heard = null;
+  let timeout = null;
+  let attached = false;
+  let ticking = false;
+
+  function signal(changes) {
+    signals = { ...signals, ...changes };
+    tick();
+  }
+  const flash = (kind) => signal({ flash: { kind } });
+  const player = createCuePlayer({ onFlash: flash, onVoiceFailure: () => signal({ voiceFailed: true }) });
+
+  /** Plays what is due, and returns how long it is until the next cue. */
+  function playCues(wanted, steadyMs) {
+    const { run, stage, activeMs, running } = moment;
+    if (running) player.open({ title: titleOfRun(run), onPulse: tick });
+    else player.closeSoon(steadyMs);
+    const due = dueCues(stage, heard, activeMs);
+    const ahead = comingUp(stage, activeMs);
+    heard = due.heard;
+    if (due.cues.length > 0) player.play(due.cues, { wanted, now: steadyMs, roomMs: ahead.beepMs - activeMs });
+    return ahead.cueMs - activeMs;
+  }
+
+  /** Brings a run up to now, and returns how long it is until it next changes or sounds. */
+  function advance({ stored, athlete, wanted }, steadyMs) {
+    const last = moment;
+    const { run, now } = clock.read(stored);
+    moment = momentOf({ run, athlete, best, now }, last);
+    if (last.run?.id !== run.id) {
+      // A new run opens with its first words; one found at launch carries on from now.
+      heard = heardUpTo(moment.activeMs < STALE_MS && run.actions.length === 0 ? 0 : moment.activeMs + 1);
+      signals = NO_SIGNALS;
+    }
+    const cueInMs = playCues(wanted, steadyMs);
+    if (last.scene !== moment.scene || last.run.skewMs !== run.skewMs || inputs.wanted !== wanted)
+      coverLockedPhone(moment, { now, wanted });
+    if (moment.running) clock.remember();
+    return moment.paused ? Infinity : Math.min(cueInMs, moment.face.changesAtMs - moment.activeMs);
+  }
+
+  function leaveRun() {
+    if (moment.scene?.kind !== 'over') player.close();
+    moment = NO_MOMENT;
+    clock.forget();
+    clearLockedPhone();
+  }
+
+  function tick() {
+    if (ticking || !attached) return;
+    ticking = true;
+    try {
+      const steadyMs = performance.now();
+      const current = inputsOf(store.getState());
+      if (!current.stored && moment.run) leaveRun();
+      if (!current.wanted.voice) player.silence();
+      const changeMs = current.stored ? steadyMs + advance(current, steadyMs) : Infinity;
+      const wakeMs = Math.min(changeMs, player.tick(steadyMs));
+      inputs = inputsOf(store.getState());
+      clearTimeout(timeout);
+      if (wakeMs < Infinity) timeout = setTimeout(tick, Math.ceil(wakeMs - performance.now()));
+    } finally {
+      ticking = false;
+    }
+    snapshot = { ...moment, ...signals };
+    listeners.forEach((listener) => listener());
+  }
+
+  function change(revise) {
+    const stored = selectRun(store.getState());
+    if (!stored) return false;
+    const { run, now } = clock.read(stored);
+    const revised = revise(run, now);
+    if (!revised || revised === run) return false;
+    if (SILENCING.includes(revised.actions.at(-1).type)) player.silence();
+    store.dispatch(storeLog(revised));
+    return true;
+  }
+
+  function attach() {
+    attached = true;
+    const unsubscribe = store.subscribe(() => {
+      if (Object.entries(inputsOf(store.getState())).some(([name, input]) => input !== inputs[name])) tick();
+    });
+    const appState = AppState.addEventListener('change', (state) => {
+      tick();
+      if (state === 'active') dismissAlerts();
+      else clock.remember({ force: true });
+    });
+    tick();
+    // A launch with no run clears whatever a crash left behind.
+    if (!moment.run) clearLockedPhone();
+    return () => {
+      attached = false;
+      unsubscribe();
+      appState.remove();
+      clearTimeout(timeout);
+      leaveRun();
+      player.close();
+      dismissAlerts();
+      snapshot = { ...NO_MOMENT, ...NO_SIGNALS };
+    };
+  }
+
+  return {
+    /** Runs until the returned function is called, which leaves nothing scheduled, sounding or showing. */
+    attach,
+    flash,
+    getSnapshot: () => snapshot,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Stamps and stores an action. Returns false where it did not count. */
+    act: (action) => change((run, now) => withAction(run, action, now)),
+    /** Takes back the tap that ended the run. */
+    reopen: () => change(reopenedAt),
+    raceAgainst(result) {
+      if (result === best) return;
+      best = result;
+      tick();
+    },
+  };
+}
+
+const runners = new WeakMap();
+
+export function runnerOf(store) {
+  if (!runners.has(store)) runners.set(store, createRunner(store));
+  return runners.get(store);
+}

@@ -1,0 +1,37 @@
+// A run is kept as two documents, so that a tap writes its few stamps and never the workout again.
+import { createSelector } from '@reduxjs/toolkit';
+import { stoppedAt } from '@core/timer/endings';
+import { playRun } from '@core/timer/play';
+import { sessionOf } from '@core/timer/results';
+import { selectAthlete, selectLocal, setLocal } from '@/state';
+
+/** The run, or null. `handedOver` marks one that is over and has had its Result Entry opened. */
+export const selectRun = createSelector(
+  [(state) => selectLocal(state, 'run'), (state) => selectLocal(state, 'runLog')],
+  (header, log) => (header ? { ...header, ...(log?.id === header.id && log) } : null),
+);
+
+export const selectHasDraft = (state) => Boolean(selectLocal(state, 'resultDrafts')?.[selectRun(state)?.id]);
+
+export const storeLog = ({ id, skewMs, actions }, handedOver = false) =>
+  setLocal('runLog', { id, skewMs, actions, handedOver });
+
+export const storeRun = (run) => (dispatch) => {
+  dispatch(setLocal('run', run));
+  dispatch(storeLog(run, run.handedOver));
+};
+
+export const dropRun = () => setLocal('run', null);
+
+const changeDrafts = (change) => (dispatch, getState) =>
+  dispatch(setLocal('resultDrafts', change(selectLocal(getState(), 'resultDrafts') ?? {})));
+
+export const dropDraft = (runId) => changeDrafts(({ [runId]: _dropped, ...others }) => others);
+
+/** Leaves a run's result, as it stands, as a draft. Returns false if nothing had been done in it. */
+export const draftResult = (run) => (dispatch, getState) => {
+  const session = sessionOf(run, playRun(stoppedAt(run, Date.now())), selectAthlete(getState()));
+  if (session.blockResults.length === 0) return false;
+  dispatch(changeDrafts((drafts) => ({ ...drafts, [run.id]: { session, fromRun: true } })));
+  return true;
+};

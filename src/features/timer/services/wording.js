@@ -1,0 +1,54 @@
+// The timer's state in written words, for the screen and the lock screen.
+import { formatClock } from '@core/clock';
+import { isRunLeg } from '@core/hyrox';
+import { writeBlockHeader, writeLineParts } from '@core/notation/write';
+import { workLines } from '@core/scores/work';
+import { nextSetOf } from '@core/timer/sets';
+import { formatWeightRange } from '@core/units';
+import { i18n } from '@/shared/copy';
+
+const phase = (key, values) => i18n.t(`timer.phase.${key}`, values);
+
+export const nameOfBlock = (block) => block.title || writeBlockHeader(block);
+
+export const titleOfRun = (run) => run.workoutSnapshot.title || i18n.t('common.untitled');
+
+function legWords({ block, segment }) {
+  const legs = workLines(block.lines);
+  const isRun = isRunLeg(legs[segment.leg]);
+  const countOf = (lines) => lines.filter((line) => isRunLeg(line) === isRun).length;
+  return phase(isRun ? 'runOf' : 'stationOf', {
+    number: countOf(legs.slice(0, segment.leg + 1)),
+    count: countOf(legs),
+  });
+}
+
+/** Where the athlete is within the block: "Round 3 of 10", "Station 2 of 8", "Set 4 of 5". Null outside a block. */
+export function placeWords(scene) {
+  const { sets, segment, round, roundCount } = scene;
+  if (round == null) return null;
+  if (sets?.length > 0) {
+    const row = nextSetOf(sets);
+    return row ? phase('setOf', { number: row.index + 1, count: sets.length }) : phase('setsDone');
+  }
+  if (segment.leg != null) return legWords(scene);
+  if (roundCount === 1 || sets) return null;
+  return phase(roundCount == null ? 'round' : 'roundOf', { number: round + 1, count: roundCount });
+}
+
+/** `{ work: '12 Thruster', load: '43 kg', extras }`. A percentage reads as what goes on the bar, where the max is known. */
+export function taskWords({ line, load }) {
+  const written = writeLineParts(line);
+  const times = line.implements > 1 ? `${line.implements} × ` : '';
+  const weight = load?.kg > 0 && times + formatWeightRange(load.kg, load.barHighKg ?? load.kg, load.unit);
+  return {
+    work: [written.amount, written.name].filter(Boolean).join(' '),
+    load: weight || written.load,
+    extras: written.extras,
+  };
+}
+
+export const paceWords = (leadSec) =>
+  i18n.t(`timer.pace.${leadSec === 0 ? 'level' : leadSec > 0 ? 'ahead' : 'behind'}`, {
+    time: formatClock(Math.abs(leadSec)),
+  });

@@ -1,0 +1,87 @@
+// Local notifications: the fallback for a phone that has stopped running the app.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { createTurns } from './inTurn';
+
+/** iOS keeps 64 pending notifications. */
+export const MOST_ALERTS = 60;
+// iOS rounds a date down to its second, and refuses one that has passed.
+const SOONEST_MS = 1500;
+// Android freezes a channel's sound when it is made, so a new sound needs a new version.
+const CHANNEL_VERSION = 1;
+const SOUNDS = ['work', 'rest', 'finish', null];
+
+const inTurn = createTurns();
+const channelOf = (sound) => `timer-${sound ?? 'quiet'}-${CHANNEL_VERSION}`;
+const keyOf = ({ atMs, sound, title, body }) => [atMs, sound, title, body].join('|');
+
+/** By key, the ids of what is pending. Null until what an earlier launch left behind has been cancelled. */
+let pending = null;
+let permitted = null;
+let latestPlan = null;
+
+async function askPermission(channelNames) {
+  // In the foreground the app gives its own cues.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: false,
+      shouldShowList: false,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+  if (Platform.OS === 'android')
+    for (const sound of SOUNDS)
+      await Notifications.setNotificationChannelAsync(channelOf(sound), {
+        name: channelNames[sound ?? 'quiet'],
+        importance: Notifications.AndroidImportance.HIGH,
+        sound: sound && `${sound}.wav`,
+      });
+  const known = await Notifications.getPermissionsAsync();
+  return (known.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : known).granted;
+}
+
+const schedule = ({ atMs, sound, title, body }) =>
+  Notifications.scheduleNotificationAsync({
+    content: { title, body, sound: sound ? `${sound}.wav` : false, interruptionLevel: 'timeSensitive' },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: atMs, channelId: channelOf(sound) },
+  });
+
+async function cancelAll() {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  pending = new Map();
+}
+
+/**
+ * Makes the pending notifications those that `plan()` returns, each `{ atMs, title, body, sound }`. The plan is asked
+ * for only when its turn comes, and not at all if a later one has replaced it or permission is denied.
+ */
+export function planAlerts(plan, { channelNames }) {
+  latestPlan = plan;
+  return inTurn(async () => {
+    if (plan !== latestPlan) return;
+    if (!pending) await cancelAll();
+    permitted ??= await askPermission(channelNames);
+    if (!permitted || plan !== latestPlan) return;
+    const wanted = new Map(plan().map((alert) => [keyOf(alert), alert]));
+    for (const [key, id] of pending)
+      if (!wanted.has(key)) {
+        await Notifications.cancelScheduledNotificationAsync(id);
+        pending.delete(key);
+      }
+    for (const [key, alert] of wanted)
+      if (!pending.has(key) && alert.atMs - Date.now() >= SOONEST_MS) pending.set(key, await schedule(alert));
+  });
+}
+
+export function cancelAlerts() {
+  latestPlan = null;
+  return inTurn(() => {
+    // The athlete may allow notifications in the phone's settings before the next Start.
+    permitted = null;
+    return cancelAll();
+  });
+}
+
+/** Clears those already delivered from the lock screen and the tray. */
+export const dismissAlerts = () => inTurn(() => Notifications.dismissAllNotificationsAsync());

@@ -1,0 +1,83 @@
+import { HStack, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import {
+  font,
+  foregroundStyle,
+  frame,
+  lineLimit,
+  monospacedDigit,
+  multilineTextAlignment,
+  padding,
+} from '@expo/ui/swift-ui/modifiers';
+import { createLiveActivity } from 'expo-widgets';
+import { createTurns } from './inTurn';
+
+const TIMER_LINK = 'workouttimerlog://timer';
+
+// The directive turns this function into text that runs in the widget, so it can use nothing else in this file.
+function LockScreenClock(props) {
+  'widget';
+  const digits = (size, width) => (
+    <Text
+      timerInterval={{ lower: new Date(props.fromMs), upper: new Date(props.untilMs) }}
+      countsDown={props.countsDown}
+      pauseTime={props.pausedAtMs ? new Date(props.pausedAtMs) : undefined}
+      modifiers={[
+        font({ size, weight: 'bold' }),
+        monospacedDigit(),
+        foregroundStyle(props.color),
+        multilineTextAlignment('trailing'),
+        frame({ maxWidth: width, alignment: 'trailing' }),
+      ]}
+    />
+  );
+  const words = (text, size, weight) => <Text modifiers={[font({ size, weight }), lineLimit(1)]}>{text}</Text>;
+  const summary = (
+    <HStack modifiers={[padding({ all: 16 })]}>
+      <VStack alignment="leading">
+        {words(props.title, 17, 'bold')}
+        {words(props.detail, 15, 'regular')}
+      </VStack>
+      <Spacer />
+      {digits(44, 170)}
+    </HStack>
+  );
+  return {
+    banner: summary,
+    expandedBottom: summary,
+    compactLeading: words(props.format, 13, 'bold'),
+    compactTrailing: digits(15, 60),
+    minimal: digits(11, 36),
+  };
+}
+
+const inTurn = createTurns();
+let factory = null;
+let shown = null;
+
+const activities = () => (factory ??= createLiveActivity('LockScreenClock', LockScreenClock));
+
+/**
+ * Shows a clock that the system counts by itself: `{ title, format, detail, color, fromMs, untilMs, countsDown,
+ * pausedAtMs }`. After a relaunch it takes over the one that is still there.
+ */
+export function showLockScreenClock(clock) {
+  return inTurn(async () => {
+    const text = JSON.stringify(clock);
+    if (text === shown) return;
+    const [current] = activities().getInstances();
+    if (current) await current.update(clock);
+    else activities().start(clock, TIMER_LINK);
+    shown = text;
+  });
+}
+
+export function hideLockScreenClock() {
+  return inTurn(() => {
+    shown = null;
+    return Promise.all(
+      activities()
+        .getInstances()
+        .map((activity) => activity.end('immediate')),
+    );
+  });
+}

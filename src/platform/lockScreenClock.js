@@ -1,0 +1,3 @@
+// Live Activities exist only on iOS.
+export function showLockScreenClock() {}
+export function hideLockScreenClock() {}

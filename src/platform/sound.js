@@ -1,0 +1,89 @@
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { AppState, Platform } from 'react-native';
+import silence from '../../assets/sounds/silence.wav';
+import { createTurns } from './inTurn';
+import { SOUND_FILES } from './soundFiles';
+
+// Every call resets the fields that it omits, and the defaults pause the athlete's music.
+const AUDIO_MODE = { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'mixWithOthers' };
+// Without this, the end of a beep switches iOS audio off in the middle of a phrase.
+const KEEP_SESSION = { keepAudioSessionActive: true };
+const PULSE_MS = 100;
+const RESTART_GAP_MS = 1000;
+
+const inTurn = createTurns();
+let players = null;
+let keepAlive = null;
+
+function attempt(call) {
+  try {
+    call();
+  } catch {
+    // A phone call holds the audio. The next pulse or return to the app tries again.
+  }
+}
+
+/** Android stops JavaScript timers in the background and iOS suspends the app, but a playing track goes on reporting. */
+function startKeepAlive({ title, onPulse }) {
+  const player = createAudioPlayer(silence, { ...KEEP_SESSION, updateInterval: PULSE_MS });
+  let startedAt = 0;
+  function ensurePlaying() {
+    if (player.playing || Math.abs(Date.now() - startedAt) < RESTART_GAP_MS) return;
+    startedAt = Date.now();
+    attempt(() => player.play());
+  }
+  const subscriptions = [
+    player.addListener('playbackStatusUpdate', () => {
+      // Calls and unplugged headphones pause every player.
+      ensurePlaying();
+      onPulse();
+    }),
+    AppState.addEventListener('change', ensurePlaying),
+  ];
+  player.loop = true;
+  // Only lock-screen controls start Android's media service, and only while the app is visible.
+  if (Platform.OS === 'android' && AppState.currentState !== 'background')
+    attempt(() => player.setActiveForLockScreen(true, { title }));
+  ensurePlaying();
+  return { player, subscriptions };
+}
+
+export function preloadSounds() {}
+
+/** Readies the beeps. With `onPulse`, also keeps the app awake behind a locked screen and calls it several times a second. */
+export function openSound({ title, onPulse } = {}) {
+  return inTurn(async () => {
+    if (!players) {
+      await setAudioModeAsync(AUDIO_MODE).catch(() => {});
+      await setIsAudioActiveAsync(true).catch(() => {});
+      players = new Map(
+        Object.entries(SOUND_FILES).map(([name, file]) => [name, createAudioPlayer(file, KEEP_SESSION)]),
+      );
+    }
+    if (onPulse && process.env.EXPO_PUBLIC_KEEP_ALIVE_AUDIO !== '0') keepAlive ??= startKeepAlive({ title, onPulse });
+  });
+}
+
+export function playSound(name) {
+  inTurn(async () => {
+    const player = players?.get(name);
+    await player?.seekTo(0);
+    player?.play();
+  });
+}
+
+export function closeSound() {
+  return inTurn(async () => {
+    if (!players) return;
+    keepAlive?.subscriptions.forEach((subscription) => subscription.remove());
+    if (Platform.OS === 'android') attempt(() => keepAlive?.player.clearLockScreenControls());
+    for (const player of [...players.values(), ...(keepAlive ? [keepAlive.player] : [])])
+      attempt(() => {
+        player.pause();
+        player.remove();
+        player.release();
+      });
+    players = keepAlive = null;
+    await setIsAudioActiveAsync(false);
+  });
+}
