@@ -27,13 +27,9 @@ export function withFlag(block, path, { raw, reason }) {
 
 /** Rebuilds the lines from `sources`, their old indexes in the new order, so that each flag follows its line. */
 export function withLinesFrom(block, sources) {
-  const flags = (block.flags ?? []).flatMap((flag) => {
-    const { lineIndex, field } = placeOf(flag.field);
-    if (lineIndex == null) return [flag];
-    return sources.flatMap((source, at) =>
-      source === lineIndex ? [{ ...flag, field: lineFieldPath(at, field) }] : [],
-    );
-  });
+  const flagsOn = (lineIndex) => (block.flags ?? []).filter((flag) => placeOf(flag.field).lineIndex === lineIndex);
+  const movedTo = (at) => (flag) => ({ ...flag, field: lineFieldPath(at, placeOf(flag.field).field) });
+  const flags = [...flagsOn(null), ...sources.flatMap((source, at) => flagsOn(source).map(movedTo(at)))];
   return withFlags({ ...block, lines: sources.map((source) => block.lines[source]) }, flags);
 }
 

@@ -11,6 +11,8 @@ const REST_BETWEEN_SETS_SEC = 120;
 const OPEN_ENDED_SEC = 720;
 const SETS_TO_BUILD_UP = 5;
 const MOST_ROUNDS_WALKED = 200;
+// For these a cap is only the most that they take.
+const ENDED_BY_THE_ATHLETE = ['fortime', 'racesim', 'deathby', 'strength'];
 
 function lineSec(line) {
   const countedSec = sumOf(Object.entries(SEC_PER), ([field, pace]) => (line[field] ?? 0) * pace);
@@ -33,7 +35,8 @@ function guessedSec(block) {
 function lengthOfGroup(group) {
   const fixed = group.map(blockLengthSec);
   // A buy-in or cash-out with no clock of its own happens inside the time of the piece that it is joined to.
-  if (fixed.some((sec) => sec != null)) return { sec: sumOf(fixed, (sec) => sec ?? 0), exact: true };
+  const exact = !group.some((block) => ENDED_BY_THE_ATHLETE.includes(block.format) && block.capSec != null);
+  if (fixed.some((sec) => sec != null)) return { sec: sumOf(fixed, (sec) => sec ?? 0), exact };
   return { sec: sumOf(group, guessedSec), exact: false };
 }
 

@@ -5,8 +5,6 @@ import { isRestLine } from '../records/formats.js';
 import { clockGroups } from '../rounds.js';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-const PARTS_IN_A_TITLE = 3;
-const MOVEMENTS_IN_A_TITLE = 2;
 
 export const blockLetter = (index) => LETTERS[index] ?? String(index + 1);
 
@@ -26,11 +24,14 @@ export function movementsOf(blocks) {
 export function suggestTitle(blocks, formatName) {
   const groups = clockGroups(blocks);
   const nameOf = (group) => {
-    const [first, ...others] = movementsOf(group).slice(0, MOVEMENTS_IN_A_TITLE);
+    const [first, second] = movementsOf(group);
     const { format } = group[0];
     if (!first || format === 'racesim') return formatName(format);
-    if (groups.length === 1) return [first, ...others.map((name) => name.toLowerCase())].join(' & ');
-    return format === 'strength' ? first : formatName(format);
+    if (groups.length === 1 && second)
+      return `${first} & ${second.replace(/^.(?=[a-z])/, (letter) => letter.toLowerCase())}`;
+    if (format === 'strength') return first;
+    return groups.length === 1 ? `${first} ${formatName(format)}` : formatName(format);
   };
-  return [...new Set(groups.map(nameOf))].slice(0, PARTS_IN_A_TITLE).join(' + ').slice(0, LIMITS.titleChars);
+  const ends = groups.filter((_, at) => at === 0 || at === groups.length - 1);
+  return [...new Set(ends.map(nameOf))].join(' + ').slice(0, LIMITS.titleChars);
 }

@@ -15,10 +15,10 @@ export const programming = {
     example: 'Back squat 5x5 @ 70-80%\n\nAMRAP 12\n10 KB swings 24/16 kg\n200 m run',
     hint: 'One day or a whole week, as your coach wrote it. Loads with no unit are read as {{unit}}.',
     empty: 'Paste or type a workout first.',
-    tooLong: 'That is more than {{kilobytes}} kB of text. Paste one week at a time.',
-    nothingFound: 'No workout was found in that text. Check that the whole of it was copied.',
-    tooManyBlocks: 'A workout holds {{blocksPerWorkout}} blocks at most. Split the text into days.',
-    tooManyLines: 'A block holds {{linesPerBlock}} lines at most. Split it in two.',
+    textTooLong: 'That is more than {{limit}} characters. Paste one week at a time.',
+
+    tooManyBlocks: 'A workout holds {{limit}} blocks at most. Split the text into days.',
+    tooManyLines: 'A block holds {{limit}} lines at most. Split it in two.',
   },
   block: {
     linked: 'Same clock',
@@ -79,7 +79,7 @@ export const programming = {
     editTitle: 'Edit workout',
     title: 'Title',
     note: 'Note',
-    addNote: 'Add a note',
+
     textSays: 'The text says {{label}}: use {{day}}',
     checkScan: 'A scan gives a draft: check each number against the photo.',
     blocks: 'Blocks',
@@ -99,11 +99,13 @@ export const programming = {
     moveUpName: 'Move {{name}} up',
     moveDownName: 'Move {{name}} down',
     duplicate: 'Duplicate',
+    more: 'More options',
+    changeFormat: 'Change the format',
     add: 'Add',
     addField: 'Add {{field}}',
     dismissFlag: 'Leave it out',
-    flagged: 'You can save this now, and start it once the flagged values are fixed.',
-    needsBlock: 'Add a block first.',
+    flagged: '{{block}} has a flagged value. You can save now, and start once it is fixed.',
+
     readAgain: 'Read again',
     readAgainHint: 'Reading again replaces the blocks. Undo brings them back.',
     severalDays: 'That text holds several days. Use “Paste text” on Today for a week.',
@@ -187,7 +189,7 @@ export const programming = {
     dayNumber: 'Day {{number}}',
     include: 'Include {{name}}',
     dateOf: 'Date of {{name}}',
-    blocksOf: 'Blocks of {{name}}',
+
     clash: 'This day already has a workout. Both are kept.',
     summary_one: '{{count}} workout to add',
     summary_other: '{{count}} workouts to add',

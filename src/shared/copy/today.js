@@ -12,9 +12,9 @@ export const today = {
   quickTimer: 'Quick timer',
   library: 'Library',
   aiWeek: 'AI Week',
-  aiWeekDetail: 'No coach? Have your week planned.',
+  noCoach: 'No coach? Have your week planned',
   thisWeek: 'This week',
-  weekPlan: 'Plan of this week: {{summary}}',
+
   comingUp: 'Coming up',
   missed: 'Missed',
   doTodayName: 'Move {{title}} to today',

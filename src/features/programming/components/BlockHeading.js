@@ -7,9 +7,9 @@ import { isTimed } from '@core/records/formats';
 import { Disc, Text } from '@/shared/components';
 import { formatColors, layoutStyles, space } from '@/shared/theme';
 
-function remarksOn(block, t) {
+function remarksOn(block, index, t) {
   return [
-    block.linked && t('programming.block.linked'),
+    block.linked && index > 0 && t('programming.block.linked'),
     block.rotate && block.lines.length > 1 && t('programming.block.inTurn'),
     block.teamSize > 1 && t('programming.block.team', { count: block.teamSize }),
     block.scoreType && t('programming.block.scoredBy', { score: t(`programming.scoreTypes.${block.scoreType}`) }),
@@ -17,20 +17,35 @@ function remarksOn(block, t) {
   ].filter(Boolean);
 }
 
+// A long header wraps at its commas, never inside "21-15-9".
+function Clock({ header, accent }) {
+  return (
+    <View accessible style={styles.clock}>
+      {header.match(/[^,]+(, )?/g).map((part, at) => (
+        <Text key={at} variant="figureSmall" color={accent} style={styles.part}>
+          {part}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 /** A block's letter, title and clock. `index` is its place among the timed blocks. */
 export function BlockHeading({ block, index, style, children }) {
   const { t } = useTranslation();
   const accent = formatColors[block.format];
   const timed = isTimed(block);
-  const remarks = timed ? remarksOn(block, t) : [];
+  const remarks = timed ? remarksOn(block, index, t) : [];
   return (
     <View style={[styles.heading, style]}>
       <Disc size={36} color={accent} {...(timed ? { label: blockLetter(index ?? 0) } : { icon: 'fileText' })} />
       <View style={layoutStyles.fill}>
         {timed && block.title ? <Text variant="label">{block.title}</Text> : null}
-        <Text variant={timed ? 'figureSmall' : 'strong'} color={timed ? accent : undefined}>
-          {timed ? writeBlockHeader(block) : block.title || t('common.formats.note')}
-        </Text>
+        {timed ? (
+          <Clock header={writeBlockHeader(block)} accent={accent} />
+        ) : (
+          <Text variant="strong">{block.title || t('common.formats.note')}</Text>
+        )}
         {remarks.length > 0 && <Text variant="small">{remarks.join(' · ')}</Text>}
       </View>
       {children}
@@ -40,4 +55,6 @@ export function BlockHeading({ block, index, style, children }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  clock: { flexDirection: 'row', flexWrap: 'wrap' },
+  part: { flexShrink: 1 },
 });

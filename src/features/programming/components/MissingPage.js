@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Empty, Loading, Page } from '@/shared/components';
 
@@ -6,6 +6,8 @@ import { Button, Empty, Loading, Page } from '@/shared/components';
 export function MissingPage({ ready, title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // A screen that is sliding away after Delete has nothing to explain.
+  if (!useIsFocused()) return <Page />;
   if (!ready)
     return (
       <Page>

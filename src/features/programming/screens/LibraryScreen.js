@@ -1,13 +1,13 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { LIMITS } from '@core/limits';
 import { formatNumber } from '@core/numbers';
 import { FORMATS } from '@core/records/formats';
 import { Button, Chip, Empty, Loading, Page, Segmented, Text, TextField } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useToday';
-import { formatColors, layoutStyles } from '@/shared/theme';
+import { formatColors, layoutStyles, space } from '@/shared/theme';
 import { loadWorkout } from '@/state';
 import { BenchmarkSheet } from '../components/library/BenchmarkSheet';
 import { LibraryRow } from '../components/library/LibraryRow';
@@ -25,7 +25,8 @@ function FormatFilter({ value, onChange }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layoutStyles.row}
+      style={styles.toTheEdges}
+      contentContainerStyle={[layoutStyles.row, styles.chips]}
     >
       {TIMED_FORMATS.map((format) => (
         <Chip
@@ -129,3 +130,8 @@ export function LibraryScreen({ navigation }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  toTheEdges: { marginHorizontal: -space.md },
+  chips: { paddingHorizontal: space.md },
+});

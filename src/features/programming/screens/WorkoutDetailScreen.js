@@ -7,11 +7,12 @@ import { isTimed, leadFormat } from '@core/records/formats';
 import { BoardPhoto } from '@/features/photos';
 import { useStartTimer } from '@/features/timer';
 import { Button, Callout, IconButton, Page, Sheet, Text } from '@/shared/components';
-import { colors, formatColors, layoutStyles } from '@/shared/theme';
+import { formatColors, layoutStyles } from '@/shared/theme';
 import { useLocal, useWorkout } from '@/state';
 import { WorkoutActions } from '../components/detail/WorkoutActions';
 import { WorkoutBlocks } from '../components/detail/WorkoutBlocks';
 import { WorkoutHero } from '../components/detail/WorkoutHero';
+import { FixPrompt } from '../components/FixPrompt';
 import { MissingPage } from '../components/MissingPage';
 import { draftIn } from '../hooks/useDrafts';
 
@@ -55,14 +56,8 @@ function Detail({ workout, navigation }) {
   );
   const footer = (
     <>
-      {!startable && (
-        <View style={layoutStyles.row}>
-          <Text variant="small" role="status" color={hasClock ? colors.bad : undefined} style={layoutStyles.fill}>
-            {t(hasClock ? 'programming.detail.fixFirst' : 'programming.detail.nothingToTime')}
-          </Text>
-          {hasClock && <Button compact variant="danger" label={t('programming.detail.fix')} onPress={edit} />}
-        </View>
-      )}
+      {hasClock && !startable && <FixPrompt message={t('programming.detail.fixFirst')} onFix={edit} />}
+      {!hasClock && <Text variant="small">{t('programming.detail.nothingToTime')}</Text>}
       <View style={layoutStyles.columns}>
         <Button
           variant="secondary"

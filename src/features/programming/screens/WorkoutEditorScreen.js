@@ -5,14 +5,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDispatch } from 'react-redux';
 import { LIMITS } from '@core/limits';
 import { newWorkout } from '@core/programming/plan';
-import { blockProblems } from '@core/records/blockProblems';
+
 import { BoardPhoto } from '@/features/photos';
 import { newId } from '@/platform/ids';
 import { KeyboardAwareScrollView } from '@/platform/keyboard';
 import { Button, IconButton, Page, Text, TextField } from '@/shared/components';
-import { colors, layoutStyles, space } from '@/shared/theme';
+import { layoutStyles, space } from '@/shared/theme';
 import { notify } from '@/state';
 import { BlockList } from '../components/editor/BlockList';
+import { FirstFlag } from '../components/editor/FirstFlag';
 import { SourceSheet } from '../components/editor/SourceSheet';
 import { WorkoutFields } from '../components/editor/WorkoutFields';
 import { MissingPage } from '../components/MissingPage';
@@ -27,9 +28,9 @@ function Editor({ editor, navigation }) {
   const dispatch = useDispatch();
   const titleOf = useTitleOf();
   const [showsSource, setShowsSource] = useState(false);
+  const [sheet, setSheet] = useState(null);
   const { workout, stored, draft, edit } = editor;
   const isEmpty = workout.blocks.length === 0;
-  const flagged = workout.blocks.some((block) => blockProblems(block).length > 0);
 
   function save() {
     // A title that the app made up follows the blocks; one that somebody wrote stays.
@@ -54,11 +55,7 @@ function Editor({ editor, navigation }) {
   );
   const footer = (
     <>
-      {flagged && (
-        <Text variant="small" role="status" color={colors.bad}>
-          {t('programming.editor.flagged')}
-        </Text>
-      )}
+      <FirstFlag blocks={workout.blocks} onOpen={setSheet} />
       <View style={layoutStyles.columns}>
         <Button
           variant="secondary"
@@ -94,7 +91,7 @@ function Editor({ editor, navigation }) {
           suggestedTitle={titleOf(workout.blocks)}
           edit={edit}
         />
-        <BlockList workout={workout} edit={edit} />
+        <BlockList workout={workout} edit={edit} sheet={sheet} setSheet={setSheet} />
         <TextField
           multiline
           label={t('programming.editor.note')}

@@ -50,7 +50,7 @@ export function WeekGlance({ days, today }) {
     .map(({ status, count }) => t(`today.counts.${status}`, { count }));
   const summary = phrases.join(' · ') || t('today.openWeek');
   return (
-    <Card label={t('today.weekPlan', { summary })} style={styles.card} onPress={() => navigation.navigate('WeekPlan')}>
+    <Card style={styles.card} onPress={() => navigation.navigate('WeekPlan')}>
       <View style={layoutStyles.row}>
         <Text variant="label">{t('today.thisWeek')}</Text>
         <Text variant="caption" style={styles.summary}>
@@ -58,7 +58,7 @@ export function WeekGlance({ days, today }) {
         </Text>
         <Icon name="chevronRight" size={16} color={colors.muted} />
       </View>
-      <View style={styles.days}>
+      <View aria-hidden style={styles.days}>
         {days.map((plan) => (
           <DayMark key={plan.day} plan={plan} isToday={plan.day === today} />
         ))}

@@ -58,6 +58,7 @@ export function WorkoutCard({ entry: { workout, status }, large, dated, style })
   const navigation = useNavigation();
   const accent = formatColors[leadFormat(workout.blocks)];
   const timed = workout.blocks.filter(isTimed);
+  const movements = movementsOf(timed).join(' · ');
   return (
     <Card
       accent={status === 'planned' ? accent : null}
@@ -70,9 +71,9 @@ export function WorkoutCard({ entry: { workout, status }, large, dated, style })
           <Text variant={large ? 'title' : 'strong'} numberOfLines={2}>
             {workout.title || t('common.untitled')}
           </Text>
-          {!large && timed.length > 0 && (
+          {!large && movements !== '' && movements !== workout.title && (
             <Text variant="small" numberOfLines={1}>
-              {movementsOf(timed).join(' · ')}
+              {movements}
             </Text>
           )}
           <Facts workout={workout} status={status} />

@@ -67,13 +67,9 @@ export function TodayScreen({ navigation }) {
         </Section>
       )}
       <MissedWorkouts entries={missed} today={today} />
-      <Row
-        icon="sparkles"
-        label={t('today.aiWeek')}
-        title={t('today.aiWeek')}
-        detail={t('today.aiWeekDetail')}
-        onPress={() => navigation.navigate('AiWeek')}
-      />
+      <Section title={t('today.noCoach')}>
+        <Row icon="sparkles" title={t('today.aiWeek')} onPress={() => navigation.navigate('AiWeek')} />
+      </Section>
     </Page>
   );
 }

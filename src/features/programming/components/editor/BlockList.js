@@ -12,9 +12,10 @@ import { EditableBlock } from './EditableBlock';
 import { EditorSheets } from './EditorSheets';
 import { FormatList } from './FormatList';
 
-export function BlockList({ workout, edit }) {
+/** The blocks, and the one `sheet` that is open over them. */
+export function BlockList({ workout, edit, sheet, setSheet }) {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState(null);
+
   const [ordering, setOrdering] = useState(false);
   const { blocks } = workout;
   const indexes = timedIndexes(blocks);

@@ -23,9 +23,8 @@ function FormatField({ format, onChange }) {
   if (!choosing)
     return (
       <Row
-        label={`${label}: ${name}`}
         title={name}
-        detail={t(`programming.editor.formatHints.${format}`)}
+        detail={t('programming.editor.changeFormat')}
         color={formatColors[format]}
         onPress={() => setChoosing(true)}
       />

@@ -11,7 +11,7 @@ export function FormatList({ onPick }) {
       {FORMATS.map((format) => (
         <Card
           key={format}
-          label={t(`common.formats.${format}`)}
+
           accent={formatColors[format]}
           style={styles.tile}
           onPress={() => onPick(format)}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BoardPhoto } from '@/features/photos';
 import { Button, IconButton, Sheet } from '@/shared/components';
 import { colors, layoutStyles, space } from '@/shared/theme';
@@ -36,15 +36,24 @@ export function ItemSheet({ title, accent, imageUrl, index, count, onMove, onDup
       <Button accent={accent} label={t('common.done')} style={layoutStyles.fill} onPress={onClose} />
     </View>
   );
+  if (!imageUrl)
+    return (
+      <Sheet title={title} footer={footer} onClose={onClose}>
+        {children}
+      </Sheet>
+    );
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet tall scroll={false} title={title} footer={footer} onClose={onClose}>
       <BoardPhoto imageUrl={imageUrl} height={PHOTO_PX} />
-      {children}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        {children}
+      </ScrollView>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  fields: { gap: space.ms },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

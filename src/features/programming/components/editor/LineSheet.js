@@ -11,6 +11,7 @@ import {
   setLineFields,
 } from '@core/programming/lineEdits';
 import { blockProblems } from '@core/records/blockProblems';
+import { isRestLine } from '@core/records/formats';
 import { Segmented, SwitchRow } from '@/shared/components';
 import { formatColors } from '@/shared/theme';
 import { ItemSheet } from './ItemSheet';
@@ -57,7 +58,9 @@ export function LineSheet({ block, index, onEdit, ...sheet }) {
   const { t } = useTranslation();
   const held = formOf(block, index, onEdit);
   const [paired, setPaired] = useState(SECONDS_OF_PAIRS.some(held.isHeld));
-  const [measure, setMeasure] = useState(MEASURES.find(held.isHeld) ?? 'reps');
+  const [measure, setMeasure] = useState(
+    MEASURES.find(held.isHeld) ?? (isRestLine(held.line) ? 'durationSec' : 'reps'),
+  );
   const form = { ...held, paired };
   const station = block.format === 'racesim' || form.isHeld('station') ? ['station'] : [];
 

@@ -1,16 +1,17 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, Field } from '@/shared/components';
+import { Button, Chip, Field } from '@/shared/components';
 import { layoutStyles } from '@/shared/theme';
 
 /**
- * Keeps a sheet short: a field shows once it holds something, and the rest wait as chips.
+ * Keeps a sheet short: a field shows once it holds something, and the rest wait as chips behind "More".
  * `isHeld(field)` says which do; `onAdd(field)` hears of a chip being tapped.
  */
 export function OptionalFields({ fields, isHeld, render, onAdd }) {
   const { t, i18n } = useTranslation();
   const [opened, setOpened] = useState([]);
+  const [offering, setOffering] = useState(false);
   // A field stays open after it is emptied, since that is how a new value starts.
   const newlyHeld = fields.filter((field) => isHeld(field) && !opened.includes(field));
   if (newlyHeld.length > 0) setOpened([...opened, ...newlyHeld]);
@@ -28,7 +29,16 @@ export function OptionalFields({ fields, isHeld, render, onAdd }) {
         .map((field) => (
           <Fragment key={field}>{render(field)}</Fragment>
         ))}
-      {waiting.length > 0 && (
+      {waiting.length > 0 && !offering && (
+        <Button
+          compact
+          variant="quiet"
+          icon="chevronDown"
+          label={t('programming.editor.more')}
+          onPress={() => setOffering(true)}
+        />
+      )}
+      {waiting.length > 0 && offering && (
         <Field label={t('programming.editor.add')}>
           <View style={layoutStyles.wrap}>
             {waiting.map((field) => {

@@ -7,7 +7,7 @@ import { NumberField } from '@/shared/inputs';
 import { useTypedValue } from '@/shared/inputs/useTypedValue';
 import { layoutStyles } from '@/shared/theme';
 
-const USUAL_SCHEMES = ['21-15-9', '15-12-9', '50-40-30-20-10', '5-3-1'];
+const USUAL_SCHEMES = ['21-15-9', '50-40-30-20-10', '5-3-1'];
 const FIRST_LADDER = { start: 1, step: 1 };
 const STEEPEST_STEP = 100;
 

@@ -14,17 +14,12 @@ import { useWorkoutsBetween } from '@/state';
 import { BlockCard } from '../BlockCard';
 
 function BlocksPreview({ name, workout: { blocks, imageUrl } }) {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const indexes = timedIndexes(blocks);
   const timed = blocks.filter(isTimed);
   return (
     <>
-      <Tappable
-        label={t('programming.assign.blocksOf', { name })}
-        style={[layoutStyles.row, styles.preview]}
-        onPress={() => setOpen(true)}
-      >
+      <Tappable style={[layoutStyles.row, styles.preview]} onPress={() => setOpen(true)}>
         <View style={layoutStyles.fill}>
           {(timed.length > 0 ? timed : blocks).map((block) => (
             <Text key={block.id} variant="small" numberOfLines={1}>

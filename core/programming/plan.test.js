@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { parseWorkoutText } from '../notation/index.js';
+import { workoutOfDraft } from './drafts.js';
+import { estimateLength } from './length.js';
+import { suggestTitle } from './outline.js';
+import { copyWorkouts, moveWorkouts, newWorkout, planOfDays } from './plan.js';
+
+const blocksOf = (text) => parseWorkoutText(text)[0].blocks;
+const workoutOn = (date, text = 'AMRAP 10\n5 burpees') => newWorkout({ date, blocks: blocksOf(text) }, randomUUID);
+
+test('a week shows what is done, missed and planned, and a rest day is never missed', () => {
+  const [early, skipped, abandoned, due] = ['03', '04', '05', '07'].map((day) => workoutOn(`2025-03-${day}`));
+  const rest = newWorkout({ date: '2025-03-06', blocks: [{ format: 'note', note: 'Rest', lines: [] }] }, randomUUID);
+  const sessions = [
+    { workoutId: early.id, day: '2025-03-02', state: 'finished' },
+    { workoutId: abandoned.id, day: '2025-03-05', state: 'abandoned' },
+  ];
+  const workouts = [early, skipped, abandoned, rest, due];
+  const days = planOfDays({ from: '2025-03-03', to: '2025-03-08', today: '2025-03-07', workouts, sessions });
+  assert.deepEqual(
+    days.map((day) => day.status),
+    ['done', 'missed', 'missed', 'free', 'planned', 'free'],
+  );
+});
+
+test('a copied week has new ids and no share, and a moved one keeps both', () => {
+  const shared = { ...workoutOn('2025-12-29'), shareId: 'board' };
+  const [copy] = copyWorkouts([shared], 7, randomUUID);
+  assert.deepEqual([copy.date, copy.shareId], ['2026-01-05', undefined]);
+  assert.notEqual(copy.id, shared.id);
+  assert.notEqual(copy.blocks[0].id, shared.blocks[0].id);
+  assert.deepEqual(copy.blocks[0].lines, shared.blocks[0].lines);
+  assert.deepEqual(moveWorkouts([shared], 7), [{ ...shared, date: '2026-01-05' }]);
+});
+
+test('a draft keeps a share and a move made meanwhile, and outlives its workout', () => {
+  const base = workoutOn('2025-03-03');
+  const draft = { base, changes: { title: 'Mine' } };
+  const stored = { ...base, date: '2025-03-04', shareId: 'board' };
+  assert.deepEqual(workoutOfDraft(draft, stored), { ...stored, title: 'Mine' });
+  assert.deepEqual(workoutOfDraft(draft, null), { ...base, title: 'Mine' });
+});
+
+test('a day of clocks has an exact length, a lift makes it a guess, and a flag leaves none', () => {
+  const clocks = [
+    { format: 'amrap', capSec: 720, restAfterSec: 180, lines: [] },
+    { format: 'emom', rounds: 10, lines: [] },
+  ];
+  assert.deepEqual(estimateLength(clocks), { minutes: 25, exact: true });
+  assert.deepEqual(estimateLength(blocksOf('Back squat 5x5')), { minutes: 9, exact: false });
+  assert.equal(estimateLength(blocksOf('AMRAP 12:75\n5 burpees')), null);
+});
+
+test('a time cap is the most a piece takes, so the length is not exact', () => {
+  assert.deepEqual(estimateLength([{ format: 'fortime', capSec: 600, lines: [] }]), { minutes: 10, exact: false });
+});
+
+test('an unnamed day is called after its work', () => {
+  const titleOf = (text) => suggestTitle(blocksOf(text), (format) => format.toUpperCase());
+  assert.equal(titleOf('Back squat 5x5\n\nAMRAP 12\n10 burpees'), 'Back squat + AMRAP');
+  assert.equal(titleOf('AMRAP 12\n10 burpees\n10 GHD sit-ups'), 'Burpee & GHD sit-up');
+  assert.equal(titleOf('EMOM 10\n12 cal row'), 'Row EMOM');
+});

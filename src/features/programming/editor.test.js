@@ -1,0 +1,103 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import { loadWorkout, selectLocal, selectProfile } from '@/state';
+import { renderWithStore } from '@/state/testing/renderWithStore';
+import { PasteTextScreen, WorkoutDetailScreen, WorkoutEditorScreen } from './screens';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('@/features/timer', () => ({ useStartTimer: () => jest.fn() }));
+
+const Stack = createNativeStackNavigator();
+const workoutOf = (block) => ({
+  id: 'w',
+  title: 'Monday',
+  date: '2025-03-10',
+  source: 'manual',
+  blocks: [{ id: 'b', order: 0, ...block }],
+});
+const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function open(route, content) {
+  const { store } = renderWithStore(
+    <Stack.Navigator initialRouteName={route}>
+      <Stack.Screen name="PasteText" component={PasteTextScreen} />
+      <Stack.Screen name="WorkoutEditor" component={WorkoutEditorScreen} initialParams={{ workoutId: 'w' }} />
+      <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} initialParams={{ workoutId: 'w' }} />
+    </Stack.Navigator>,
+    content,
+  );
+  await act(async () => {});
+  return store;
+}
+
+test('the clipboard is read into the editor, and kept as a draft', async () => {
+  Clipboard.getStringAsync.mockResolvedValue('AMRAP 12\n10 burpees');
+  const store = await open('PasteText');
+  await tap('Use the clipboard');
+  await screen.findByDisplayValue(/AMRAP 12/);
+  await tap('Read');
+  expect(await screen.findByText('AMRAP 12:00')).toBeOnTheScreen();
+  expect(Object.values(selectLocal(store.getState(), 'editorDrafts'))).toHaveLength(1);
+});
+
+test('a text past the limit is refused by name and stays in its box', async () => {
+  await open('PasteText');
+  const text = '10 burpees\n'.repeat(5000);
+  type('Workout text', text);
+  await tap('Read');
+  expect(screen.getByRole('alert')).toHaveTextContent(/50,000 characters/);
+  expect(screen.getByLabelText('Workout text').props.value).toBe(text);
+});
+
+test('a weight typed with a comma is saved, with all that the form does not show', async () => {
+  const line = { movement: 'thruster', reps: 10, loadKg: 40, loadUnit: 'kg', tempo: '31X1' };
+  const store = await open('WorkoutEditor', {
+    workouts: [{ ...workoutOf({ format: 'fortime', lines: [line] }), shareId: 's' }],
+  });
+  await tap(/^Edit 10 Thruster/);
+  type('Weight', '1,2.5');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter a number/);
+  type('Weight', '65,5');
+  await tap('Done');
+  await tap('Save');
+  const saved = await act(() => store.dispatch(loadWorkout('w')));
+  expect(saved.blocks).toEqual([{ id: 'b', order: 0, format: 'fortime', lines: [{ ...line, loadKg: 65.5 }] }]);
+  expect(saved.shareId).toBe('s');
+  expect(selectLocal(store.getState(), 'editorDrafts')).toBeFalsy();
+});
+
+test('an unknown movement is mapped to a known one, whose max then applies', async () => {
+  const store = await open('WorkoutEditor', {
+    workouts: [workoutOf({ format: 'strength', lines: [{ movement: 'zorble', reps: 3, pctLow: 50 }] })],
+    maxes: [{ id: 'm', movement: 'deadlift', oneRmKg: 200, source: 'entered', updatedAt: '2025-01-01T00:00:00Z' }],
+  });
+  await tap(/^Edit 3 Zorble/);
+  await tap('Count it as a known movement');
+  await tap('Deadlift');
+  expect(selectProfile(store.getState()).movementMap).toEqual({ zorble: 'deadlift' });
+  await tap('Done');
+  await tap('Save');
+  expect(await screen.findByText('@50% → 100 kg')).toBeOnTheScreen();
+});
+
+test('a flag on a field that the editor lacks can be left out, so the workout can start', async () => {
+  const flags = [{ field: 'startAtSec', raw: '9:99', reason: 'secondsOver59' }];
+  await open('WorkoutEditor', { workouts: [workoutOf({ format: 'amrap', capSec: 600, flags, lines: [] })] });
+  await tap('Fix it');
+  await tap('Leave it out');
+  await tap('Done');
+  await tap('Save');
+  expect(await screen.findByRole('button', { name: 'Start' })).toBeEnabled();
+});
+
+test("Detail shows the athlete's side of a pair, and its plates in their own unit", async () => {
+  const line = { movement: 'thruster', reps: 21, loadKg: 43, loadUnit: 'kg', alt: { loadKg: 30 } };
+  await open('WorkoutDetail', {
+    profile: { unit: 'lb', pairSide: 'second' },
+    workouts: [workoutOf({ format: 'fortime', lines: [line] })],
+  });
+  expect(screen.getByText('You: 30 kg · ≈ 66.1 lb')).toBeOnTheScreen();
+  expect(screen.getByText('10 a side · 45 lb bar')).toBeOnTheScreen();
+});
