@@ -44,6 +44,7 @@ const ABBREVIATIONS = new Map(
     oh: 'overhead',
     ohp: 'overhead press',
     ohs: 'overhead squat',
+    ovh: 'overhead',
     ovhs: 'overhead squat',
     pc: 'power clean',
     pj: 'push jerk',

@@ -43,11 +43,12 @@ export function splitDays(text, read) {
     const last = days.at(-1);
     // A date under its weekday, or a weekday under its date, is the same day.
     const completes = last?.label && last.statements.length === 0 && isOnlyADate(last) !== isOnlyADate(part);
+    const repeats = last?.label?.weekday != null && last.label.weekday === part.label.weekday && !holdsWork(last);
     // A date under a workout with no work after it is when it was posted.
     const inPassing = last && parts.length === 1 && (!holdsWork(part) || !part.label.setOff);
     if (completes) last.dayLabel += ` ${part.dayLabel}`;
     if (inPassing) part.statements.unshift(...read(`Note: ${part.dayLabel}`));
-    if (completes || inPassing) join(last, part);
+    if (completes || repeats || inPassing) join(last, part);
     else days.push(part);
   }
   if (days[0] !== opening) {

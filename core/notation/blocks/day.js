@@ -52,7 +52,7 @@ export function addNote(day, { text, row }) {
 
 export function addLine(day, line) {
   const note = [day.remark, line.note].filter(Boolean).join(', ');
-  day.draft.lines.push({ ...line, turn: day.turn, note });
+  day.draft.lines.push({ ...line, turn: day.turn, once: /^(buy|cash)/i.test(day.remark), note });
   Object.assign(day, { turn: null, remark: null, setLabel: null, linking: false, listing: true });
 }
 

@@ -34,13 +34,18 @@ export const hasOnlySubject = (draft) => draft.lines.length === 1 && draft.lines
 
 export const isStrengthWork = (draft) =>
   draft.clock.format === 'strength' ||
-  draft.lines.some((line) => line.sets != null || line.building || line.subject || (line.scheme && isLift(line)));
+  draft.lines.some(
+    (line) =>
+      (line.sets != null && line.distanceM == null) || line.building || line.subject || (line.scheme && isLift(line)),
+  );
+
+export const hasLength = (clock) => (clock.rounds ?? clock.count ?? clock.total) != null;
 
 /** Two headers that can't describe one block. */
 export function clashes(clock, next) {
   if (['every', 'work', 'repScheme'].some((field) => clock[field] && next[field])) return true;
   if (!clock.format || !next.format) return false;
-  if (clock.format === next.format) return clock.total != null && next.total != null;
+  if (clock.format === next.format) return hasLength(clock) && hasLength(next) && !clock.rounds && !next.rounds;
   const formats = [clock.format, next.format];
   return !formats.includes('emom') && (clock.total != null) === (clock.format === 'amrap');
 }

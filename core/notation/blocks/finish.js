@@ -1,6 +1,6 @@
 // Drafts into block records.
 import { LIMITS } from '../../limits.js';
-import { timeProblem } from '../../records/blockProblems.js';
+import { blockProblems, timeProblem } from '../../records/blockProblems.js';
 import { REST } from '../../records/formats.js';
 import { isBare, isClocked, opensBlock } from './draft.js';
 import { settleClock } from './settleClock.js';
@@ -25,6 +25,8 @@ const LINE_FIELDS = [
   'note',
 ];
 
+const TWO_WEIGHTS = /\b(double|dual) (dumbbell|kettlebell)/;
+
 const isSet = (value) => value != null && value !== false && value !== '';
 const withoutBlanks = (record) => Object.fromEntries(Object.entries(record).filter(([, value]) => isSet(value)));
 
@@ -38,6 +40,7 @@ function checked(field, time, flags, prefix = '') {
 
 function finishLine(line, index, { flags, rotate }) {
   const fields = Object.fromEntries(LINE_FIELDS.map((field) => [field, line[field]]));
+  if (TWO_WEIGHTS.test(line.movement)) fields.implements ??= 2;
   const note = [!rotate && line.turn, line.note].filter(Boolean).join(', ');
   const durationSec = checked('durationSec', line.duration, flags, `lines.${index}.`);
   return withoutBlanks({ ...fields, movement: line.movement.slice(0, LIMITS.titleChars), durationSec, note });
@@ -62,7 +65,10 @@ function isUntimed(draft, lines) {
   if (section === 'aside') return true;
   if (section === 'untimed') return !(isClocked(draft) || clock.format === 'fortime') || lines.length === 0;
   const working = lines.filter((line) => line.movement !== REST);
-  if (working.length === 0) return !isClocked(draft) && !(clock.format === 'fortime' && clock.cap);
+  const isDrill =
+    section === 'practice' && !opensBlock(clock) && !clock.cap && !draft.lines.some((line) => line.sets || line.scheme);
+  if (isDrill) return true;
+  if (working.length === 0) return draft.isSummary || !(isClocked(draft) || (clock.format === 'fortime' && clock.cap));
   return (
     !opensBlock(clock) &&
     !clock.cap &&
@@ -70,9 +76,25 @@ function isUntimed(draft, lines) {
   );
 }
 
+/** "Death by 2 burpees" goes 2, 4, 6. */
+function withDeathByLadder(draft) {
+  const [line] = draft.lines;
+  if (draft.clock.format !== 'deathby' || draft.lines.length !== 1 || !line.reps) return draft;
+  draft.clock.ladder ??= { start: line.reps, step: line.reps };
+  return Object.assign(draft, { lines: [{ ...line, reps: null }] });
+}
+
+/** A round count that no clock can run is flagged like an impossible time. */
+function withPossibleRounds(block) {
+  const flag = blockProblems(block).find(({ field, reason }) => field === 'rounds' && reason !== 'missing');
+  if (block.rounds == null || !flag) return block;
+  const { rounds, flags = [], ...others } = block;
+  return { ...others, flags: [...flags, flag] };
+}
+
 /** A draft's block, without `id` and `order`. What is no timed work becomes a note that holds its rows. */
 export function finishDraft(draft) {
-  const settled = settleLines(draft);
+  const settled = settleLines(withDeathByLadder(draft));
   draft.tooManyLines = settled.lines.length > LIMITS.linesPerBlock;
   if (isUntimed(draft, settled.lines) || draft.tooManyLines) return noteBlock(draft.title, draft.rows);
 
@@ -85,7 +107,7 @@ export function finishDraft(draft) {
   const lines = settled.lines.map((line, index) => finishLine(line, index, { flags, rotate }));
   const subject = draft.lines[0]?.subject && !settled.lines.some((line) => line.subject) ? draft.lines[0] : null;
   const notes = [subject?.note, ...draft.notes, unused && `Rest ${unused.raw}`].filter(Boolean);
-  return withoutBlanks({
+  const block = withoutBlanks({
     format,
     title: (draft.title ?? subject?.text)?.slice(0, LIMITS.titleChars),
     ...Object.fromEntries(clock),
@@ -99,4 +121,5 @@ export function finishDraft(draft) {
     flags: flags.length > 0 ? flags : null,
     lines,
   });
+  return withPossibleRounds(block);
 }

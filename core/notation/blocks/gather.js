@@ -1,5 +1,5 @@
 // Statements into drafts: decides where one block ends and the next begins.
-import { hasAmount } from '../lines/readLine.js';
+import { hasAmount, hasLoad } from '../lines/readLine.js';
 import { addNote, isNamedLine, newDay, openNextPart, openSection } from './day.js';
 import { isClocked, repeats } from './draft.js';
 import { applyLoads } from './laterLoads.js';
@@ -21,7 +21,8 @@ function placeName(day, { title, race }) {
 function placeLink(day, statement, next) {
   const { draft } = day;
   Object.assign(day, { linking: true, listing: true });
-  if (isNamedLine(next) && repeats(draft) && draft.lines.length > 0 && !isClocked(draft)) openNextPart(day);
+  const isDone = draft.lines.length > 0 && !isClocked(draft) && (repeats(draft) || draft.clock.building);
+  if (isNamedLine(next) && isDone) openNextPart(day);
 }
 
 const BY_TYPE = {
@@ -40,7 +41,7 @@ const BY_TYPE = {
 
 function isTelling({ type, kind, line }) {
   if (type === 'label') return kind === 'part' || kind === 'end';
-  if (type === 'line') return line.movement == null ? hasAmount(line) : !line.doubtful;
+  if (type === 'line') return line.movement == null ? hasAmount(line) : !line.doubtful || hasLoad(line);
   return !['note', 'score', 'loads'].includes(type);
 }
 
@@ -58,6 +59,17 @@ export function gatherDrafts(written) {
     }
     if (statements[index + 1]?.row !== statement.row && statement.type !== 'label') day.turn = null;
     day.draft.rows.add(statement.row);
+  });
+  // "Four AMRAPs in 21 minutes" straight above the first of them only sums them up.
+  day.drafts.forEach((draft, index) => {
+    const next = day.drafts[index + 1];
+    draft.isSummary =
+      draft.lines.length === 0 &&
+      draft.rows.size === 1 &&
+      next?.lines.length > 0 &&
+      !next.headed &&
+      !draft.restAfter &&
+      draft.notes.length > 0;
   });
   return day.drafts.filter((draft) => draft.rows.size > 0 || draft.lines.length > 0);
 }

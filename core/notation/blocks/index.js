@@ -22,7 +22,11 @@ function withBenchmarks(statements, read) {
     // At the top of a day, a name is the day's, whatever headings come before the work.
     const alone = previous == null ? lastWork < 0 : !workFollows;
     const race = name && heads && alone && raceNamed(name);
-    const benchmark = name && (heads || statement.type === 'name') && findBenchmark(name);
+    const benchmark =
+      name &&
+      (heads || statement.type === 'name') &&
+      statements[statements.length - index]?.row !== statement.row &&
+      findBenchmark(name);
 
     workFollows = statement.type !== 'heading' && (workFollows || isWork(statement));
     if (race) return [{ type: 'name', title: name, row: statement.row, race }];

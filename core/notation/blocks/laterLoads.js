@@ -1,10 +1,12 @@
 // Puts a load that was written below its lines on the lines that it is for.
+import { LIMITS } from '../../limits.js';
 import { findMovement } from '../../movements/index.js';
 import { singular, wordsOf } from '../../movements/spelling.js';
 import { REST } from '../../records/formats.js';
 import { hasLoad, mayBeLoaded } from '../lines/readLine.js';
 import { isLift } from './draft.js';
 
+const DRAFTS_LOOKED_BACK = 10;
 const EQUIPMENT = {
   bar: 'barbell',
   barbell: 'barbell',
@@ -49,7 +51,9 @@ const sectionOf = (drafts) =>
   );
 
 export function applyLoads(drafts, loads) {
-  const lines = sectionOf(drafts.slice(-10)).flatMap((draft) => draft.lines.slice(-100));
+  const lines = sectionOf(drafts.slice(-DRAFTS_LOOKED_BACK))
+    .filter((draft) => draft === drafts.at(-1) || !draft.clock.building)
+    .flatMap((draft) => draft.lines.slice(-LIMITS.linesPerBlock));
   for (const { side, words, fields, converted } of loads) {
     if (converted && lines.some(hasLoad)) continue;
     for (const line of linesFor(words, lines)) {
@@ -65,6 +69,14 @@ export function applyLoads(drafts, loads) {
   }
   for (const line of lines)
     if (line.loadedLater === 'first' && line.secondKg != null) line.alt = { ...line.alt, loadKg: line.secondKg };
+}
+
+/** "Set 2: 70%" is one more set of the lifts above. False where there is none. */
+export function addSetPercent(draft, { pctLow, pctOf }) {
+  const lifts = draft.lines.filter((line) => isLift(line) && line.pctLow == null && line.loadKg == null);
+  for (const line of lifts)
+    Object.assign(line, { percents: [...(line.percents ?? []), pctLow], pctOf: line.pctOf ?? pctOf });
+  return lifts.length > 0;
 }
 
 /** "@ 70%" on a row of its own is for the lifts above it. False where there is none. */

@@ -1,9 +1,17 @@
 // A header either adds to the block in hand or begins the next. Coaches write it above or below its lines,
 // so what follows decides.
 import { addNote, isNamedLine, openBlock, openNextPart } from './day.js';
-import { clashes, hasOnlySubject, isLift, isPaced, isStrengthWork, mergeClock, opensBlock } from './draft.js';
-
-const hasLength = (clock) => (clock.rounds ?? clock.count ?? clock.total) != null;
+import {
+  clashes,
+  hasLength,
+  hasOnlySubject,
+  isBare,
+  isLift,
+  isPaced,
+  isStrengthWork,
+  mergeClock,
+  opensBlock,
+} from './draft.js';
 
 function belongsHere({ draft }, { clock, row }, next) {
   const leadsOn = isNamedLine(next) || next?.type === 'clock' || next?.kind === 'end';
@@ -18,13 +26,19 @@ function belongsHere({ draft }, { clock, row }, next) {
     return inline ? draft.lines.some((line) => line.movement === next.line.movement) : true;
   if (!leadsOn) return true;
   const pacesTheLift = isStrengthWork(draft) && !isPaced(draft) && isPaced({ clock }) && !clock.work;
-  return pacesTheLift && !clash && !inline && !hasLength(clock);
+  return pacesTheLift && !clash && (inline ? next.line.movement === draft.lines[0].movement : !hasLength(clock));
 }
 
 /** "Every 2:00, 5 burpees" inside a task is no block of its own. */
 function interrupts({ draft }, { clock }, next) {
   const recurs = (clock.every != null || clock.format === 'emom') && !hasLength(clock) && next?.type !== 'clock';
-  return recurs && !draft.restAfter && draft.lines.length > 0 && ['fortime', 'amrap'].includes(draft.clock.format);
+  const isPlainTask = !opensBlock(draft.clock) && !isStrengthWork(draft) && isNamedLine(next);
+  return (
+    recurs &&
+    !draft.restAfter &&
+    draft.lines.length > 0 &&
+    (['fortime', 'amrap'].includes(draft.clock.format) || isPlainTask)
+  );
 }
 
 /** Nor is "3 rounds of" inside an AMRAP. */
@@ -42,8 +56,26 @@ const isScore = ({ draft }, { clock }) =>
   !isPaced(draft) &&
   draft.clock.format !== 'amrap';
 
+/** Under "4 rounds", each of several rows such as "1 min AMRAP burpees" is a timed line. */
+function isStation({ draft }, { clock, row }, next) {
+  const isTimedLine = clock.format === 'amrap' && clock.total && !clock.rounds && !clock.count && next?.row === row;
+  return (
+    isTimedLine &&
+    isNamedLine(next) &&
+    isBare(next.line) &&
+    draft.clock.rounds > 1 &&
+    !draft.clock.format &&
+    !draft.restAfter &&
+    draft.lines.every((line) => line.duration)
+  );
+}
+
 export function placeClock(day, statement, next) {
   const { clock, title } = statement;
+  if (isStation(day, statement, next)) {
+    next.line = { ...next.line, max: true, duration: clock.total };
+    return;
+  }
   if (isScore(day, statement)) return addNote(day, statement);
   if (day.draft.section !== 'untimed' && (interrupts(day, statement, next) || isInnerRounds(day, statement, next))) {
     addNote(day, statement);

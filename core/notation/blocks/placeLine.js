@@ -1,10 +1,20 @@
 // A movement's row is a line of the block in hand, the subject of the next block, or only a remark.
 import { findMovement } from '../../movements/index.js';
+import { wordsOf } from '../../movements/spelling.js';
 import { REST } from '../../records/formats.js';
 import { hasAmount, hasLoad } from '../lines/readLine.js';
 import { addLine, addNote, isNamedLine, isSetRow, openBlock, openSection } from './day.js';
-import { hasOnlySubject, isBare, isEmpty, isLift, isStrengthWork, opensBlock, takesBareLines } from './draft.js';
-import { shareLoad } from './laterLoads.js';
+import {
+  hasOnlySubject,
+  isBare,
+  isClocked,
+  isEmpty,
+  isLift,
+  isStrengthWork,
+  opensBlock,
+  takesBareLines,
+} from './draft.js';
+import { addSetPercent, applyLoads, shareLoad } from './laterLoads.js';
 
 const SHORTEST_TIME_SLOT_SEC = 180;
 
@@ -15,7 +25,13 @@ function placeUnnamed(day, statement) {
   const titled =
     draft.title && draft.section === 'strength' && !draft.headed ? { movement: draft.title.toLowerCase() } : null;
   const lift = draft.lines.findLast((other) => other.movement !== REST) ?? draft.subject ?? titled;
-  if (lift && !hasAmount(line) && !day.setLabel) {
+  if (day.setLabel && !hasAmount(line) && line.pctLow != null && addSetPercent(draft, line)) {
+    day.setLabel = null;
+    if (line.pctHigh != null || line.note) addNote(day, { row: statement.row });
+    return;
+  }
+  if (day.setLabel && (line.alt || !hasAmount(line))) return addNote(day, { row: statement.row });
+  if (lift && !hasAmount(line)) {
     if (!shareLoad(draft, line) || line.note) addNote(day, statement);
     return;
   }
@@ -27,8 +43,18 @@ function placeUnnamed(day, statement) {
 /** "Deadlift 15 min" is the class's time for it, not a quarter of an hour of deadlifts. */
 function isTimeSlot(day, { line, text }, next) {
   const endsInMinutes = line.duration?.sec >= SHORTEST_TIME_SLOT_SEC && /^[a-z].*min\w*\)?:?$/i.test(text ?? '');
-  return endsInMinutes && !line.max && !day.turn && (isLift(line) || opensBlock(next?.clock ?? {}));
+  return (
+    endsInMinutes && !line.max && !day.turn && (isLift(line) || Boolean(line.note) || opensBlock(next?.clock ?? {}))
+  );
 }
+
+/** "Farmer carry: 24/16 kg", under a list that has it. */
+const givesLoadOfLineAbove = ({ draft }, { line, text }) =>
+  isBare(line) &&
+  line.loadKg != null &&
+  !line.note &&
+  text?.includes(':') &&
+  draft.lines.some((other) => other.movement === line.movement && !hasLoad(other));
 
 /** What a row that holds only a name is: a 'line', the 'subject' of sets to come, or a 'note'. */
 function roleOfName(day, { line, row }, next, previous) {
@@ -42,7 +68,10 @@ function roleOfName(day, { line, row }, next, previous) {
     return 'line';
   if (line.doubtful) {
     if (isSetRow(next) && (next.line.sets || next.line.pctLow)) return 'subject';
-    const listed = (sameRow && !isEmpty(draft)) || (inList && day.listing && linesGoOn && draft.lines.length > 0);
+    const isOnlyWork = isClocked(draft) && draft.lines.length === 0 && !linesGoOn;
+    const listed =
+      (sameRow && previous.type !== 'line' && !isEmpty(draft)) ||
+      (day.listing && (isOnlyWork || (inList && linesGoOn && draft.lines.length > 0)));
     return listed || (hasLoad(line) && line.alt) ? 'line' : 'note';
   }
   if (draft.lines.length === 0)
@@ -69,21 +98,30 @@ function isNextLift({ draft, turn }, line) {
     : isStrengthWork(draft) || last.ofSubject || isLift(line);
 }
 
+/** A row that spells out, or coaches, the work that its block already holds. */
+function restates({ draft, turn }, { line, row }, previous) {
+  const same = draft.lines.find((other) => other.movement === line.movement);
+  if (draft.lines.length === 0) return false;
+  if (draft.clock.format === 'deathby') return turn != null || same != null;
+  if (draft.clock.building && findMovement(line.movement) == null) return true;
+  return previous.type === 'clock' && previous.row === row && same?.sets != null && same.reps === line.reps;
+}
+
 export function placeLine(day, statement, next, previous) {
   const { line } = statement;
   if (line.movement == null) return placeUnnamed(day, statement);
+  if (givesLoadOfLineAbove(day, statement)) {
+    const { loadKg, loadUnit, alt, implements: count } = line;
+    return applyLoads(day.drafts, [
+      { words: wordsOf(line.movement), fields: { loadKg, loadUnit, alt, implements: count } },
+    ]);
+  }
   if (isTimeSlot(day, statement, next)) {
     openSection(day, 'strength', statement.text, line.duration).subject = { movement: line.movement, subject: true };
     return;
   }
-  const spellsOutDeathBy = day.turn && day.draft.clock.format === 'deathby' && day.draft.lines.length > 0;
-  const coachesTheLift = day.draft.clock.building && day.draft.lines.length > 0 && findMovement(line.movement) == null;
-  const role =
-    spellsOutDeathBy || coachesTheLift
-      ? 'note'
-      : isBare(line) && line.movement !== REST
-        ? roleOfName(day, statement, next, previous)
-        : 'line';
+  const bare = isBare(line) && line.movement !== REST;
+  const role = restates(day, statement, previous) ? 'note' : bare ? roleOfName(day, statement, next, previous) : 'line';
   if (role === 'note') return addNote(day, { row: statement.row, text: day.turn ? null : statement.text });
 
   if (day.draft.section === 'untimed' && line.sets != null && hasLoad(line)) openSection(day, 'strength');

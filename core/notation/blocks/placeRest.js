@@ -1,7 +1,7 @@
 // A rest is between rounds, between parts, or a line of its own.
 import { REST } from '../../records/formats.js';
 import { addLine, addNote, isNamedLine, isSetRow } from './day.js';
-import { isBare, isEmpty, isPaced, isStrengthWork, opensBlock, repeats } from './draft.js';
+import { isBare, isPaced, isStrengthWork, opensBlock, repeats } from './draft.js';
 
 const DRAFTS_LOOKED_BACK = 3;
 const LONGEST_REST_BETWEEN_SETS_SEC = 240;
@@ -10,16 +10,19 @@ function scopeOf(day, { scope, time }, next) {
   const { draft } = day;
   if (day.turn) return 'line';
   if (scope) return scope;
-  if (draft.lines.length === 0) return isEmpty(draft) ? 'parts' : 'rounds';
+  if (draft.lines.length === 0) return opensBlock(draft.clock) ? 'rounds' : 'parts';
 
   const repeatsThis = next?.type === 'clock' && /^(repeat|x)/i.test(next.row.text);
   const moreLines = isSetRow(next) || (isNamedLine(next) && !isBare(next.line) && next.line.sets == null);
-  const moreParts = !repeatsThis && (next?.type === 'link' || isNamedLine(next) || opensBlock(next?.clock ?? {}));
+  const moreParts =
+    !repeatsThis &&
+    (next?.type === 'link' || next?.kind === 'part' || isNamedLine(next) || opensBlock(next?.clock ?? {}));
   if (moreLines || (!moreParts && draft.lines.some((line) => line.movement === REST))) return 'line';
+  if (draft.clock.work && !draft.clock.off && !draft.clock.rest) return 'rounds';
   if (draft.clock.rest || isPaced(draft) || next?.type === 'link') return 'parts';
   if (next != null && !repeatsThis && time.sec > LONGEST_REST_BETWEEN_SETS_SEC) return 'parts';
   const lifting = isStrengthWork(draft) || draft.clock.inSets;
-  return lifting || repeatsThis || (repeats(draft) && !moreParts) ? 'rounds' : 'parts';
+  return lifting || repeatsThis || ((repeats(draft) || draft.lines[0].sets > 1) && !moreParts) ? 'rounds' : 'parts';
 }
 
 export function placeRest(day, statement, next) {

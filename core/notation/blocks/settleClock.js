@@ -6,6 +6,7 @@ import { isLift } from './draft.js';
 
 const MINUTE = { raw: '1:00', sec: 60 };
 const TABATA = { workSec: { raw: '20', sec: 20 }, restSec: { raw: '10', sec: 10 }, rounds: 8 };
+const MOST_HEAVY_REPS = 10;
 const LONGEST_STATION_SEC = 90;
 /** "E3MOM × 18" would last longer than a class, so there 18 is minutes. */
 const LONGEST_LIKELY_EMOM_SEC = 45 * 60;
@@ -20,6 +21,13 @@ function stationTime(lines, rest) {
   return (lines.length === 1 ? rest != null : time.sec >= MINUTE.sec && (rest == null || same(rest))) ? time : null;
 }
 
+/** One lift alone is strength, except for many reps at a given load: "21-15-9 thrusters 43 kg". */
+function isHeavyWork(line, repScheme, { lines, clock }) {
+  const reps = repScheme?.[0] ?? line.reps;
+  if (repScheme) return line.loadKg == null || reps <= MOST_HEAVY_REPS;
+  return lines[0]?.subject === true || (reps <= MOST_HEAVY_REPS && clock.rounds == null && !clock.total && !clock.cap);
+}
+
 function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
   const { format, every, work, total, rest, inSets, ladder } = draft.clock;
   const rounds = draft.clock.rounds ?? draft.clock.count;
@@ -31,8 +39,9 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
     return 'strength';
   if (format === 'amrap' && total && !every) return rounds > 1 ? 'intervals' : 'amrap';
   if (every || format === 'emom') return 'emom';
-  if (!format && draft.turns > 1 && /^(min|odd|even)/i.test(lines[0].turn)) return 'emom';
+  if (!format && draft.turns > 1 && /^(min|odd|even)/i.test(lines[0]?.turn)) return 'emom';
   if (format) return format;
+  if (working.length === 1 && working[0].max && working[0].duration && rounds == null) return 'amrap';
   if (working.some((line) => line.building)) return 'strength';
   const lifting =
     working.every(isLift) &&
@@ -40,7 +49,7 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
       inSets ||
       writtenOut ||
       working.some((line) => line.pctLow != null) ||
-      (oneMovement && (repScheme || draft.lines[0]?.subject)));
+      (oneMovement && isHeavyWork(working[0], repScheme, draft)));
   if (lifting && !draft.linked) return 'strength';
   if (total && rounds > 1 && (rest || draft.clock.window || draft.clock.count)) return 'intervals';
   if (
@@ -50,7 +59,8 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
     (ladder || draft.clock.window || working.length > 1 || working.some((line) => line.max))
   )
     return 'amrap';
-  if (rounds > 1 && format == null && stationTime(working, rest)) return working.length > 1 ? 'emom' : 'intervals';
+  if ((rounds ?? sets) > 1 && format == null && stationTime(working, rest))
+    return working.length > 1 ? 'emom' : 'intervals';
   if (working.every((line) => isLift(line) && line.reps <= 3 && line.loadKg == null) && rounds == null && !draft.linked)
     return 'strength';
   if (sets != null && working.every((line) => line.reps != null || line.max)) return 'strength';
@@ -110,12 +120,21 @@ function intervalsClock({ clock, turns, slot }, { lines, sets }) {
       capSec: clock.cap,
       scoreType: clock.format === 'amrap' && !lines.some((line) => line.max) ? 'rounds' : null,
     };
+  const off = clock.off ?? clock.rest;
+  const offSec = off?.sec ?? 0;
   const rotate = lines.length > 1 && (turns > 1 || clock.work.sec <= LONGEST_STATION_SEC);
   const counted = clock.count != null || (turns > 1 && stated % lines.length === 0 && stated > lines.length);
   const length = clock.total ?? (stated == null ? (clock.cap ?? slot) : null);
-  const byLength = length && intervalsIn(length, clock.work.sec + clock.off.sec, clock.off.sec);
+  const byLength = length && intervalsIn(length, clock.work.sec + offSec, offSec);
   const rounds = byLength ?? (stated != null && rotate && !counted ? stated * lines.length : stated);
-  return { workSec: clock.work, restSec: clock.off, rounds, rotate, capSec: clock.cap, unused: clock.rest };
+  return {
+    workSec: clock.work,
+    restSec: off,
+    rounds: rounds ?? (off ? null : 1),
+    rotate,
+    capSec: clock.cap,
+    unused: clock.off && clock.rest,
+  };
 }
 
 function tabataClock({ clock, turns }, { lines }) {
@@ -139,7 +158,10 @@ function taskClock({ clock }, { sets, repScheme, writtenOut }) {
 }
 
 const CLOCKS = {
-  amrap: ({ clock, slot }) => ({ capSec: clock.total ?? clock.cap ?? slot, unused: clock.rest }),
+  amrap: ({ clock, slot }, { lines }) => ({
+    capSec: clock.total ?? clock.cap ?? (clock.format ? slot : lines[0].duration),
+    unused: clock.rest,
+  }),
   emom: emomClock,
   intervals: intervalsClock,
   tabata: tabataClock,

@@ -1,7 +1,7 @@
 // A draft's lines as a block holds them: sets and rep schemes move to the block, or are written out line by line.
 import { LIMITS } from '../../limits.js';
 import { findMovement, liftOf, movementKey } from '../../movements/index.js';
-import { REST } from '../../records/formats.js';
+import { PCT_OF_TOP_SET, REST } from '../../records/formats.js';
 import { hasAmount, hasLoad } from '../lines/readLine.js';
 import { isBare, isLift, isPaced } from './draft.js';
 
@@ -16,14 +16,20 @@ function withLoadOf(line, other) {
   return { ...line, ...load, ...(other.alt?.loadKg != null && { alt: { ...line.alt, loadKg: other.alt.loadKg } }) };
 }
 
+const SCHEME_UNITS = [
+  ['calories', /^cal(orie)?s?\b[, ]*/i],
+  ['distanceM', /^(m|met(er|re)s?)\b[, ]*/i],
+];
+
 const times = (count, make) =>
   Array.from({ length: Math.min(count, LIMITS.linesPerBlock + 1) }, (_, index) => make(index));
 
 /** A movement's name above its sets is their title, and its load is theirs. */
-function withoutSubject({ lines, subject }) {
+function withoutSubject({ lines, subject, clock }) {
   if (lines.length === 0) return subject ? [subject] : [];
   const [first, ...others] = lines;
-  if (!first.subject || others.length === 0 || others.every(isBare)) return lines;
+  const backsOff = clock.topReps != null && others.some((line) => line.pctOf === PCT_OF_TOP_SET);
+  if (!first.subject || backsOff || others.length === 0 || others.every(isBare)) return lines;
   const sets = others.filter((line) => line.ofSubject);
   // "4 × 3" above a list of every set only sums it up.
   const listed = sets.filter((line) => line.sets == null && hasLoad(line)).length > 1;
@@ -69,23 +75,30 @@ function withRepeatedLoads(lines) {
 }
 
 function withAmount(line, amount) {
-  return { ...line, [/\bcal/i.test(line.note ?? '') ? 'calories' : 'reps']: amount };
+  const [field, word] = SCHEME_UNITS.find(([, written]) => written.test(line.note ?? '')) ?? ['reps'];
+  return { ...line, [field]: amount, ...(word && { note: line.note.replace(word, '') }) };
 }
 
 /** One scheme belongs to the block. Several are written out, round by round. */
 function settleSchemes(lines, clock) {
   const schemes = [clock.repScheme, ...lines.map((line) => line.scheme)].filter(Boolean);
   if (schemes.length === 0) return { lines };
-  if (new Set(schemes.map(String)).size === 1 && !lines.some((line) => line.percents))
+  if (
+    new Set(schemes.map(String)).size === 1 &&
+    !lines.some((line) => line.percents || (line.scheme && SCHEME_UNITS[1][1].test(line.note ?? '')))
+  )
     return { lines, repScheme: schemes[0] };
   const written = times(Math.max(...schemes.map((scheme) => scheme.length)), (round) =>
-    lines.flatMap(({ scheme, percents, ...line }) => {
-      const amounts = scheme ?? (hasAmount(line) ? null : clock.repScheme);
-      const set = percents ? { ...line, pctLow: percents[round] ?? percents.at(-1) } : line;
-      return !amounts ? [set] : round < amounts.length ? [withAmount(set, amounts[round])] : [];
-    }),
+    lines
+      .filter((line) => !line.once)
+      .flatMap(({ scheme, percents, ...line }) => {
+        const amounts = scheme ?? (hasAmount(line) ? null : clock.repScheme);
+        const set = percents ? { ...line, pctLow: percents[round] ?? percents.at(-1) } : line;
+        return !amounts ? [set] : round < amounts.length ? [withAmount(set, amounts[round])] : [];
+      }),
   );
-  return { lines: written.flat(), writtenOut: true };
+  const [buyIn, cashOut] = [lines.slice(0, 1), lines.slice(1)].map((part) => part.filter((line) => line.once));
+  return { lines: [...buyIn, ...written.flat(), ...cashOut], writtenOut: true };
 }
 
 /** Equal set counts are the block's rounds. Unequal ones are written out, set by set. */
@@ -109,10 +122,12 @@ function settleSets(lines, draft) {
 
 /** `{ lines, sets, repScheme, writtenOut }`, where `writtenOut` says that the lines already list every round. */
 export function settleLines(draft) {
-  const { topReps } = draft.clock;
+  const { topReps, repScheme } = draft.clock;
   const named = withoutSubject(draft)
-    .map((line) => (topReps != null && isBare(line) ? { ...line, reps: topReps } : line))
+    .map((line) => (topReps != null && !repScheme && isBare(line) ? { ...line, reps: topReps } : line))
     .map((line) => withLiftName(line, draft));
-  const bySchemes = settleSchemes(withRepeatedLoads(withOneBar(named)), draft.clock);
+  // Where every set is listed, a scheme above them only sums them up.
+  const listed = named.length > 1 && named.every((line) => line.ofSubject && line.reps != null);
+  const bySchemes = settleSchemes(withRepeatedLoads(withOneBar(named)), listed ? {} : draft.clock);
   return bySchemes.repScheme || bySchemes.writtenOut ? bySchemes : settleSets(bySchemes.lines, draft);
 }

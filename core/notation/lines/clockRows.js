@@ -10,6 +10,7 @@ const EMPTY_BRACKETS = new RegExp(`\\([${READ} ,]*\\)`, 'g');
 const READ_PARTS = new RegExp(`[${READ} ]+`, 'g');
 const BEFORE_THE_LINES =
   /^(?:[\s:,./)-]|(?:of|complete|perform|do|each|the following|alternating between|reps|with|for)\b)+/i;
+const EXPLAINS = /\b(?:is|are|should|means)\b/i;
 const WORTH_KEEPING = /alternat|quality|each/i;
 
 export const noteOf = (text) => ({ type: 'note', text });
@@ -24,7 +25,8 @@ const setsClock = (tokens) =>
 function statementsFor(tokens, { title, lines = [], remark }) {
   const strongLast = [...tokens.filter(isWeak), ...tokens.filter((token) => !isWeak(token))];
   const { rest, linked, keepText, weak, from, to, ...clock } = Object.assign({}, ...strongLast);
-  const restLeads = rest != null && rest.scope == null && tokens[0].rest != null;
+  const restLeads =
+    rest != null && rest.scope == null && tokens[0].rest != null && (lines.length === 0 || tokens[0].from === 0);
   const repeated = (clock.rounds ?? clock.count) != null;
   return [
     restLeads && { type: 'rest', ...rest },
@@ -47,8 +49,24 @@ function readHeaderAndBody(text, { readText }) {
   return [...readClockRow(text.slice(0, colon), { readText }), ...readText(body)];
 }
 
+/** In "Row 5 x 2:00, rest 1:00" the time straight after the movement is the movement's. */
+function withoutLineTimes(text, { tokens, left }) {
+  const paced = tokens.some(({ format, every, work }) => every || work || (format && format !== 'fortime'));
+  const isLineTime = ({ weak, total, count, from }) =>
+    weak &&
+    (total || count) &&
+    !/^(for|in)\b/i.test(text.slice(from, from + 4)) &&
+    text[from - 1] !== '(' &&
+    strayWords(left.slice(0, from)).length > 0;
+  const theirs = paced ? [] : tokens.filter(isLineTime);
+  return {
+    tokens: tokens.filter((token) => !theirs.includes(token)),
+    left: theirs.reduce((rest, { from, to }) => rest.slice(0, from) + text.slice(from, to) + rest.slice(to), left),
+  };
+}
+
 export function readClockRow(text, reading) {
-  const { tokens, left } = scan(text, CLOCK_PHRASES);
+  const { tokens, left } = withoutLineTimes(text, scan(text, CLOCK_PHRASES));
   if (tokens.length === 0) return null;
   const kept = tokens.some(({ keepText }) => keepText) ? text : null;
   const stray = strayWords(left);
@@ -63,14 +81,16 @@ export function readClockRow(text, reading) {
 
   const body = left.replace(EMPTY_BRACKETS, ' ').replace(READ_PARTS, ' ').replace(BEFORE_THE_LINES, '');
   const lines = readLines(body.replace(/[\s:,/-]+$/, ''), reading.unit);
-  const namesItsMovement = tokens.some(({ format }) => format === 'deathby' || format === 'tabata');
+  const namesItsMovement = tokens[0].from === 0 && ['deathby', 'tabata'].includes(tokens[0].format);
   const isWork = (line) => (line.movement == null ? line.reps != null || line.pctLow != null : !line.doubtful);
   if (lines.some(isWork) || (namesItsMovement && lines.length > 0))
     return statementsFor(tokens, { lines, remark: kept });
 
   const before = leftover(left.slice(0, tokens[0].from));
   const isSentence = strayWords(before).some((word) => PROSE_WORDS.has(word)) || stray.length > MOST_STRAY_WORDS;
-  if (before && isSentence && !tokens.some(({ building }) => building)) return [noteOf(text)];
+  const explains = EXPLAINS.test(left) && stray.length > 1;
+  if (tokens.length === 1 && tokens[0].cap && !/\bif\b/i.test(left)) return statementsFor(tokens, { remark: text });
+  if ((explains || (before && isSentence)) && !tokens.some(({ building }) => building)) return [noteOf(text)];
   const isTitle = before !== '' && before === leftover(left) && !kept;
   return statementsFor(tokens, isTitle ? { title: before } : { remark: text });
 }

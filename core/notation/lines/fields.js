@@ -69,6 +69,7 @@ function distanceFields(token, line, context) {
   const [first] = token.values;
   if (toTarget(context) && first * token.metres <= TALLEST_TARGET_M)
     return heightFields(token, token.metres * CM_PER_METRE);
+  if (token.bracketed && /shuttle/.test(context.name)) return null;
   if (token.metres === 1000 && context.movement?.loadable && first > 5) return loadFields({ ...token, unit: 'kg' });
   if (token.primed && first <= LONGEST_PRIMED_MINUTES && (context.movement?.modality === 'cardio' || isHeld(context)))
     return { duration: readTime(`${first}'`) };
@@ -76,7 +77,9 @@ function distanceFields(token, line, context) {
   return paired('distanceM', token, inMetres);
 }
 
-function percentFields({ values, range, of }) {
+function percentFields({ values, range, of, unquantified }, line, { movement }) {
+  // A bodyweight bench press has that much on the bar; a bodyweight lunge has nothing.
+  if (unquantified && !movement?.barbell) return null;
   if (values.length > 1 && !range) return { percents: values, ...(of && { pctOf: of }) };
   return { pctLow: values[0], ...(range && { pctHigh: values[1] }), ...(of && { pctOf: of }) };
 }
@@ -98,6 +101,7 @@ export const FIELDS_OF = {
   repMax: ({ values }) => ({ reps: values[0], building: true }),
   max: () => ({ max: true }),
   perSide: () => ({ perSide: true }),
+  twoWeights: () => ({ implements: 2 }),
   inCalories: () => null,
   remark: () => null,
 };

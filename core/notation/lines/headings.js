@@ -6,7 +6,8 @@ const SECTIONS = {
   untimed: source`(?:general|specific|dynamic|group|team|barbell|cfgc)? warm[ -]?ups?|mobility|activation|primer|(?:workout|wod|movement)? prep(?:aration)?|cool[ -]?down|stretch(?:ing)?|aquecimento|calentamiento|[eé]chauffement|aufwärmen`,
   aside: source`scal(?:ing|ed|es?)(?: (?:options?|division|version|wod))?|(?:intermediate|beginners?|advanced|masters|foundations|elite)(?: (?:options?|division|version))?|rx ?\+(?: option)?|modifications?|subs?(?:titutions)?|(?:coach(?:'?s|es)?|workout)? notes?|(?:intended )?stimulus|strategy|goals?|objecti(?:f|ve)|leaderboard|results|scores|comments`,
   strength: source`strength(?: (?:&|and|/) (?:skill|power))?|(?:weight|power|olympic )?lifting|oly|accessor(?:y|ies)(?: work)?|força|fuerza|force|kraft`,
-  skill: source`(?:practice (?:&|and) )?skills?(?: work|/prep)?|practice|technique|gymnastics?|core|midline|stability`,
+  practice: source`(?:\d+(?:-\d+)? min\w* )?(?:practice|skills?|techniques?)(?: (?:&|and|/|-)? (?:practice|skills?|techniques?|work|prep|progression))?`,
+  extra: source`gymnastics?|core|midline|stability`,
   workout: source`workout of the day|(?:today's|main|daily)? (?:workout|wod)|metcon|conditioning|training|benchmark|finisher|endurance|engine|competition training class|crossfit group class(?:es)?`,
 };
 
@@ -70,7 +71,7 @@ const LABELS = [
   },
   {
     kind: 'stamp',
-    pattern: pattern`^\(?(?:(?:at|on the|from) )?(?:\d\d?:\d\d - \d\d?:\d\d|(?<=at |from )\d\d?:\d\d|0?0:00)\b(?: mark)?[ :,.)-]*`,
+    pattern: pattern`^\(?(?:(?:at|on the|from) )?(?:\d\d?:\d\d - \d\d?:\d\d|(?<=at |from )\d\d?:\d\d|0?0:00|(?<=\(on the )\d\d?:\d\d(?=\)$)|(?<=on the )\d\d?:\d\d(?= - \d+ [a-z]))\b(?: mark)?[ :,.)-]*`,
   },
   { kind: 'item', pattern: pattern`^(?:\(?[a-f][.):]|[a-f][ ]-[ ]|\(?\d\d?(?:\)|\.(?!\d)|:[ ]))[ ]*|^[a-f]$` },
 ];

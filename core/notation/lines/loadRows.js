@@ -9,14 +9,16 @@ const SECOND_SIDE = /^(♀|w|f|l)/i;
 const OPENING = new RegExp(
   [
     source`^\(?[♀♂@]`,
+    source`^\(?[\d.]+ ?/ ?[\d.]+ ?(?:kg|lbs?|#)?\)?$`,
     source`^\(?(?:(?:wo)?m[ae]n(?:'?s)?(?! ?maker)|(?:fe)?males?|ladies|rx'?d?|kilos?|kgs?|weights?|loads?|use)\b`,
     source`^[mfw] ?[:-] ?\d`,
     source`^\(?(?:barbell|bar|bb|dumbb?ell|db|kettlebell|kb|sandbag|sled|(?:med(?:icine)? ?)?ball|wall ?ball(?=:)|box)s?(?: (?:weight|load|kilo)s?)? ?[:=@-]? ?\(?\d`,
   ].join('|'),
   'i',
 );
-const FILLER = /^(rx|rxd|division|weights?|loads?|use|with|an?|and|the|for|to|on|kilos?|kgs?|of|all|each|x)$/;
-const MOST_WORDS_BESIDE_A_LOAD = 4;
+const FILLER =
+  /^(box|target|rx|rxd|d|s|division|weights?|loads?|use|with|an?|and|the|for|to|on|kilos?|kgs?|of|all|each|x)$/;
+const MOST_WORDS_BESIDE_A_LOAD = 6;
 
 const isLoad = (token) => token.kind === 'load' || (token.kind === 'number' && !token.range && !token.counted);
 

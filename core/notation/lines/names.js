@@ -14,6 +14,7 @@ const MOST_EXTRA_WORDS = 4;
 const MOST_TAIL_WORDS = 2;
 /** Words that follow a movement and change it, however many they are. */
 const NAME_TAIL = /^(?:over|to|onto|through|facing|and)\b/;
+const DANGLING = /^(?:x|of|and|m)$/;
 const UNFINISHED = /^(?:over|to|onto)$/;
 
 const withOneLetterLess = (word) => [...word].map((_, index) => word.slice(0, index) + word.slice(index + 1));
@@ -69,7 +70,7 @@ function nameIn(phrase) {
   const all = gains ? spelt : phrase;
   const isManner = ({ word }, index) =>
     word === 'arm' || word === 'leg'
-      ? /^(left|right|each)$/.test(all[index - 1]?.word)
+      ? /^(left|right|each|alternating|alternate)$/.test(all[index - 1]?.word)
       : word === 'touch' || word === 'and'
         ? all[index + (word === 'and' ? 1 : 2)]?.word === 'go'
         : MANNER_WORDS.has(word);
@@ -77,6 +78,8 @@ function nameIn(phrase) {
   while (words.length > 0 && LEAD_WORDS.has(words[0].word)) words = words.slice(1);
   const joint = words.findIndex(({ word }) => JOINING_WORDS.has(word));
   if (joint >= 0) words = words.slice(0, joint);
+
+  while (words.length > 0 && DANGLING.test(words.at(-1).word)) words = words.slice(0, -1);
 
   const part = knownPart(plainWords(words));
   const tail = part ? plainWords(words.slice(part.to)) : [];

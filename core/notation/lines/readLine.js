@@ -5,7 +5,7 @@ import { QUANTITIES } from '../tokens/quantities.js';
 import { blank, leftover, READ, scan } from '../tokens/scan.js';
 import { FIELDS_OF } from './fields.js';
 import { findName } from './names.js';
-import { PROSE_WORDS } from './vocabulary.js';
+import { JOINING_WORDS, LEAD_WORDS, MANNER_WORDS, PROSE_WORDS } from './vocabulary.js';
 
 const AMOUNT_FIELDS = ['reps', 'calories', 'distanceM', 'duration', 'scheme', 'max'];
 const AMOUNT_KINDS = new Set(['calories', 'distance', 'duration', 'scheme', 'max']);
@@ -35,7 +35,8 @@ function placed(tokens, text, name) {
 }
 
 function mayTake(line, fields, token) {
-  if (Object.keys(fields).some((field) => field !== 'alt' && line[field] != null)) return false;
+  if (Object.keys(fields).some((field) => field !== 'alt' && field !== 'implements' && line[field] != null))
+    return false;
   if (hasLoad(fields)) return !hasLoad(line);
   if (!hasAmount(fields) || !hasAmount(line)) return true;
   // A second amount is a remark, except in "30 s max burpees" and "max 10 m shuttles".
@@ -117,7 +118,7 @@ function isPlausible(line, name, tokens, spare) {
   const leads = hasAmount(line) && tokens.some((token) => token.leads);
   const terse = spare.length <= MOST_REMARK_WORDS;
   const plain = terse && !spare.some((word) => PROSE_WORDS.has(word));
-  if (!name) return (hasAmount(line) || hasLoad(line)) && terse;
+  if (!name) return (hasAmount(line) || hasLoad(line)) && terse && !PROSE_WORDS.has(spare[0]);
   if (name.known && leads) return true;
   if (name.known && hasAmount(line)) return plain || tokens[0].from <= name.to + 2;
   if (name.known) return plain && name.strangers <= (hasLoad(line) ? 2 : 1);
@@ -137,8 +138,12 @@ export function readLine(text, unit) {
     (/\bof\b|rm\b/i.test(text.slice(percent.from, found.from)) || /@ ?$/.test(text.slice(0, percent.from)));
   const name = namesBase ? null : found;
   const spare = spareWords(name?.left ?? scanned.left);
-  if (!found && /^[a-z]{3}/i.test(scanned.left) && !/^with /i.test(text)) return null;
-  if (!found && spare.some((word) => !/^(at|of|with|reps?|your|max|each|set|sets)$/.test(word)) && !percent)
+
+  if (
+    !found &&
+    spare.some((word) => !LEAD_WORDS.has(word) && !MANNER_WORDS.has(word) && !JOINING_WORDS.has(word)) &&
+    !percent
+  )
     return null;
   const tokens = withLateSets(placed(scanned.tokens, text, name));
   const line = fill(text, tokens, name, unit);

@@ -4,14 +4,17 @@ import { source } from '../tokens/scan.js';
 import { hasAmount, hasLoad, readLine } from './readLine.js';
 
 const JOINT = new RegExp(
-  source`(?:(?<!\bc ?) ?\+ ?|(?:,? (?:and|&|then) |, ?(?:then )?| [/-] )(?=\d|max\b|amrap\b|:\d)|, |(?<=[a-z)%]) (?=\d+(?:/\d+)? ?[a-z]{2})|(?<=\)) (?=[a-z]{3}))(?![^(]*\))`,
+  source`(?:(?<!\bc ?) ?\+ ?|(?:,? (?:and|&|then) |, ?(?:then )?| [/-] )(?=\d|max\b|amrap\b|:\d)|,? (?:and|&) |, |(?<=[a-z)%]) (?=\d+(?:/\d+)? ?[a-z]{2}|max |amrap |(?:run|row) \d)|(?<=\)) (?=[a-z]{3}))(?![^(]*\))`,
   'gi',
 );
 const UNFINISHED = /\b(or|of|with|x|to|for|every|after|in|at|on|holding)$/i;
 const BRACKETED_SETS = /\((\d+ ?x ?\d[^()]*,[^()]*)\)/i;
+const AND = /and|&/i;
 const MOST_JOINTS = 24;
 
 const isNamed = (line) => line?.movement != null && findMovement(line.movement) != null;
+const isBarbell = (line) => findMovement(line.movement).barbell;
+const isListed = (line) => !hasAmount(line) || line.scheme != null;
 const isLoadedSet = (line) => line?.reps != null && hasLoad(line);
 
 function areSeparate(before, after, joint) {
@@ -19,9 +22,16 @@ function areSeparate(before, after, joint) {
   const spaced = joint === ' ';
   if (isLoadedSet(before) && isLoadedSet(after) && (!spaced || after.pctLow != null)) return true;
   if (!isNamed(before)) return false;
+  if (AND.test(joint) && !hasAmount(after))
+    return (
+      isNamed(after) &&
+      isListed(before) &&
+      !(isBarbell(before) && isBarbell(after) && !hasLoad(before)) &&
+      !/^(jerk|press|strict press)/.test(after.movement.replace(/^(push|split) /, ''))
+    );
   if (spaced) return isNamed(after) && (hasAmount(before) ? hasAmount(after) : hasLoad(before) && !after.note);
-  if (!isNamed(after)) return after.movement != null && after.reps != null;
-  return hasAmount(after) || !hasAmount(before) || joint.includes('+');
+  if (!isNamed(after)) return after.movement != null && after.reps != null && hasAmount(before);
+  return hasAmount(after) || isListed(before) || joint.includes('+');
 }
 
 /** Every line on a row, or none for a sentence. A line after a plus sign has `sameBar`. */

@@ -1,4 +1,5 @@
 // What a row says, as statements: heading, name, label, clock, explanation, rest, link, line, loads, score and note.
+import { findBenchmark } from '../../benchmarks.js';
 import { REST } from '../../records/formats.js';
 import { noteOf, readClockRow } from './clockRows.js';
 import { readHeading, readLabel, readTimedTitle } from './headings.js';
@@ -7,9 +8,9 @@ import { hasAmount } from './readLine.js';
 import { readLines } from './readLines.js';
 
 const NOTE_MARK = /^note: /i;
-const QUOTED_NAME = /^(?:"([^"]+)"|'([^"]+)')[!:]?(?: ?[-:]? |$)/;
+const QUOTED_NAME = /^(?:"([^"]+)"|'([^"]+)')[!:]?(?: ?[-:]? |$|(?=\w))/;
 const ADVICE =
-  /^\(?(?:post|compare|record|if|goal|aim|sub|scale|choose|spend|practice|try|focus|keep|you (?!have)|this|there|note|target|meta|wear|rx ?\+|scaled|e\.g|i\.e)(?![a-z])/i;
+  /^\(?(?:post|compare|record|if|goal|aim|sub|scale|choose|spend|practice|try|focus|keep|you (?!have)|this|note|target|meta|wear|rx ?\+|scaled|e\.g|i\.e)(?![a-z])/i;
 const SCORE_TYPES = [
   ['rounds', /rounds? ?(and|\+|&)|total rounds/i],
   ['time', /time|slowest|fastest/i],
@@ -64,6 +65,17 @@ function readDeathBy(text, { unit }) {
   return [{ type: 'explanation', clock, lines: readLines(name, unit).filter((line) => line.movement) }, noteOf(text)];
 }
 
+/** "5 rounds of Cindy" is one line of a longer workout. */
+function readBenchmarkRounds(text) {
+  const [, rounds, name] = /^(\d\d?) (?:rounds?|rds?) (?:of )?"?([a-z. ]+?)"?\*?(?: \(.*\))?$/i.exec(text) ?? [];
+  return (
+    name &&
+    findBenchmark(name) && [
+      { type: 'line', text, line: { movement: name.toLowerCase(), reps: Number(rounds), note: text } },
+    ]
+  );
+}
+
 function readLoads(text, { unit }) {
   const loads = readLoadRow(text, unit);
   return loads && [{ type: 'loads', loads }, noteOf(text)];
@@ -96,6 +108,7 @@ const READERS = [
   readScore,
   readDeathBy,
   readAdvice,
+  readBenchmarkRounds,
   readClockRow,
   readLoads,
   readMovements,
@@ -104,7 +117,9 @@ const READERS = [
 
 /** Gym software writes "Back squat | 5x5 | keep your chest up", where the first cell is a heading. */
 function readCells(cells, { readText }) {
-  const [first, ...others] = [...new Set(cells)].map((cell) => readText(cell.replace(/^[*\s]+/, '')));
+  const [first, ...others] = cells
+    .filter((cell, index) => index === 0 || !cells[index + 1]?.startsWith(cell))
+    .map((cell) => readText(cell.replace(/^[*\s]+/, '')));
   const [opening] = first;
   const heading = { type: 'heading', section: /warm/i.test(cells[0]) ? 'untimed' : 'workout' };
   const isName = opening?.type === 'note' || opening?.line?.doubtful;

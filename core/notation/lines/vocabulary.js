@@ -4,10 +4,12 @@ const setOf = (words) => new Set(words.split(/\s+/));
 export const MANNER_WORDS =
   setOf(`unbroken ub tng touch go synchro sync synchronized synchronised alternating alternate alt
   alternated easy hard fast slow moderate heavy light controlled perfect total effort quality recovery steady smooth
-  each right left together igyg meter meters metres distance`);
+  each right left any completed together igyg ygig syncro wave waveload meter meters metres distance`);
 
 /** Words before a name that say nothing. */
-export const LEAD_WORDS = setOf('of x do perform complete accumulate then and a an the rep reps for on set sets every');
+export const LEAD_WORDS = setOf(
+  'of x m do perform complete accumulate then and a an the rep reps for on set sets every',
+);
 
 /** A name ends before these, unless the catalogue has them inside it. */
 export const JOINING_WORDS =
@@ -18,8 +20,8 @@ export const JOINING_WORDS =
 export const PROSE_WORDS =
   setOf(`you your is are be will should can may must if when this that these it we our they not use
   sub substitute scale scaled scaling post compare record score goal aim focus keep try choose add increase think practice
-  practise spend start work working rest same than more all any only but so by have has option options equipment partner
+  practise spend start work working rest same than more all only but so by have has option options equipment partner
   athlete athletes team teams person people progression drill drills mobility mobilisation
   warm warmup prep technique skill am pm likes like comments comment results result views ago lte class coach week weeks
   day days month rounds round rds minute minutes pace percent points place pr rx men women notes note time wod workout
-  i how what was there here uhr stations set sets weight tempo penalty attempt attempts vest`);
+  i how what was there here uhr aerobic anaerobic capacity endurance threshold muscular stations second following pattern conditioning set sets weight tempo penalty attempt attempts vest`);

@@ -6,10 +6,11 @@ import { source } from './scan.js';
 const AMOUNT_AND_WORD = source`\d+(?:[/,-] ?\d+)*(?: [A-Za-z][A-Za-z-]|[A-Z][a-z]{2}| x |m |' |-\d|:\d\d )`;
 const LOST_BREAK = new RegExp(
   [
-    source`(?<=[a-z]{3}|[a-z]\.|[Uu]p|\))(?=[A-Z][a-z]|[A-Z]{2})`,
+    source`(?<=[A-Za-z][a-z]{2}|[a-z]\.|[Uu]p|[)#])(?=[A-Z][a-z]|[A-Z]{2})`,
     source`(?<=[A-Za-z]{2}[a-wyzA-WYZ]|[Uu]p|\)|[a-z]\.)(?=${AMOUNT_AND_WORD})`,
-    source`(?<=[A-Z]{3}|\d[-:]\d\d?)(?=[A-Z][a-z]{3})`,
-    source`(?<=[a-z)])(?=\*[A-Z ])`,
+    source`(?<=[A-Z]{3}|\dRM|%|\d[-:]\d\d?)(?=[A-Z][a-z]{2})`,
+    source`(?<=[A-Za-z)]{2}:)(?=[A-Z][a-z]{2}|\d+ (?![Mm]in|MIN|[Ss]ec|SEC|kg|lb|KG|LB)[A-Za-z])`,
+    source`(?<=[a-z)])(?=\*[A-Z ])|(?<=\d|kg)(?=Women|Men\b)`,
   ].join('|'),
 );
 const TAKES_A_NUMBER = /\b(?:amrap|e\d?mom|otm|cap|min|every|rest|for|set|day|part|rpe)$/i;
@@ -20,7 +21,8 @@ const ABBREVIATED =
 const PLAIN_BREAK = new RegExp(
   [
     source`(?<=[a-z)]{2}[.!?] |; )(?<!(?<![a-z])(?:${ABBREVIATED})\. )(?![^(]{0,80}\))`,
-    source`(?<=[^|] )(?=(?:#\d\d?|(?:min(?:ute)?|set|station) \d\d?|(?:odd|even)s?(?: min(?:ute)?s?)?):(?!\d\d))`,
+    source`(?<=[a-z]\. )(?=(?:if|choose|add|increase|you|start|build|no)\b)`,
+    source`(?<=[^|] )(?=(?:#\d\d?|(?:min(?:ute)?|set|station) \d\d?|(?:odd|even)s?(?: min(?:ute)?s?)?):(?!\d\d)|(?:odd|even)s? (?:- )?\d)`,
   ].join('|'),
   'i',
 );

@@ -10,7 +10,7 @@ const SIGNED_TIME = source`(?:(?<=[ ])-)?${TIME_OR_NUMBER}`;
 const ROUNDS_WORD = source`(?:rounds?|rds?|rnds?|(?:super|giant|working|work|drop)?[ -]?sets?|cycles?|intervals?|circuits?|rondas|tours|runden|series)(?![a-z])\.?`;
 const COUNT = source`(?<![\d.:/#])(\d{1,4})(?: (?:-|to) (\d+))?`;
 const EMOM = source`(?:emotm|emom|otm|every min(?:ute)?(?:,? on the min(?:ute)?)?|on the min(?:ute)?|each minute(?= for))`;
-const AMRAP = source`(?:amraps?|amrep|as many (?:rounds|reps|repetitions|sets)(?: (?:and|&|\+|/) (?:reps|rounds))? as (?:possible|you can)|max(?:imum)? rounds(?: (?:and|&|\+) reps)?)`;
+const AMRAP = source`(?:amraps?|amrep|as much as possible|as many (?:rounds|reps|repetitions|sets)(?: (?:and|&|\+|/) (?:reps|rounds))? as (?:possible|you can)|max(?:imum)? rounds(?: (?:and|&|\+) reps)?)`;
 /** No movement follows, so the number before belongs to the clock. */
 const ALONE = source`(?= (?:$|[^a-z\d .]|\.(?!\d)|[ ]\d|(?:of|to|x|for|with|at|on|alt\w*|each|total|window|clock|running|timer?|continuous|work|build|find|max|as|do|perform|complete|rounds|sets|intervals|ladder|partner)\b))`;
 const BETWEEN = source`(?: (?:rest )?(between|b/w|b/t|btwn?|after(?= (?:each|every))|each|per|entre|before the next part)(?: (?:each|every|the|all))?(?: ([a-z]+))?)?`;
@@ -46,7 +46,7 @@ function readEveryFew([every, times, length]) {
 
 export const CLOCK_PHRASES = [
   {
-    pattern: pattern`\b(?:rest )?[1-5]:[1-5]\b(?: (?:work[ :/-]*(?:to )?)?rest)?(?<=rest.*)`,
+    pattern: pattern`\b(?:rest )?[1-5]:[1-5]\b(?: (?:work[ :/-]*(?:to )?)?rest)?(?<=rest.*)|(?<=\()[1-5]:[1-5](?=\))`,
     read: () => ({ keepText: true }),
   },
   {
@@ -56,6 +56,10 @@ export const CLOCK_PHRASES = [
   {
     pattern: pattern`^(?:and )?(?:(?:directly|straight|immediately|right) )?(?:then|into|followed by)\b|\b(?:and )?then\W*$`,
     read: () => ({ linked: true, weak: true }),
+  },
+  {
+    pattern: pattern`\balternat(?:e|ing)(?: between| movements| each minute)?(?=:?$)`,
+    read: () => ({ rotate: true, weak: true }),
   },
   { pattern: pattern`\bdeath by\b`, read: () => ({ format: 'deathby' }) },
   {
@@ -103,8 +107,8 @@ export const CLOCK_PHRASES = [
     read: ([every, times, length]) => readEveryFew([every, times && /^\d+$/.test(length), length]),
   },
   {
-    pattern: pattern`^work (${TIME})(?: x (\d+))?(?=$|,)`,
-    read: ([work, count = 1]) => ({ work: readTime(work), off: readTime('0'), count: Number(count) }),
+    pattern: pattern`^work:? (${TIME})(?= (?:$|[,(]|x \d))|^(${TIME}) (?:of )?(?:work|on)(?= (?:$|[,(]))`,
+    read: ([before, after]) => ({ work: readTime(before ?? after) }),
   },
   { pattern: pattern`\bevery other minute`, read: () => ({ format: 'emom', every: minutes('2') }) },
   {
@@ -139,11 +143,12 @@ export const CLOCK_PHRASES = [
     read: () => ({ scoreType: 'reps', weak: true }),
   },
   {
-    pattern: pattern`\b(?:(?:build(?:ing)?|work(?:ing)?) (?:up )?to|find|establish|test|(?=heavy (?:set|single|double|triple|\d)|top set))(?: (?:an?|your|new|today'?s|daily|moderate(?:ly)?|heavy|heaviest|tough|challenging|top|max|technical|set|of)\b)+(?: (?:(single|double(?![ -]under)|triple)\b|(\d\d?)(?![\d%:]| (?:min|x|set))(?:[ -]?(?:rm|reps?(?:[ -]?max)?)\b)?))?|\b(?:find|establish|build to) (?=\d+[ -]?r)`,
-    read: (groups, [text]) => (groups.some(Boolean) || /heav|max|top|tough/i.test(text) ? readBuild(groups) : null),
+    pattern: pattern`\b(?:(?:build(?:ing)?|work(?:ing)?) (?:up )?to|find|establish|test|(?<!(?:of|your|the|%|today'?s) )(?=heavy (?:set|single|double|triple|\d)|top set))(?: (?:an?|your|new|today'?s|daily|moderate(?:ly)?|heavy|heaviest|tough|challenging|top|max|technical|set|of)\b)*(?: (?:(single|double(?![ -]under)|triple)\b|(\d\d?)(?![\d%:]| (?:min|x|set))(?:[ -]?(?:rm|reps?(?:[ -]?max)?)\b)?))?`,
+    read: (groups, [text]) =>
+      groups[0] || /heav|max|top|tough|rm|\d.*rep|of \d/i.test(text) ? readBuild(groups) : null,
   },
   {
-    pattern: pattern`(?:\b(?:repeat )?(?:for )?(?:a total of|x|for) )?${COUNT} (?:total |quality )?${ROUNDS_WORD}`,
+    pattern: pattern`(?:\b(?:repeat )?(?:for )?(?:a total of|x|for) )?${COUNT} (?:total |quality |tough |heavy |hard )?${ROUNDS_WORD}`,
     read: counting,
   },
   {
@@ -151,7 +156,7 @@ export const CLOCK_PHRASES = [
     read: ([count, time]) => ({ count: Number(count), total: minutes(time) }),
   },
   {
-    pattern: pattern`(\d+) reps? (?:each(?: of)?|of each)(?: (?:movement|exercise))?(?=:?$)`,
+    pattern: pattern`(?<![\d-])(\d+) reps? (?:each(?: of)?|of each)(?: (?:movement|exercise))?(?=:?$)`,
     read: ([reps]) => ({ topReps: Number(reps) }),
   },
   { pattern: pattern`\b(?:rounds|sets): (\d+)$`, read: counting },

@@ -4,7 +4,7 @@ import { pattern, READ, source } from './scan.js';
 import { PLAIN_TIME, readTime } from './times.js';
 
 const NUMBER = source`(?:\d{1,6}(?:\.\d+)?|\.\d+)`;
-const START = source`(?<![\d.]|\b[a-z](?=2[a-z]))`;
+const START = source`(?<![\d.]|(?:^|[\d ]):|\b[a-z](?=2[a-z]))`;
 const END = source`(?![a-z])\.?`;
 const WEIGHT_UNIT = source`(?:[ -]?(?:(?:kgs?|kilos?|kilograms?|lbs?|pounds?|poods?|pd)${END}|#))`;
 const DISTANCE_UNIT = source`(?:[ -]?(?:(?:km|kilomet(?:er|re)s?|k|met(?:er|re|ro)s?|mts?|m|miles?|mi|ft|foot|feet|yards?|yds?)${END}|'(?!s)))`;
@@ -46,6 +46,7 @@ function readWeight(text) {
 
 function readPercent([written, base = '']) {
   const values = numbersIn(written);
+  if (values.length === 2 && isRange(written)) values.sort((a, b) => a - b);
   const repMax = /(\d+)[ -]?r/i.exec(base)?.[1];
   const ofToday = /today|heav|top|above|that|part|last|previous|work/i.test(base) || repMax > 1;
   const of = /b(ody)?[ -]?w/i.test(base) ? PCT_OF_BODY_WEIGHT : ofToday ? PCT_OF_TOP_SET : null;
@@ -54,8 +55,9 @@ function readPercent([written, base = '']) {
   return { kind: 'percent', values, range: values.length === 2 && isRange(written), of, remark };
 }
 
-function readBodyWeight([times = '1', over = '1']) {
-  return { kind: 'percent', values: [Math.round((100 * times) / over)], of: PCT_OF_BODY_WEIGHT };
+function readBodyWeight([times, over = 1]) {
+  const values = [Math.round((100 * (times ?? 1)) / over)];
+  return { kind: 'percent', values, of: PCT_OF_BODY_WEIGHT, unquantified: times == null };
 }
 
 const remark = () => ({ kind: 'remark' });
@@ -66,7 +68,10 @@ const measured =
 const PERCENT_BASE = source`(?: (?:of|from) (?:(?:your|the|a)\b)?)? (?:(?:today'?s?|heaviest|heavy|top|above|that|last|previous|work(?:ing|out))\b(?: (?:set|single|double|triple|weight|lift|load|${MAX_OF}|\d\b))*|body[ -]?weight|bw\b|${MAX_OF})`;
 
 export const QUANTITIES = [
-  { pattern: pattern`\btempo:? @? [\dx][-:.]?[\dx][-:.]?[\dx][-:.]?[\dx]\b|\b\d[\dx]x\d\b(?: tempo)?`, read: remark },
+  {
+    pattern: pattern`\btempo:? @? [\dx][-:.]?[\dx][-:.]?[\dx][-:.]?[\dx]\b|\b[2-6][0-3]x[0-2]\b(?: tempo)?`,
+    read: remark,
+  },
   {
     pattern: pattern`\b(?:rpe|rir|zone|z|damper|level):? \d+(?:\.5)?(?: [-/] \d+)?|\b\d+(?:-\d+)? (?:rpe|rir|rpm|spm|watts?|deg(?:rees?)?)\b`,
     read: remark,
@@ -77,11 +82,11 @@ export const QUANTITIES = [
   },
   { pattern: pattern`${PLAIN_TIME} (?:pause|eccentric|negative|descent|down|lower|hold (?:at|in))\w*`, read: remark },
   {
-    pattern: pattern`${START}((?:${NUMBER} %? (?:[-/,]|to) ){0,12}${NUMBER} %\+?)(${PERCENT_BASE})?`,
+    pattern: pattern`${START}((?:${NUMBER} %? (?:[-/,]|to) ){0,12}${NUMBER}\+? %\+?)(${PERCENT_BASE})?`,
     read: readPercent,
   },
   {
-    pattern: pattern`(?:${START}(${NUMBER})(?:/([1-9]))? x? |(?<=@ |^|at ))(?:body[ -]?weight|bw)\b(?! (?:squat|lunge|only))`,
+    pattern: pattern`(?:${START}(${NUMBER})(?:/([1-9]))? x? |\b)(?:body[ -]?weight|bw)\b(?! (?:squat|lunge|only))`,
     read: (groups, match) => (groups[0] > 3 ? null : readBodyWeight(groups)),
   },
   {
@@ -92,6 +97,7 @@ export const QUANTITIES = [
     pattern: pattern`${START}(?:${WEIGHT}${WEIGHT_UNIT}? (?:[/-]|or) ){0,3}${WEIGHT}(?:${WEIGHT_UNIT}(?:'?s\b)?|(?<=\d'?s)(?<='s|/\d+s))(?: / ${WEIGHT}(?![\d%]| [a-z]))?(?:\)'s)?|${START}(?:[12] x ${NUMBER}|${TWO_OF}${NUMBER}(?= / ${TWO_OF}))(?: / ${WEIGHT})+(?! (?:cal|m\b|e/s|each))`,
     read: (_, [text]) => readWeight(text),
   },
+  { pattern: pattern`${START}2 x (?=db|kb|dumbb?ell|kettlebell)`, read: () => ({ kind: 'twoWeights' }) },
   { pattern: pattern`${SCHEME}(?: ${REPS_WORD})?`, read: measured('scheme') },
   {
     pattern: pattern`${START}(\d{1,3})(?:-\d+)? (?:x|\*|sets? (?:of|x)) (?=\d|max)`,
@@ -112,7 +118,7 @@ export const QUANTITIES = [
   },
   { pattern: pattern`(?:\bfor )?\b(?:cals?|calories?)${END}`, read: () => ({ kind: 'inCalories' }) },
   {
-    pattern: pattern`(?:\bfor )?(?:\bmax(?:imum)?\b\.?(?:[ -]?(?:effort|duration))?(?: ${REPS_WORD})?(?: of\b)?|\b(?:amrap|amsap)\b(?: of\b)?)|(?:\b(?:in|with|for) (?:the|any)? )?\b(?:remaining time|time remaining|time left)`,
+    pattern: pattern`(?:\bfor )?(?:\bmax(?:imum)?\b\.?(?:[ -]?(?:effort|duration|number))?(?: ${REPS_WORD})?(?: of\b)?|\b(?:amrap|amsap)\b(?: of\b)?)|(?:\b(?:in|with|for) (?:the|any)? )?\b(?:remaining time|time remaining|time left)`,
     read: () => ({ kind: 'max' }),
   },
   {

@@ -14,6 +14,7 @@ const SAME_MEANING = [
   [/[\]}）]/g, ')'],
   [/：/g, ':'],
   [/&amp;/gi, '&'],
+  [/&quot;/gi, '"'],
   [/\*\*|__|<\/?(?:em|strong|b|i|p|br)>/g, ''],
   [/(\d ?)?([½¼¾])/g, (_, whole = '0', part) => whole.trim() + { '½': '.5', '¼': '.25', '¾': '.75' }[part]],
 ];
@@ -35,7 +36,13 @@ const SAME_NUMBER = [
   [/(?<![\d,])(\d{1,2}),(\d{3})(?![\d,])/g, '$1$2'],
   [/(?<![\d,])(\d+),(\d\d?)(?![\d]|,\d)/g, '$1.$2'],
   [/\b(?:(\d) )?([13])\/([24])(?=[ -]?(?:mile|pood|body|bw))/gi, (_, whole = 0, over, under) => +whole + over / under],
-  // In a photo, zeros are often read as the letter O, and the l of lb as a capital i.
+  [/^\d\d?(?:([./ ])\d\d?)(?:\1\d\d?)+(?=$|:| reps| for time)/i, (scheme) => scheme.replace(/\D/g, '-')],
+  // In a photo, words run together,
+  [
+    /(?<=\d ?(?:k?m|cals?))(?=run|row|ski|bike|sled|swim|farmer|echo|assault)|(?<=\d ?(?:mins?|rounds))(?=amrap|emom|for|cap|rest)/gi,
+    ' ',
+  ],
+  // zeros are often read as the letter O, and the l of lb as a capital i.
   [/(?<=\d ?)[i1]bs?\b/gi, 'lb'],
   [/(?<=\b\d+|\d:)o+(?=\d|\b|m\b|kg)/gi, (letters) => '0'.repeat(letters.length)],
 ];
