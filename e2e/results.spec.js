@@ -67,7 +67,17 @@ test('135 lb is 61.2 kg, and then exactly 135 lb again', async ({ page, server }
   await tap(page, 'Unit of Bench press weight: kg');
   await expect(field(page, 'Bench press weight')).toHaveValue('135');
   await saveResult(page);
-  await expect(figure(page, 'Tonnage: 1,350 lb')).toBeVisible();
+
+  const review = page.url();
+  for (const [unit, tonnage] of Object.entries({ kg: '612.3 kg', lb: '1,350 lb' })) {
+    await tap(page, 'Done');
+    await openTab(page, 'Settings');
+    await named(page, 'radio', unit).click();
+    await expect(named(page, 'radio', unit)).toBeChecked();
+    await page.goto(review);
+    await expect(figure(page, `Tonnage: ${tonnage}`)).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Bench press.* 135 lb × 10/ })).toBeVisible();
+  }
 });
 
 for (const locale of ['de-DE', 'fr-FR', 'en-US'])

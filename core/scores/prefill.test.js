@@ -176,3 +176,8 @@ test('a team shares its cash-out too', () => {
   const cashOut = block('fortime', { id: 'out', linked: true }, { movement: 'burpee', reps: 30 });
   assert.deepEqual(fieldOf(prefill([{ ...FRAN, teamSize: 2 }, cashOut]), 'burpee'), [15]);
 });
+
+test('21-15-9 on a rower is calories', () => {
+  const result = prefill(block('fortime', { repScheme: [21, 15, 9] }, { movement: 'row' }));
+  assert.deepEqual(fieldOf(result, 'row', 'calories'), [21, 15, 9]);
+});

@@ -11,7 +11,7 @@ import { ATHLETE } from './testing/examples.js';
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20_250_106, numRuns: 300 });
 const between = (min, max) => fc.integer({ min, max });
 const maybe = (fields, requiredKeys = []) => fc.record(fields, { requiredKeys, noNullPrototype: true });
-const movement = fc.constantFrom('thruster', 'row', 'pull-up', '__proto__');
+const movement = fc.constantFrom('thruster', 'burpee', 'pull-up', '__proto__');
 
 const countedLine = maybe({ movement, reps: between(1, 30), perSide: fc.boolean(), loadKg: between(5, 100) }, [
   'movement',

@@ -9,10 +9,11 @@ import { isOpen, isPaced } from './work.js';
 
 const CALORIE_MACHINES = ['rower', 'bike', 'skiErg'];
 
-/** The field that "as many as possible" of a line fills: a rower counts calories, unless the coach asked for metres. */
-function openMeasure({ movement, note }) {
-  if (/\b(metres?|meters?|distance)\b/i.test(note ?? '')) return 'distanceM';
-  return CALORIE_MACHINES.includes(findMovement(movement)?.equipment) ? 'calories' : 'reps';
+/** What a bare count of a line is: on a machine it is calories, unless the coach asked for metres. */
+function bareMeasure({ movement, note }) {
+  const { modality, equipment } = findMovement(movement) ?? {};
+  if (modality === 'cardio' && /\b(metres?|meters?|distance)\b/i.test(note ?? '')) return 'distanceM';
+  return CALORIE_MACHINES.includes(equipment) ? 'calories' : 'reps';
 }
 
 /** The time an uncounted effort took, so that a Tabata plank still shows on the muscle map. */
@@ -25,7 +26,9 @@ function secondsAtWork({ block, round, line }) {
 function counted(line, count) {
   if (line.calories != null && line.reps == null) return { reps: 0, calories: count };
   // "10 × 10 m" is a distance, and a loaded one must not pass for ten reps of a lift.
-  return line.distanceM != null ? { reps: 0, distanceM: count * line.distanceM } : { reps: count };
+  return line.distanceM != null
+    ? { reps: 0, distanceM: count * line.distanceM }
+    : { reps: 0, [bareMeasure(line)]: count };
 }
 
 /** How much an effort's set holds, or null where none of it was done. Part of a per-side line is plain reps. */
@@ -36,7 +39,7 @@ function amountDone(effort) {
     return { reps: 0, ...(durationSec != null && { durationSec }) };
   }
   if (done === 0) return null;
-  if (isOpen(effort)) return { reps: 0, [openMeasure(line)]: done };
+  if (isOpen(effort)) return { reps: 0, [bareMeasure(line)]: done };
   if (done < worth) return counted(line, done);
   const each = line.reps ?? line.calories;
   const measure = line.distanceM != null ? 'distanceM' : 'durationSec';

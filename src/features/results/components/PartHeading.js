@@ -20,7 +20,7 @@ export function PartHeading({ part }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: space.ms },
+  heading: { flex: 1, flexDirection: 'row', gap: space.ms },
   stripe: { width: space.xs, borderRadius: radii.round },
   words: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { textProblem } from '@core/notation/index';
 import { Button, Sheet, TextField } from '@/shared/components';
 import { useAthlete } from '@/state';
@@ -26,6 +27,7 @@ export function WorkoutTextSheet({ text, onChangeText, onRead, onClose }) {
       <TextField
         multiline
         autoFocus
+        inputStyle={styles.text}
         autoCorrect={false}
         label={t('results.log.text')}
         placeholder={t('results.log.textExample')}
@@ -39,3 +41,7 @@ export function WorkoutTextSheet({ text, onChangeText, onRead, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { minHeight: 200 },
+});

@@ -13,6 +13,7 @@ function Review({ session, isJustSaved, navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { workout, ready } = useWorkout(session.workoutId);
+  const shareId = workout?.shareId ?? session.workoutSnapshot.shareId;
 
   function edit() {
     dispatch(openDraft({ session, editing: true }));
@@ -40,12 +41,12 @@ function Review({ session, isJustSaved, navigation }) {
   return (
     <Page title={t('results.review.title')} actions={actions} footer={done}>
       <ReviewCard session={session} isWorkoutRemoved={session.workoutId != null && ready && !workout} />
-      {workout?.shareId && (
+      {shareId && (
         <Row
           icon="users"
           title={t('results.review.board')}
           detail={t('results.review.boardDetail')}
-          onPress={() => navigation.navigate('SharedBoard', { shareId: workout.shareId })}
+          onPress={() => navigation.navigate('SharedBoard', { shareId })}
         />
       )}
       {workout && (

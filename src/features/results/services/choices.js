@@ -2,8 +2,10 @@
 import { BENCHMARKS, findBenchmark } from '@core/benchmarks';
 import { movementKey } from '@core/movements/index';
 import { parseWorkoutText } from '@core/notation/index';
+import { suggestTitle } from '@core/programming/outline';
 import { isTimed } from '@core/records/formats';
 import { newId } from '@/platform/ids';
+import { i18n } from '@/shared/copy';
 
 const MOST_CHOICES = 8;
 
@@ -12,7 +14,7 @@ export function workoutFromText(text, unit, title) {
   const parsed = parseWorkoutText(text, { unit }).find(({ blocks }) => blocks.some(isTimed));
   if (!parsed) return null;
   return {
-    title: title ?? parsed.title,
+    title: title || parsed.title || suggestTitle(parsed.blocks, (format) => i18n.t(`common.formats.${format}`)),
     blocks: parsed.blocks.map((block, order) => ({ ...block, id: newId(), order })),
   };
 }

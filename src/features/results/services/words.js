@@ -1,8 +1,8 @@
 // Parts and sets in words, shared by Result Entry and Session Review.
 import { formatClock } from '@core/clock';
-import { movementLabel } from '@core/movements/index';
 import { writeBlockHeader } from '@core/notation/write';
 import { formatNumber, sumOf } from '@core/numbers';
+import { movementsOf } from '@core/programming/outline';
 import { measureOf, setsByMovement } from '@core/scores/movementSets';
 import { scoredBlocks } from '@core/scores/scoreType';
 import { workLines } from '@core/scores/work';
@@ -11,6 +11,8 @@ import { i18n } from '@/shared/copy';
 import { formatColors } from '@/shared/theme';
 
 const NAMED_MOVEMENTS = 3;
+// "A" or "B1" orders the parts, and names none of them.
+const PART_LETTER_CHARS = 2;
 
 const mainBlock = (group) => scoredBlocks(group)[0];
 
@@ -18,7 +20,7 @@ export const accentOf = (group) => formatColors[mainBlock(group).format];
 
 /** The first few movements of some lines or sets. */
 export function listedMovements(items) {
-  const names = [...new Set(workLines(items).map((item) => item.movement))].map(movementLabel);
+  const names = movementsOf([{ lines: items }]);
   return names.slice(0, NAMED_MOVEMENTS).join(', ') + (names.length > NAMED_MOVEMENTS ? '…' : '');
 }
 
@@ -29,10 +31,11 @@ export function describePart({ group, result }) {
   const lines = group.flatMap((each) => workLines(each.lines));
   const movements = listedMovements(lines.length > 0 ? lines : (result?.sets ?? []));
   const ownTitle = group.find((each) => each.title)?.title;
-  if (ownTitle) return { title: ownTitle, detail: [header, movements].filter(Boolean).join(' · ') };
-  return block.format === 'strength' && movements
-    ? { title: movements, detail: header }
-    : { title: header, detail: movements };
+  const [title, detail] = block.format === 'strength' && movements ? [movements, header] : [header, movements];
+  if (!ownTitle) return { title, detail };
+  if (ownTitle.length <= PART_LETTER_CHARS) return { title: `${ownTitle} · ${title}`, detail };
+  const movementsBeyondTitle = movements.toLowerCase() !== ownTitle.toLowerCase() && movements;
+  return { title: ownTitle, detail: [header, movementsBeyondTitle].filter(Boolean).join(' · ') };
 }
 
 function writeAmount(measure, amount) {
