@@ -15,7 +15,7 @@ test('a pasted week is dated in one confirmation, and copied whole to the next',
   await expect(buttonLike(page, /Deadlift.*Missed/)).toBeVisible();
   await expectAccessible(page);
 
-  await buttonLike(page, /^This week 1 missed · 2 planned/i).click();
+  await buttonLike(page, /^This week 1\smissed · 2\splanned/i).click();
   await expectAccessible(page);
   await tap(page, 'Move or copy this week');
   await expectAccessible(page);
@@ -41,7 +41,8 @@ test('the library finds a workout by an abbreviation, and plans a benchmark for 
 
   await tap(page, 'Library');
   await field(page, 'Search workouts').fill('ttb');
-  await expect(buttonLike(page, /^Repeat .* today$/)).toHaveAccessibleName('Repeat Grip today');
+  await expect(button(page, 'Repeat Legs today')).toBeHidden();
+  await expect(button(page, 'Repeat Grip today')).toBeVisible();
   await expectAccessible(page);
 
   await choose(page, 'Benchmarks');

@@ -20,18 +20,22 @@ export function movementsOf(blocks) {
   return [...new Set(worked.map((line) => movementLabel(line.movement)))];
 }
 
-/** "Back squat + AMRAP", or "Thruster & pull-up" for a day of one piece. `formatName(format)` gives a format's words. */
+function nameOfPiece(group, formatName) {
+  const [first, second] = movementsOf(group);
+  const { format } = group[0];
+  if (!first || format === 'racesim') return formatName(format);
+  if (second) return `${first} & ${second.replace(/^.(?=[a-z])/, (letter) => letter.toLowerCase())}`;
+  return format === 'strength' ? first : `${first} ${formatName(format)}`;
+}
+
+/** "Back squat + AMRAP", or "Thruster & pull-up" for a day with no lift. `formatName(format)` gives a format's words. */
 export function suggestTitle(blocks, formatName) {
   const groups = clockGroups(blocks);
-  const nameOf = (group) => {
-    const [first, second] = movementsOf(group);
-    const { format } = group[0];
-    if (!first || format === 'racesim') return formatName(format);
-    if (groups.length === 1 && second)
-      return `${first} & ${second.replace(/^.(?=[a-z])/, (letter) => letter.toLowerCase())}`;
-    if (format === 'strength') return first;
-    return groups.length === 1 ? `${first} ${formatName(format)}` : formatName(format);
-  };
-  const ends = groups.filter((_, at) => at === 0 || at === groups.length - 1);
-  return [...new Set(ends.map(nameOf))].join(' + ').slice(0, LIMITS.titleChars);
+  const isLifting = (group) => group[0].format === 'strength';
+  const [lift] = movementsOf(groups.filter(isLifting).flat());
+  const piece = groups.filter((group) => !isLifting(group)).at(-1);
+  if (groups.length === 0) return '';
+  const title =
+    lift && piece ? `${lift} + ${formatName(piece[0].format)}` : nameOfPiece(piece ?? groups.flat(), formatName);
+  return title.slice(0, LIMITS.titleChars);
 }

@@ -42,6 +42,14 @@ test('the clipboard is read into the editor, and kept as a draft', async () => {
   expect(Object.values(selectLocal(store.getState(), 'editorDrafts'))).toHaveLength(1);
 });
 
+test("a gym's bare loads are read in its unit, whatever the athlete's own", async () => {
+  await open('PasteText', { profile: { unit: 'kg' } });
+  type('Workout text', 'For time\n30 clean and jerks 135/95');
+  await tap('lb', 'radio');
+  await tap('Read');
+  expect(await screen.findByRole('button', { name: 'Edit 30 Clean and jerk 135/95 lb' })).toBeOnTheScreen();
+});
+
 test('a text past the limit is refused by name and stays in its box', async () => {
   await open('PasteText');
   const text = '10 burpees\n'.repeat(5000);

@@ -13,7 +13,8 @@ export const programming = {
     clipboard: 'Use the clipboard',
     clipboardEmpty: 'The clipboard has no text that the app may read. Copy the workout, or paste it into the box.',
     example: 'Back squat 5x5 @ 70-80%\n\nAMRAP 12\n10 KB swings 24/16 kg\n200 m run',
-    hint: 'One day or a whole week, as your coach wrote it. Loads with no unit are read as {{unit}}.',
+    hint: 'One day or a whole week, as your coach wrote it.',
+    bareLoads: 'Loads with no unit are in',
     empty: 'Paste or type a workout first.',
     textTooLong: 'That is more than {{limit}} characters. Paste one week at a time.',
 
@@ -104,7 +105,7 @@ export const programming = {
     add: 'Add',
     addField: 'Add {{field}}',
     dismissFlag: 'Leave it out',
-    flagged: '{{block}} has a flagged value. You can save now, and start once it is fixed.',
+    flagged: '{{block}} needs a fix before you start. You can still save.',
 
     readAgain: 'Read again',
     readAgainHint: 'Reading again replaces the blocks. Undo brings them back.',

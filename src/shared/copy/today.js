@@ -20,7 +20,7 @@ export const today = {
   doTodayName: 'Move {{title}} to today',
   movedToToday: 'Moved to today.',
   status: { planned: 'Planned', done: 'Done', missed: 'Missed' },
-  counts: { done: '{{count}} done', missed: '{{count}} missed', planned: '{{count}} planned' },
+  counts: { done: '{{count}}\u00a0done', missed: '{{count}}\u00a0missed', planned: '{{count}}\u00a0planned' },
   openWeek: 'Open the plan',
   needsFix: 'Needs a fix',
   minutes: '{{minutes}} min',

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { blockProblems } from '@core/records/blockProblems';
 import { isTimed } from '@core/records/formats';
 import { Card, Text } from '@/shared/components';
-import { colors, formatColors, layoutStyles, space } from '@/shared/theme';
+import { colors, formatColors, layoutStyles, radii, space } from '@/shared/theme';
 import { useAthlete } from '@/state';
 import { BlockHeading } from './BlockHeading';
 import { PrescribedLine } from './detail/PrescribedLine';
@@ -24,7 +24,11 @@ export function BlockCard({ block, index, interactive, children }) {
       {block.lines.map((line, at) => (
         <View key={at} style={[layoutStyles.columns, styles.line]}>
           {block.rotate && block.lines.length > 1 && (
-            <Text variant="figureSmall" color={colors.muted}>{`${at + 1}.`}</Text>
+            <View style={[styles.turn, { borderColor: accent }]}>
+              <Text variant="caption" color={accent}>
+                {at + 1}
+              </Text>
+            </View>
           )}
           <PrescribedLine line={line} athlete={athlete} accent={accent} interactive={interactive} />
         </View>
@@ -36,5 +40,14 @@ export function BlockCard({ block, index, interactive, children }) {
 }
 
 const styles = StyleSheet.create({
+  turn: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 26,
+    minHeight: 26,
+    borderWidth: 1,
+    borderRadius: radii.round,
+  },
   line: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
 });

@@ -1,11 +1,11 @@
 import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { LIMITS } from '@core/limits';
-import { Button, Page, TextField } from '@/shared/components';
-import { setLocal, useLocal, useProfile } from '@/state';
+import { Button, Page } from '@/shared/components';
+import { setLocal, useLocal } from '@/state';
+import { WorkoutTextField } from '../components/WorkoutTextField';
 import { useDayParam } from '../hooks/useDayParam';
 import { useAssignWeek, useOpenEditor } from '../hooks/useOpenEditor';
 import { useReadText } from '../hooks/useReadText';
@@ -15,11 +15,10 @@ const UNREAD_TEXT = 'pasteDraft';
 export function PasteTextScreen({ route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { unit } = useProfile();
   const date = useDayParam(route.params?.date);
   const [text, setText] = useState(useLocal(UNREAD_TEXT) ?? '');
   const [error, setError] = useState(null);
-  const read = useReadText();
+  const reader = useReadText();
   const openEditor = useOpenEditor();
   const assignWeek = useAssignWeek();
 
@@ -36,7 +35,7 @@ export function PasteTextScreen({ route }) {
   }
 
   function submit() {
-    const { days, error: refusal } = read(text);
+    const { days, error: refusal } = reader.read(text);
     if (refusal) return setError(refusal);
     if (days.length > 1) assignWeek(days, { from: date });
     else openEditor({ ...days[0], date });
@@ -58,22 +57,16 @@ export function PasteTextScreen({ route }) {
         label={t('programming.paste.clipboard')}
         onPress={addClipboard}
       />
-      <TextField
-        multiline
-        label={t('programming.paste.field')}
+      <WorkoutTextField
+        reader={reader}
+
         placeholder={t('programming.paste.example')}
-        hint={t('programming.paste.hint', { unit })}
+        hint={t('programming.paste.hint')}
         error={error}
-        autoCorrect={false}
-        autoCapitalize="none"
-        inputStyle={styles.text}
+
         value={text}
         onChangeText={change}
       />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { height: 320 },
-});

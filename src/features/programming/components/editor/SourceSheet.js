@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { LIMITS } from '@core/limits';
 import { withNewIds } from '@core/programming/blockEdits';
 import { newId } from '@/platform/ids';
-import { Button, Sheet, TextField } from '@/shared/components';
+import { Button, Sheet } from '@/shared/components';
 import { useReadText } from '../../hooks/useReadText';
+import { WorkoutTextField } from '../WorkoutTextField';
 
 /** The coach's text, to check the blocks against. Correcting it and reading it again is often the quickest fix. */
 export function SourceSheet({ text, edit, onClose }) {
   const { t } = useTranslation();
-  const read = useReadText();
+  const reader = useReadText();
   const [error, setError] = useState(null);
 
   function readAgain() {
-    const { days, error: refusal } = read(text);
+    const { days, error: refusal } = reader.read(text);
     if (refusal || days.length > 1) return setError(refusal ?? t('programming.editor.severalDays'));
     edit((workout) => ({ title: workout.title || (days[0].title ?? ''), blocks: withNewIds(days[0].blocks, newId) }));
     return onClose();
@@ -26,23 +26,18 @@ export function SourceSheet({ text, edit, onClose }) {
       footer={<Button variant="secondary" label={t('programming.editor.readAgain')} onPress={readAgain} />}
       onClose={onClose}
     >
-      <TextField
-        multiline
+      <WorkoutTextField
+        reader={reader}
         hideLabel
-        label={t('programming.paste.field')}
+
         hint={t('programming.editor.readAgainHint')}
         error={error}
-        autoCorrect={false}
-        autoCapitalize="none"
+
         maxLength={LIMITS.pastedTextChars}
-        inputStyle={styles.text}
+
         value={text}
         onChangeText={(sourceText) => edit(() => ({ sourceText }), 'sourceText')}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { height: 360 },
-});

@@ -10,7 +10,7 @@ import { DayField } from '@/shared/inputs';
 import { layoutStyles } from '@/shared/theme';
 import { useProfile } from '@/state';
 
-const NEAR_WEEKS = [-1, 1, 2, 3];
+const NEAR_WEEKS = [-1, 1, 2];
 
 /** Moves or copies one workout to another day or, given the first day of their `week`, several to another week. */
 export function RescheduleSheet({ workouts, week, onDone, onClose }) {
