@@ -63,7 +63,7 @@ test('numbers given at Onboarding are on a second device, which skips it', async
   await signIn(second, { email });
   await openTab(second, 'Settings');
   await expect(row(second, 'Body weight')).toContainText('180.5 lb');
-  await tap(second, 'Maxes');
+  await row(second, 'Maxes').click();
   await expect(row(second, 'Back squat')).toContainText('225 lb');
 });
 
@@ -76,7 +76,7 @@ test('a name, a max and a unit are changed in Settings, and last', async ({ page
   await expectAccessible(page);
   await tap(page, 'Save');
 
-  await tap(page, 'Maxes');
+  await row(page, 'Maxes').click();
   await tap(page, 'Deadlift');
   await field(page, 'One-rep max').fill('100');
   await expectAccessible(page);
@@ -87,7 +87,7 @@ test('a name, a max and a unit are changed in Settings, and last', async ({ page
 
   await page.reload();
   await expect(shown(page, '<i>Robin</i>')).toBeVisible();
-  await tap(page, 'Maxes');
+  await row(page, 'Maxes').click();
   await expect(row(page, 'Deadlift')).toContainText('220.5 lb');
 });
 

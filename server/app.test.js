@@ -53,7 +53,9 @@ test('bad requests all get the one error shape, with the cause', async (t) => {
     '400 invalidRequest: password: Use at least 8 characters.',
   );
   assert.match(refusal(await register()), /^400 invalidRequest: body/);
-  assert.match(refusal(await register({ password: 'x'.repeat(2_000_000) })), /^413 tooLarge: .*2 MB/);
+  for (const chars of [2_000_000, 30_000_000]) {
+    assert.match(refusal(await register({ password: 'x'.repeat(chars) })), /^413 tooLarge: .*2 MB/);
+  }
   assert.match(refusal(await raw('application/json', '{"email":')), /^400 invalidRequest: .*JSON/);
   assert.match(refusal(await raw('application/xml', '<a/>')), /^415 unsupportedType/);
   assert.match(refusal(await server.call('GET', '/%zz')), /^400 invalidRequest/);

@@ -40,5 +40,7 @@ export function replyWithError(error, request, reply) {
   if (!refusal) request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack }, 'Failed');
   const { statusCode, code, message, headers } =
     refusal ?? new ApiError(500, 'serverError', 'The server could not do that. Try again.');
+  // Fastify would hang up, and a caller that is still sending would see a broken connection instead of the limit.
+  if (statusCode === 413) reply.removeHeader('connection');
   return reply.code(statusCode).headers(headers).type('application/json').send({ error: { code, message } });
 }

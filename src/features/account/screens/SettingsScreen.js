@@ -24,7 +24,11 @@ export function SettingsScreen({ navigation }) {
     <Page root title={t('common.tabs.Settings')}>
       <View style={layoutStyles.stack}>
         <Row
-          leading={<Disc label={initial.toUpperCase()} color={colors.brand} />}
+          leading={
+            <View aria-hidden>
+              <Disc label={initial.toUpperCase()} color={colors.brand} />
+            </View>
+          }
           title={name}
           detail={email}
           onPress={() => setRenaming(true)}
