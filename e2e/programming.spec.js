@@ -70,7 +70,7 @@ test('a workout is built from a blank, and its draft survives a reload and a sec
   await field(page, 'Search movements').fill('thruster');
   await tap(page, 'Thruster');
   await tap(page, 'Increase Reps');
-  await choose(page, 'Weight');
+  await choose(page, 'Fixed');
   await field(page, 'Weight').fill('42,5');
   await expectAccessible(page);
   await tap(page, 'Done');

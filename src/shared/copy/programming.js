@@ -172,7 +172,7 @@ export const programming = {
   },
   chips: { linked: 'Same clock', max: 'Max effort', pair: 'Second value', repsHigh: 'Rep range', heightCm: 'Height' },
   measures: { reps: 'Reps', distanceM: 'Metres', calories: 'Cal', durationSec: 'Time' },
-  loadKinds: { none: 'None', weight: 'Weight', percent: 'Percent' },
+  loadKinds: { none: 'None', weight: 'Fixed', percent: '% of max' },
   pctOf: { own: 'This lift', bodyWeight: 'Body weight', topSet: 'Today’s top set', other: 'Another lift' },
   scoreTypes: { auto: 'By format', time: 'Time', rounds: 'Rounds', load: 'Load', reps: 'Reps' },
   mapping: {
@@ -211,6 +211,7 @@ export const programming = {
     target: 'To',
     targetWeek: 'To the week of',
     weekOf: 'the week of {{day}}',
+    doneStay: 'Moving leaves the workouts that are done where they are.',
     move: 'Move',
     copy: 'Copy',
     moved: 'Moved to {{target}}.',

@@ -14,7 +14,9 @@ export function useEditorDraft(id, blank) {
   const dispatch = useDispatch();
   const drafts = useDrafts(EDITOR_DRAFTS);
   const draft = draftIn(useLocal(EDITOR_DRAFTS), id);
-  const { workout: stored, ready } = useWorkout(id);
+  // Looking for a workout that was never saved would read the whole index.
+  const isNew = draft ? draft.base.createdAt == null : blank != null;
+  const { workout: stored, ready } = useWorkout(isNew ? null : id);
   const [steps, setSteps] = useState([]);
   const base = stored ?? blank;
 

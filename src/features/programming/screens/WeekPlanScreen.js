@@ -22,7 +22,9 @@ export function WeekPlanScreen({ route, navigation }) {
   const { days, ready } = usePlan(from, to);
   const [sheet, setSheet] = useState(null);
 
-  const workouts = days.flatMap(({ entries }) => entries.map((entry) => entry.workout));
+  const entries = days.flatMap((plan) => plan.entries);
+  const workouts = entries.map((entry) => entry.workout);
+  const toDo = entries.filter(({ status }) => status !== 'done').map((entry) => entry.workout);
   const show = (next) => navigation.setParams({ day: next });
   const close = () => setSheet(null);
   const range = { from: formatDay(from, 'short'), to: formatDay(to, 'withYear') };
@@ -69,7 +71,9 @@ export function WeekPlanScreen({ route, navigation }) {
           <DayField label={t('programming.date')} value={day} onChange={show} />
         </Sheet>
       )}
-      {sheet === 'reschedule' && <RescheduleSheet workouts={workouts} week={from} onDone={show} onClose={close} />}
+      {sheet === 'reschedule' && (
+        <RescheduleSheet workouts={workouts} movable={toDo} week={from} onDone={show} onClose={close} />
+      )}
     </Page>
   );
 }

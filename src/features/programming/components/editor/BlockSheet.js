@@ -44,10 +44,14 @@ export function BlockSheet({ block, canLink, onEdit, ...sheet }) {
   const isHeld = (field) => Boolean(problemOf(field)) || (block[field] != null && block[field] !== false);
   const { main, optional } = isTimed(block) ? FORMAT_FIELDS[block.format] : { main: WORDS, optional: [] };
   // A coach may give a format a field that it seldom has, such as a cap on an EMOM.
-  const unusual = CLOCK_FIELDS.filter((field) => isHeld(field) && ![...main, ...optional].includes(field));
-  const around = AROUND_THE_CLOCK.filter((field) => field !== 'linked' || canLink || block.linked);
-  const others = isTimed(block) ? [...optional, ...unusual, ...WORDS, ...around] : [];
-  const stray = problems.filter(({ field }) => lineOf(field, block) == null && ![...main, ...others].includes(field));
+  const unusual = isTimed(block)
+    ? [...CLOCK_FIELDS, ...(canLink ? [] : ['linked'])].filter((field) => ![...main, ...optional].includes(field))
+    : [];
+  const around = AROUND_THE_CLOCK.filter((field) => field !== 'linked' || canLink);
+  const others = isTimed(block) ? [...optional, ...WORDS, ...around] : [];
+  const stray = problems.filter(
+    ({ field }) => lineOf(field, block) == null && ![...main, ...others, ...unusual].includes(field),
+  );
 
   const render = (field) => (
     <BlockField key={block.format + field} block={block} field={field} problem={problemOf(field)} onEdit={onEdit} />
@@ -59,7 +63,14 @@ export function BlockSheet({ block, canLink, onEdit, ...sheet }) {
       <FormatField format={block.format} onChange={(format) => onEdit((current) => changeFormat(current, format))} />
       {block.format === 'racesim' && <RaceFields block={block} onEdit={onEdit} />}
       {main.map(render)}
-      <OptionalFields key={block.format} fields={others} isHeld={isHeld} render={render} onAdd={switchOn} />
+      <OptionalFields
+        key={block.format}
+        fields={others}
+        unoffered={unusual}
+        isHeld={isHeld}
+        render={render}
+        onAdd={switchOn}
+      />
     </ItemSheet>
   );
 }

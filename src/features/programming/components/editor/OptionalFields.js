@@ -6,14 +6,14 @@ import { layoutStyles } from '@/shared/theme';
 
 /**
  * Keeps a sheet short: a field shows once it holds something, and the rest wait as chips behind "More".
- * `isHeld(field)` says which do; `onAdd(field)` hears of a chip being tapped.
+ * `unoffered` fields have no chip. `isHeld(field)` says which hold something; `onAdd(field)` hears of a chip being tapped.
  */
-export function OptionalFields({ fields, isHeld, render, onAdd }) {
+export function OptionalFields({ fields, unoffered = [], isHeld, render, onAdd }) {
   const { t, i18n } = useTranslation();
   const [opened, setOpened] = useState([]);
   const [offering, setOffering] = useState(false);
   // A field stays open after it is emptied, since that is how a new value starts.
-  const newlyHeld = fields.filter((field) => isHeld(field) && !opened.includes(field));
+  const newlyHeld = [...fields, ...unoffered].filter((field) => isHeld(field) && !opened.includes(field));
   if (newlyHeld.length > 0) setOpened([...opened, ...newlyHeld]);
   const waiting = fields.filter((field) => !opened.includes(field));
 
@@ -24,11 +24,9 @@ export function OptionalFields({ fields, isHeld, render, onAdd }) {
 
   return (
     <>
-      {opened
-        .filter((field) => fields.includes(field))
-        .map((field) => (
-          <Fragment key={field}>{render(field)}</Fragment>
-        ))}
+      {opened.map((field) => (
+        <Fragment key={field}>{render(field)}</Fragment>
+      ))}
       {waiting.length > 0 && !offering && (
         <Button
           compact

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { daysApart, daysBetween, shiftDay, weekRange } from '@core/days';
 import { useReschedule } from '@/features/today';
-import { Button, ChipChoice, Sheet } from '@/shared/components';
+import { Button, ChipChoice, Sheet, Text } from '@/shared/components';
 import { formatDay, nameOfDay } from '@/shared/copy/dates';
 import { useToday } from '@/shared/hooks/useToday';
 import { DayField } from '@/shared/inputs';
@@ -13,7 +13,7 @@ import { useProfile } from '@/state';
 const NEAR_WEEKS = [-1, 1, 2];
 
 /** Moves or copies one workout to another day or, given the first day of their `week`, several to another week. */
-export function RescheduleSheet({ workouts, week, onDone, onClose }) {
+export function RescheduleSheet({ workouts, movable = workouts, week, onDone, onClose }) {
   const { t } = useTranslation();
   const today = useToday();
   const { weekStart } = useProfile();
@@ -28,7 +28,11 @@ export function RescheduleSheet({ workouts, week, onDone, onClose }) {
 
   function apply(action, messageKey) {
     const where = week ? t('programming.week.weekOf', { day: nameOf(target) }) : formatDay(target);
-    reschedule[action](workouts, daysApart(origin, target), t(messageKey, { target: where }));
+    reschedule[action](
+      action === 'move' ? movable : workouts,
+      daysApart(origin, target),
+      t(messageKey, { target: where }),
+    );
     onClose();
     onDone?.(target);
   }
@@ -44,7 +48,7 @@ export function RescheduleSheet({ workouts, week, onDone, onClose }) {
       />
       <Button
         label={t('programming.week.move')}
-        disabled={target === origin}
+        disabled={target === origin || movable.length === 0}
         style={layoutStyles.fill}
         onPress={() => apply('move', 'programming.week.moved')}
       />
@@ -63,6 +67,7 @@ export function RescheduleSheet({ workouts, week, onDone, onClose }) {
         value={target}
         onChange={setChosen}
       />
+      {movable.length < workouts.length && <Text variant="small">{t('programming.week.doneStay')}</Text>}
     </Sheet>
   );
 }
