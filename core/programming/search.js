@@ -32,6 +32,7 @@ export function workoutSearch({ formatName, movementMap }) {
 
   return (summaries, { query = '', format = null }) => {
     const words = query.split(/[\s,]+/).filter((word) => squashed(word) !== '');
+    if (words.length === 0 && !format) return summaries;
     const [whole, each] = [matcher(words.join(' ')), words.map(matcher)];
     const matches = (summary) => each.every((holds) => holds(summary)) || (words.length > 1 && whole(summary));
     return summaries.filter((summary) => (!format || summary.formats.includes(format)) && matches(summary));

@@ -229,6 +229,7 @@ export const programming = {
     repeat: 'Repeat {{title}} today',
     empty: 'No workouts yet',
     emptyDetail: 'Whatever you scan or paste is kept here. The benchmarks are ready now.',
+    readingOlder: 'Reading older workouts',
     noMatch: 'Nothing matches',
     noMatchDetail: 'Try fewer words, or another format.',
     tryBenchmarks: 'See the benchmarks',

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { writeLineParts } from '@core/notation/write';
 import { Text } from '@/shared/components';
 import { textStyles } from '@/shared/theme';
 
 /** "21 Thruster 43/30 kg", with the figures standing out, and under it the line's remarks. */
-export function LineText({ line, accent, withLoad = true }) {
+export const LineText = memo(function LineText({ line, accent, withLoad = true }) {
   const { amount, name, load, extras } = writeLineParts(line);
   return (
     <View>
@@ -18,7 +19,7 @@ export function LineText({ line, accent, withLoad = true }) {
       {extras ? <Text variant="small">{extras}</Text> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { lineHeight: StyleSheet.flatten(textStyles.figureSmall).lineHeight },

@@ -1,27 +1,46 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BENCHMARKS } from '@core/benchmarks';
+import { shiftDay } from '@core/days';
 import { parseWorkoutText } from '@core/notation/index';
 import { movementsOf } from '@core/programming/outline';
 import { workoutSearch } from '@core/programming/search';
-import { useProfile, useWorkoutIndex } from '@/state';
+import { DAYS_AHEAD } from '@/features/today';
+import { useToday } from '@/shared/hooks/useToday';
+import { useProfile, useWorkoutIndex, useWorkoutsBetween } from '@/state';
+
+const summaryOf = ({ id, date, title, blocks }) => ({
+  id,
+  date,
+  title,
+  formats: [...new Set(blocks.map((block) => block.format))],
+  movements: movementsOf(blocks),
+});
 
 function summaryOfBenchmark({ name, text }, unit) {
   const [{ blocks }] = parseWorkoutText(text, { unit });
-  return {
-    id: name,
-    title: name,
-    formats: [...new Set(blocks.map((block) => block.format))],
-    movements: movementsOf(blocks),
-    benchmark: { title: name, blocks, sourceText: text, source: 'manual' },
-  };
+  const benchmark = { title: name, blocks, sourceText: text, source: 'manual' };
+  return { ...summaryOf({ ...benchmark, id: name }), benchmark };
 }
 
-/** What a search finds on a shelf: `mine`, newest first, or `benchmarks`, whose entries carry their `benchmark`. */
+// Years of workouts take a moment to read, so those that Today already holds stand in until then.
+function useOwnWorkouts() {
+  const today = useToday();
+  const { ready, summaries } = useWorkoutIndex();
+  const { workouts } = useWorkoutsBetween(shiftDay(today, -DAYS_AHEAD), shiftDay(today, DAYS_AHEAD));
+  const recent = ready ? null : workouts;
+  const own = useMemo(() => (recent?.map(summaryOf) ?? [...summaries]).reverse(), [recent, summaries]);
+  return { own, ready };
+}
+
+/**
+ * What a search finds on a shelf: `mine`, newest first, or `benchmarks`, whose entries carry their `benchmark`.
+ * Until it is `ready`, only recent workouts have been searched.
+ */
 export function useLibrary({ shelf, query, format }) {
   const { t } = useTranslation();
   const { unit, movementMap } = useProfile();
-  const { ready, summaries } = useWorkoutIndex();
+  const { own, ready } = useOwnWorkouts();
   const typed = useDeferredValue(query);
   const isMine = shelf === 'mine';
 
@@ -33,7 +52,7 @@ export function useLibrary({ shelf, query, format }) {
     () => (isMine ? [] : BENCHMARKS.map((each) => summaryOfBenchmark(each, unit))),
     [isMine, unit],
   );
-  const shelved = useMemo(() => (isMine ? [...summaries].reverse() : benchmarks), [isMine, summaries, benchmarks]);
+  const shelved = isMine ? own : benchmarks;
   const found = useMemo(() => search(shelved, { query: typed, format }), [search, shelved, typed, format]);
   return { found, ready: ready || !isMine, isBare: shelved.length === 0 };
 }

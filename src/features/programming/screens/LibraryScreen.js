@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -18,7 +18,7 @@ const SHELVES = ['mine', 'benchmarks'];
 const TIMED_FORMATS = FORMATS.filter((format) => format !== 'note');
 const ROWS_ON_A_SCREEN = 7;
 
-function FormatFilter({ value, onChange }) {
+const FormatFilter = memo(function FormatFilter({ value, onChange }) {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -40,7 +40,7 @@ function FormatFilter({ value, onChange }) {
       ))}
     </ScrollView>
   );
-}
+});
 
 function NothingFound({ isBare, onBenchmarks }) {
   const { t } = useTranslation();
@@ -121,10 +121,9 @@ export function LibraryScreen({ navigation }) {
         ListEmptyComponent={
           ready ? (
             <NothingFound isBare={isBare} onBenchmarks={shelf === 'mine' && (() => setShelf('benchmarks'))} />
-          ) : (
-            <Loading />
-          )
+          ) : null
         }
+        ListFooterComponent={ready ? null : <Loading label={t('programming.library.readingOlder')} />}
       />
       {previewed && <BenchmarkSheet workout={previewed} onRepeat={repeatToday} onClose={() => setPreviewed(null)} />}
     </Page>

@@ -86,7 +86,8 @@ function Editor({ editor, navigation }) {
       >
         {!stored && workout.imageUrl ? <Text variant="small">{t('programming.editor.checkScan')}</Text> : null}
         <WorkoutFields
-          workout={workout}
+          title={workout.title}
+          date={workout.date}
           dayLabel={draft?.dayLabel}
           suggestedTitle={titleOf(workout.blocks)}
           edit={edit}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@core/limits';
 import { suggestDates } from '@core/notation/dayLabels';
@@ -8,7 +9,7 @@ import { DayField } from '@/shared/inputs';
 import { useProfile } from '@/state';
 
 /** The title and the date. A day that the text names is offered, not assumed: athletes paste old posts too. */
-export function WorkoutFields({ workout, dayLabel, suggestedTitle, edit }) {
+export const WorkoutFields = memo(function WorkoutFields({ title, date, dayLabel, suggestedTitle, edit }) {
   const { t } = useTranslation();
   const today = useToday();
   const { weekStart } = useProfile();
@@ -19,15 +20,11 @@ export function WorkoutFields({ workout, dayLabel, suggestedTitle, edit }) {
         label={t('programming.editor.title')}
         placeholder={suggestedTitle}
         maxLength={LIMITS.titleChars}
-        value={workout.title}
-        onChangeText={(title) => edit(() => ({ title }), 'title')}
+        value={title}
+        onChangeText={(text) => edit(() => ({ title: text }), 'title')}
       />
-      <DayField
-        label={t('programming.date')}
-        value={workout.date}
-        onChange={(date) => edit(() => ({ date }), 'date')}
-      />
-      {namedDay > today && namedDay !== workout.date && (
+      <DayField label={t('programming.date')} value={date} onChange={(day) => edit(() => ({ date: day }), 'date')} />
+      {namedDay > today && namedDay !== date && (
         <Chip
           icon="calendar"
           label={t('programming.editor.textSays', { label: dayLabel, day: formatDay(namedDay) })}
@@ -36,4 +33,4 @@ export function WorkoutFields({ workout, dayLabel, suggestedTitle, edit }) {
       )}
     </>
   );
-}
+});
