@@ -5,6 +5,7 @@ import { hasAmount, prescribedName, removeMovement } from './movementSets.js';
 import { prefillResult } from './prefill.js';
 import {
   followTopSet,
+  hangsOnTopSet,
   normalized,
   prescriptionOfSets,
   rescore,
@@ -17,13 +18,18 @@ import { movedSession, partsOf } from './sessions.js';
 // A session syncs in one request, and this many sets fill a tenth of it.
 export const MAX_SETS = 2000;
 
-/** The session's parts, each with its extras and `earlierSets`, the sets of the parts before it. */
+// Shared, so that a part which did not change holds the same values as before and is not drawn again.
+const NO_PROBLEMS = {};
+const NO_SETS = [];
+
+/** The session's parts, each with its extras and, where its loads hang on them, the `earlierSets` of the day. */
 export function draftParts(draft) {
-  let earlierSets = [];
+  let lifted = NO_SETS;
   return partsOf(draft.session).map((part, index) => {
-    const { leftOut = false, problems = {}, ...extras } = draft.extras?.[index] ?? {};
+    const { leftOut = false, problems = NO_PROBLEMS, ...extras } = draft.extras?.[index] ?? {};
+    const earlierSets = hangsOnTopSet(part.group) ? lifted : NO_SETS;
     const drafted = { ...part, ...extras, index, problems, earlierSets, leftOut: leftOut || !part.result };
-    if (!drafted.leftOut) earlierSets = [...earlierSets, ...part.result.sets];
+    if (!drafted.leftOut) lifted = [...lifted, ...part.result.sets];
     return drafted;
   });
 }

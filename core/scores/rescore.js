@@ -92,10 +92,12 @@ export function withScoreType(group, result, scoreType, athlete) {
   return withSets(group, blank, result.sets);
 }
 
+export const hangsOnTopSet = (group) =>
+  group.some((block) => block.lines.some((line) => line.pctOf === PCT_OF_TOP_SET));
+
 /** Back-off sets follow the top set that they are a percentage of, until the athlete gives them a weight of their own. */
 export function followTopSet(group, athlete, before, after) {
-  const followsTop = group.some((block) => block.lines.some((line) => line.pctOf === PCT_OF_TOP_SET));
-  if (!followsTop || before.result.sets.length !== after.result.sets.length) return after.result;
+  if (!hangsOnTopSet(group) || before.result.sets.length !== after.result.sets.length) return after.result;
   const [was, is] = [before, after].map((state) => prescriptionOfSets(group, state.result, athlete, state.earlierSets));
   const sets = after.result.sets.map((set, index) => {
     const untouched = set === before.result.sets[index] && set.kg === weightOf(was[index]?.load).kg;

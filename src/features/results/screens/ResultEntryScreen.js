@@ -8,12 +8,11 @@ import { nameOfDay } from '@/shared/copy/dates';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors, formatColors } from '@/shared/theme';
 import { useAthlete } from '@/state';
-import { LeftOutPart, PartEntry } from '../components/entry/PartEntry';
+import { PartEntry } from '../components/entry/PartEntry';
 import { SecondLookSheet } from '../components/entry/SecondLookSheet';
 import { SessionFields } from '../components/entry/SessionFields';
 import { useDraft } from '../hooks/useDraft';
 import { useDraftActions } from '../hooks/useDraftActions';
-import { partEditor } from '../services/partEditor';
 import { goHome } from '../services/ways';
 import { describePart } from '../services/words';
 
@@ -27,7 +26,8 @@ function ResultForm({ draft, change }) {
     onBlocked: ({ index }) => scroller.current?.scrollTo({ y: partTops.current[index] ?? 0 }),
   });
   const { obstacle, question } = actions;
-  const { workoutSnapshot, day } = draft.session;
+  const { workoutId, workoutSnapshot, rpe, note } = draft.session;
+  const day = draft.day ?? draft.session.day;
   const parts = draftParts(draft);
   const accent = formatColors[leadFormat(workoutSnapshot.blocks)];
   const wording = draft.editing ? 'changes' : 'result';
@@ -58,22 +58,17 @@ function ResultForm({ draft, change }) {
     >
       <View>
         <Text variant="title">{workoutSnapshot.title || t('common.untitled')}</Text>
-        <Text variant="small">{nameOfDay(draft.day ?? day, today)}</Text>
+        <Text variant="small">{nameOfDay(day, today)}</Text>
       </View>
-      {parts.map((part) => {
-        const Part = part.leftOut ? LeftOutPart : PartEntry;
-        return (
-          <View key={part.index} onLayout={(event) => (partTops.current[part.index] = event.nativeEvent.layout.y)}>
-            <Part
-              part={part}
-              athlete={athlete}
-              editor={partEditor(change, part.index)}
-              showsMissing={obstacle != null}
-            />
-          </View>
-        );
-      })}
-      <SessionFields draft={draft} accent={accent} change={change} />
+      {parts.map((part) => (
+        <View key={part.index} onLayout={(event) => (partTops.current[part.index] = event.nativeEvent.layout.y)}>
+          <PartEntry part={part} athlete={athlete} change={change} showsMissing={obstacle != null} />
+        </View>
+      ))}
+      <SessionFields
+        {...{ rpe, note, day, accent, change }}
+        ownTitle={workoutId == null ? workoutSnapshot.title : null}
+      />
       <Button variant="quiet" icon="trash" label={t('results.discard.button')} onPress={actions.discard} />
       {question?.doubts && (
         <SecondLookSheet

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { findMovement, movementLabel } from '@core/movements/index';
 import { movementField } from '@core/scores/draft';
 import { changeMovement, measureOf, removeAt, replaceAt, sharedValue } from '@core/scores/movementSets';
@@ -25,7 +26,7 @@ function weightHint({ sets, loads, unit }, t) {
 }
 
 /** One movement of a result: a weight for all its sets, and the sets themselves. `loads` are those prescribed. */
-export function MovementEntry({ movement, sets, indexes, loads, problems, isLifting, athlete, accent, editor }) {
+function MovementSets({ movement, sets, indexes, loads, problems, isLifting, athlete, accent, editor }) {
   const { t } = useTranslation();
   const name = movementLabel(movement);
   const [showsSets, setShowsSets] = useState(isLifting);
@@ -121,6 +122,15 @@ export function MovementEntry({ movement, sets, indexes, loads, problems, isLift
     </View>
   );
 }
+
+const isSameMovement = (before, after) =>
+  Object.keys(after).every((prop) =>
+    prop === 'loads'
+      ? JSON.stringify(before.loads) === JSON.stringify(after.loads)
+      : shallowEqual(before[prop], after[prop]),
+  );
+
+export const MovementEntry = memo(MovementSets, isSameMovement);
 
 const styles = StyleSheet.create({
   movement: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },

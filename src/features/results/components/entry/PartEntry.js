@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { movementKey, movementLabel } from '@core/movements/index';
 import { SCORE_TYPES } from '@core/records/formats';
 import { setsWithoutReps } from '@core/scores/draft';
@@ -14,6 +15,7 @@ import { Button, Callout, Card, Chip, ChipChoice, Field, IconButton, Row, Segmen
 import { MovementPicker } from '@/shared/inputs';
 import { colors, layoutStyles, space } from '@/shared/theme';
 import { useLiftHistory } from '@/state/history';
+import { partEditor } from '../../services/partEditor';
 import { accentOf, describePart, isPrescribed } from '../../services/words';
 import { PartHeading } from '../PartHeading';
 import { MovementEntry } from './MovementEntry';
@@ -59,7 +61,7 @@ function PartOptions({ part, editor, onClose }) {
 }
 
 /** The result of one block, or of several on one clock. */
-export function PartEntry({ part, athlete, editor, showsMissing }) {
+function PartResult({ part, athlete, editor, showsMissing }) {
   const { t } = useTranslation();
   const { lifts } = useLiftHistory();
   const [sheet, setSheet] = useState(null);
@@ -123,7 +125,7 @@ export function PartEntry({ part, athlete, editor, showsMissing }) {
   );
 }
 
-export function LeftOutPart({ part, editor }) {
+function LeftOutPart({ part, editor }) {
   const { t } = useTranslation();
   const { title } = describePart(part);
   return (
@@ -143,6 +145,17 @@ export function LeftOutPart({ part, editor }) {
     />
   );
 }
+
+const isSamePart = ({ part: was, ...before }, { part: is, ...after }) =>
+  shallowEqual(before, after) &&
+  ['result', 'problems', 'leftOut', 'earlierSets'].every((field) => was[field] === is[field]);
+
+/** A tap in one block draws only that block again. */
+export const PartEntry = memo(function PartEntry({ change, ...props }) {
+  const { index, leftOut } = props.part;
+  const editor = useMemo(() => partEditor(change, index), [change, index]);
+  return leftOut ? <LeftOutPart {...props} editor={editor} /> : <PartResult {...props} editor={editor} />;
+}, isSamePart);
 
 const styles = StyleSheet.create({
   card: { gap: space.ms, padding: space.ms },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '@core/limits';
@@ -44,39 +45,40 @@ function RpeChoice({ value, accent, onChange }) {
 }
 
 /** What belongs to the whole session: effort, note, day, and a name where no workout gives it one. */
-export function SessionFields({ draft, accent, change }) {
+export const SessionFields = memo(function SessionFields({ rpe, note, day, ownTitle, accent, change }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { session } = draft;
   const edit = (changes) => change((current) => changeSession(current, changes));
+  const rename = (title) =>
+    change((draft) => changeSession(draft, { workoutSnapshot: { ...draft.session.workoutSnapshot, title } }));
   return (
     <>
-      <RpeChoice value={session.rpe} accent={accent} onChange={(rpe) => edit({ rpe })} />
+      <RpeChoice value={rpe} accent={accent} onChange={(chosen) => edit({ rpe: chosen })} />
       <TextField
         multiline
         label={t('results.entry.note')}
         placeholder={t('results.entry.notePlaceholder')}
         maxLength={LIMITS.pastedTextChars}
-        value={session.note ?? ''}
-        onChangeText={(note) => edit({ note })}
+        value={note ?? ''}
+        onChangeText={(typed) => edit({ note: typed })}
       />
-      {session.workoutId == null && (
+      {ownTitle != null && (
         <TextField
           label={t('results.entry.title')}
           maxLength={LIMITS.titleChars}
-          value={session.workoutSnapshot.title}
-          onChangeText={(title) => edit({ workoutSnapshot: { ...session.workoutSnapshot, title } })}
+          value={ownTitle}
+          onChangeText={rename}
         />
       )}
       <DayField
         label={t('results.date')}
-        value={draft.day ?? session.day}
+        value={day}
         max={today}
-        onChange={(day) => change((current) => ({ ...current, touched: true, day }))}
+        onChange={(chosen) => change((draft) => ({ ...draft, touched: true, day: chosen }))}
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { flex: 1, minHeight: sizes.target, alignItems: 'center', justifyContent: 'center', borderRadius: radii.row },
