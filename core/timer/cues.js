@@ -23,6 +23,8 @@ const asParts = (tasks) => tasks.map((task) => ({ task }));
 const phrase = (rank, parts) => (parts.length > 0 ? { rank: RANK[rank], parts } : undefined);
 const lengthOf = ({ startMs, dueMs }) => dueMs - startMs;
 const halfwayOf = ({ fromMs, untilMs }) => (untilMs - fromMs >= MINUTE_MS ? (fromMs + untilMs) / 2 : null);
+const halfwayParts = ({ limit, startMs }) =>
+  hasDeadline(limit) && halfwayOf(limit) === startMs ? [word('halfway')] : [];
 const sameWork = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 function nextParts(stage, segment, opener = 'next') {
@@ -40,7 +42,7 @@ function paceParts({ best }, segment, tap) {
 }
 
 function workParts(stage, segment, before) {
-  const { block, round, leg, limit, startMs } = segment;
+  const { block, round, leg } = segment;
   const tasks = tasksAt(stage, segment);
   const pace = paceParts(stage, before, before.endTap);
   if (block.format === 'strength' && !runsOnIntervals(block)) {
@@ -57,7 +59,7 @@ function workParts(stage, segment, before) {
   // The athlete who taps Round+ knows the round by now, unless its reps change.
   const repeats = before.endTap?.type === 'round' && before.block === block && sameWork(tasks, tasksAt(stage, before));
   return [
-    ...(hasDeadline(limit) && halfwayOf(limit) === startMs ? [word('halfway')] : []),
+    ...halfwayParts(segment),
     round + 1 === count ? word('lastRound') : word('round', { number: round + 1 }),
     ...pace,
     ...asParts(repeats ? tasks.slice(0, 1) : tasks),
@@ -69,6 +71,7 @@ function restParts(stage, segment, before) {
   const isLong = lengthMs >= LONG_REST_MS;
   return [
     isLong ? word('restFor', { sec: Math.round(lengthMs / 1000) }) : word('rest'),
+    ...halfwayParts(segment),
     ...paceParts(stage, before, before.endTap),
     ...(isLong || lengthMs < SHORT_REST_MS ? nextParts(stage, segment) : []),
   ];
@@ -118,7 +121,7 @@ function warningsOf(stage, segment) {
   if (!endsByClock(segment) || kind === 'leadIn') return warnings;
 
   const following = stage.play.segments[segment.index + 1];
-  const changesWork = kind === 'work' && isTimed && following.kind === 'work' && block.rotate;
+  const changesWork = kind === 'work' && isTimed && block.rotate && (following.kind === 'work' || following.isRestSlot);
   const lengthMs = isTimed ? lengthOf(segment) : limit.untilMs - limit.fromMs;
   if (lengthMs < (kind === 'work' ? LONG_WORK_MS : SHORT_REST_MS)) return warnings;
   const next = kind !== 'work' || changesWork ? nextParts(stage, segment) : [];
@@ -126,10 +129,15 @@ function warningsOf(stage, segment) {
   return [...warnings, next.length > 0 ? headsUp : aside('tenSeconds', dueMs - 10_000)];
 }
 
-function interruptsOf(segment, fromMs, untilMs) {
+/** The line that interrupts says so in its note. */
+const INTERRUPTING = /\b(minutes?|mins?|every|e\d*mom)\b/i;
+
+function interruptsOf(stage, segment, fromMs, untilMs) {
+  if (interruptAfter(segment, segment.startMs) === Infinity) return [];
   const cues = [];
-  const sec = segment.block?.everySec;
-  const said = phrase('change', [word(sec === 60 ? 'onTheMinute' : 'interrupt', { sec })]);
+  const sec = segment.block.everySec;
+  const tasks = tasksAt(stage, segment).filter(({ line }) => INTERRUPTING.test(line.note ?? ''));
+  const said = phrase('change', [word(sec === 60 ? 'onTheMinute' : 'interrupt', { sec }), ...asParts(tasks)]);
   for (
     let atMs = interruptAfter(segment, Math.max(fromMs - 1, segment.startMs));
     atMs <= untilMs + COUNTDOWN_MS[0];
@@ -147,7 +155,7 @@ function cuesOfSegment(stage, segment, fromMs, untilMs) {
   const opening = within({ atMs: startMs }) && openingCue(stage, segment);
   const timed = [
     ...warningsOf(stage, segment),
-    ...interruptsOf(segment, fromMs, untilMs),
+    ...interruptsOf(stage, segment, fromMs, untilMs),
     ...(endsByClock(segment) ? countdownTo(dueMs) : []),
   ].filter((cue) => cue.atMs > startMs && cue.atMs < endMs && within(cue));
   const tapped = marks

@@ -17,7 +17,8 @@ const liftedBefore = ({ play, athlete }, segment) =>
 
 /** A task is `{ line, load }`: the athlete's side of a line, and what goes on the bar for it. */
 function tasksOf(stage, segment, { block, round = 0, leg }) {
-  const lines = workLines(linesOfRound(block, round));
+  // A race's legs are all of its lines, so they never take turns.
+  const lines = workLines(linesOfRound(leg == null ? block : { ...block, rotate: false }, round));
   const lifted = lines.some((line) => line.pctOf) ? liftedBefore(stage, segment) : [];
   return (leg == null ? lines : [lines[leg]]).map((line) => ({
     line: ownSide(line, stage.athlete),

@@ -14,12 +14,16 @@ function valuesOf({ reps, kg, unit }) {
  */
 export function setsOf(block, taps, athlete, lifted = []) {
   const rows = impliedWork([block], { scoreType: 'load' }, athlete).map((work) => ({ ...work, done: false }));
+  // "Build to a heavy 3" is one unloaded line and as many sets as it takes.
+  const isOpenEnded = rows.length === 1 && block.rounds == null && loadAfter(rows[0].line, athlete, lifted) == null;
+  const addSet = () => rows.push({ ...rows.at(-1), own: null, done: false, repeats: true });
   for (const tap of taps) {
     const row = rows[tap.index];
-    if (tap.type === 'addSet' && rows.length > 0) rows.push({ ...rows.at(-1), own: null, done: false, repeats: true });
+    if (tap.type === 'addSet' && rows.length > 0) addSet();
     else if (row && tap.type === 'untick') row.done = false;
     else if (row)
       Object.assign(row, { own: tap.kg == null ? row.own : valuesOf(tap), done: row.done || tap.type === 'tick' });
+    if (isOpenEnded && rows.at(-1).done) addSet();
   }
 
   const resolved = [];

@@ -7,8 +7,8 @@ import { colors, layoutStyles, space } from '@/shared/theme';
 import { useCueChoices } from '../hooks/useCueChoices';
 import { useMoment } from '../hooks/useRunner';
 
-/** Back leaves the run going; Today has the way back in. `children` stand between the title and the lock. */
-export const TopBar = memo(function TopBar({ title, detail, locked, onLock, onMore, children }) {
+/** Back leaves the run going; Today has the way back in. `headline` replaces the title; `children` follow it. */
+export const TopBar = memo(function TopBar({ title, detail, headline, locked, onLock, onMore, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -21,14 +21,18 @@ export const TopBar = memo(function TopBar({ title, detail, locked, onLock, onMo
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <Text variant="strong" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {detail}
-          </Text>
-        ) : null}
+        {headline || (
+          <>
+            <Text variant="strong" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {title}
+            </Text>
+            {detail ? (
+              <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {detail}
+              </Text>
+            ) : null}
+          </>
+        )}
       </View>
       {children}
       <IconButton

@@ -9,7 +9,7 @@ import { useMoment } from '../hooks/useRunner';
 const MOST_FIGURES = 4;
 
 /** The figures that the big clock does not already show, the most useful first, as `[name, value]`. */
-function figuresOf({ segment, block, race, laps, roundsDone, roundCount }, face) {
+function figuresOf({ segment, block, race, laps, roundsDone, roundCount }, face, wide) {
   if (!segment.attempt) return [];
   const time = (name, sec) => sec != null && [name, formatClock(sec)];
   const showsElapsed = !segment.isTimed && block.format !== 'strength' && segment.limit.kind !== 'amrap';
@@ -28,7 +28,7 @@ function figuresOf({ segment, block, race, laps, roundsDone, roundCount }, face)
         time('interrupt', face.interruptSec),
         !showsElapsed && time('elapsed', face.elapsedSec),
         left,
-        time('lap', laps.at(-1)?.sec),
+        (block.lines.length > 0 || wide) && time('lap', laps.at(-1)?.sec),
       ];
   return figures.filter(Boolean).slice(0, MOST_FIGURES);
 }
@@ -46,12 +46,12 @@ const Figure = memo(function Figure({ label, value, type, inline }) {
   );
 });
 
-/** `inline` puts each label beside its figure, where height is short. */
-export function Figures({ scene, type, inline }) {
+/** Where height is short, each label stands beside its figure. */
+export function Figures({ scene, layout: { type, wide, short } }) {
   const { t } = useTranslation();
   // As text, so that a tick which changes no figure draws nothing.
   const figures = JSON.parse(
-    useMoment((moment) => JSON.stringify(moment.scene === scene ? figuresOf(scene, moment.face) : [])),
+    useMoment((moment) => JSON.stringify(moment.scene === scene ? figuresOf(scene, moment.face, wide) : [])),
   );
   if (figures.length === 0) return null;
   return (
@@ -62,7 +62,7 @@ export function Figures({ scene, type, inline }) {
           label={t(`timer.figures.${name}`, { number: scene.laps.length })}
           value={value}
           type={type}
-          inline={inline}
+          inline={wide || short}
         />
       ))}
     </View>

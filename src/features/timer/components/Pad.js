@@ -15,6 +15,7 @@ export const Pad = memo(function Pad({ name, label, icon, accent, disabled, text
   const tap = useMemo(
     () =>
       Gesture.Tap()
+        .withTestId(name)
         .runOnJS(true)
         .enabled(!disabled)
         .maxDuration(LONGEST_TAP_MS)
@@ -24,7 +25,8 @@ export const Pad = memo(function Pad({ name, label, icon, accent, disabled, text
         .onFinalize(() => setPressed(false)),
     [disabled, name, onPress],
   );
-  const ink = accent ? colors.onAccent : colors.text;
+  const filled = accent && !disabled;
+  const ink = filled ? colors.onAccent : colors.text;
   return (
     <GestureDetector gesture={tap}>
       <View
@@ -36,7 +38,7 @@ export const Pad = memo(function Pad({ name, label, icon, accent, disabled, text
         style={[
           styles.pad,
           style,
-          accent && { backgroundColor: accent },
+          filled && { backgroundColor: accent },
           pressed && styles.pressed,
           disabled && styles.disabled,
         ]}
@@ -63,5 +65,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inset,
   },
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: 0.45 },
 });

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { formatClock } from '@core/clock';
 import { Text } from '@/shared/components';
-import { colors, space } from '@/shared/theme';
+import { colors, layoutStyles, space } from '@/shared/theme';
 import { nameOfBlock, taskWords } from '../services/wording';
+
+const RECENT_LAPS = 12;
 
 function Task({ task, size, color, accent }) {
   const { work, load, extras } = taskWords(task);
@@ -15,6 +18,20 @@ function Task({ task, size, color, accent }) {
   );
 }
 
+/** A bare clock has no work to show, so its splits take the room. */
+function RecentLaps({ laps, size }) {
+  const { t } = useTranslation();
+  const numbered = laps.map((lap, index) => [index + 1, lap]).slice(-RECENT_LAPS);
+  return numbered.reverse().map(([number, { sec }]) => (
+    <View key={number} style={layoutStyles.spread}>
+      <Text variant="label">{t('timer.figures.lap', { number })}</Text>
+      <Text variant="figure" style={size}>
+        {formatClock(sec)}
+      </Text>
+    </View>
+  ));
+}
+
 const sameTasks = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** The work of this round with its loads, the current movement first and largest, and then what comes next. */
@@ -23,20 +40,21 @@ export function Tasks({ scene, accent, type, wide }) {
   const { kind, block, next, tasks, taskIndex } = scene;
   const now = tasks.slice(Math.max(0, taskIndex));
   const isWorking = kind === 'work';
-  const hasNext = next && (next.isRest || next.tasks.length > 0) && !(isWorking && sameTasks(next.tasks, now));
+  const hasNext = next && (next.isRest || next.tasks.length > 0) && !(isWorking && sameTasks(next.tasks, tasks));
+  const sizeOf = (index) => (index === 0 && !wide ? type.large : type.medium);
   const flow = wide ? styles.across : styles.down;
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[styles.list, flow]}>
+    <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={[styles.list, flow]}>
       {!scene.segment.attempt && kind !== 'leadIn' && !wide && (
         <Text variant="figure" color={accent} style={type.medium}>
           {nameOfBlock(block)}
         </Text>
       )}
       {now.map((task, index) => (
-        <Task key={index} task={task} accent={accent} size={index === 0 ? type.large : type.medium} />
+        <Task key={index} task={task} accent={accent} size={sizeOf(index)} />
       ))}
       {hasNext && (
-        <View style={[flow, isWorking && !wide && styles.apart]}>
+        <View style={[flow, (isWorking || !scene.segment.attempt) && !wide && styles.apart]}>
           <Text variant="label" style={type.label}>
             {t(scene.segment.attempt ? 'timer.next' : 'timer.first')}
           </Text>
@@ -44,17 +62,19 @@ export function Tasks({ scene, accent, type, wide }) {
             isWorking ? (
               <Task key={index} task={task} color={colors.muted} accent={colors.muted} size={type.small} />
             ) : (
-              <Task key={index} task={task} accent={accent} size={index === 0 ? type.large : type.medium} />
+              <Task key={index} task={task} accent={accent} size={sizeOf(index)} />
             ),
           )}
         </View>
       )}
-      {block.note && !wide ? <Text variant="small">{block.note}</Text> : null}
+      {block.note && !wide ? <Text color={colors.muted}>{block.note}</Text> : null}
+      {block.lines.length === 0 && !wide && <RecentLaps laps={scene.laps} size={type.medium} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scroller: { flex: 1, maxHeight: '100%' },
   list: { paddingHorizontal: space.sm },
   down: { gap: 2 },
   across: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'baseline', columnGap: space.lg },

@@ -6,7 +6,7 @@ import { writeBlockHeader } from '@core/notation/write';
 import { clockOf } from '@core/records/formats';
 import { keepScreenAwake } from '@/platform/keepAwake';
 import { Text } from '@/shared/components';
-import { colors, formatColors, layoutStyles, space } from '@/shared/theme';
+import { colors, formatColors, layoutStyles, sizes, space } from '@/shared/theme';
 import { useControls } from '../hooks/useControls';
 import { useFaceLayout } from '../hooks/useFaceLayout';
 import { useMoment } from '../hooks/useRunner';
@@ -17,7 +17,7 @@ import { Figures } from './Figures';
 import { OptionsSheet } from './OptionsSheet';
 import { Pads } from './Pads';
 import { PHASE_COLORS } from './phaseColors';
-import { PhaseLine } from './PhaseLine';
+import { PhaseExtras, PhaseWords } from './Phase';
 import { RepPicker } from './RepPicker';
 import { SetList } from './SetList';
 import { Tasks } from './Tasks';
@@ -56,9 +56,11 @@ export function TimerFace({ scene }) {
   const { sets, repCounts, kind, block } = scene;
   const hasSets = sets?.length > 0;
   const layout = useFaceLayout({ hasList: hasSets, hasPicker: repCounts.length > 0 });
-  const { wide, short, split, type, clockBox, faceWidth } = layout;
+  const { wide, short, split, roundInBar, type, clockBox, faceWidth } = layout;
   const { accent, phase, clock } = colorsOf(scene, paused);
-  const remark = locked ? t('timer.locked') : voiceFailed && !short && !wide && t('timer.cues.noVoice');
+  const remark = !wide && (locked ? t('timer.locked') : voiceFailed && !short && t('timer.cues.noVoice'));
+  const words = <PhaseWords scene={scene} paused={paused} color={phase} type={type} oneLine={roundInBar} />;
+  const extras = <PhaseExtras scene={scene} type={type} act={act} />;
   const tools = (
     <Tools locked={locked} hasFinish={!scene.pads.includes('finish')} tight={wide || faceWidth < ROOMY_PX} act={act} />
   );
@@ -66,21 +68,27 @@ export function TimerFace({ scene }) {
   return (
     <GestureHandlerRootView style={[styles.screen, layout.padding, wide && styles.across]}>
       <View style={styles.face}>
-        <TopBar {...heading} locked={locked} onLock={setLocked} onMore={showOptions}>
+        <TopBar {...heading} headline={roundInBar && words} locked={locked} onLock={setLocked} onMore={showOptions}>
           {wide && tools}
         </TopBar>
-        <PhaseLine scene={scene} paused={paused} color={phase} type={type} act={act} />
+        {!roundInBar && (
+          <View style={styles.phase}>
+            {words}
+            {extras}
+          </View>
+        )}
         <View style={[styles.body, split && styles.across]}>
           <View style={[layoutStyles.stack, split && { width: clockBox.width }]}>
             <Clock box={clockBox} color={clock} accent={phase} />
-            <Figures scene={scene} type={type} inline={wide || short} />
+            <Figures scene={scene} layout={layout} />
           </View>
-          <View style={styles.body}>
+          <View style={[styles.body, roundInBar && layoutStyles.row]}>
             {hasSets ? (
               <SetList sets={sets} note={block.note} accent={accent} locked={locked} act={act} />
             ) : (
               <Tasks scene={scene} accent={accent} type={type} wide={wide && !split} />
             )}
+            {roundInBar && extras}
             {repCounts.length > 0 && (
               <RepPicker
                 key={scene.segment.index}
@@ -111,5 +119,12 @@ const styles = StyleSheet.create({
   screen: { flex: 1, gap: space.sm, overflow: 'hidden', backgroundColor: colors.black },
   across: { flexDirection: 'row', gap: space.md },
   face: { flex: 1, gap: space.xs },
+  phase: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.target,
+    paddingHorizontal: space.sm,
+  },
   body: { flex: 1, gap: space.sm },
 });

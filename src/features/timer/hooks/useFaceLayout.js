@@ -7,6 +7,7 @@ import { sizes, space, textStyles } from '@/shared/theme';
 const PHONE_SHORT_SIDE_PX = 390;
 /** Below this, two rows of big buttons would leave no room for the work. */
 const TALL_PX = 720;
+const LONG_BAR_PX = 580;
 const PAD_COLUMN_PX = 148;
 
 /** How the timer's face shares out the screen, from a small phone to a gym's television. */
@@ -29,7 +30,10 @@ export function useFaceLayout({ hasList, hasPicker }) {
     const faceWidth = wide ? width - padPx - space.md : width;
     // In landscape, sets and reps stand beside the clock.
     const split = wide && (hasList || hasPicker);
-    const heightShare = wide ? 0.44 : (hasList ? 0.14 : 0.2) - (short ? 0.02 : 0);
+    // Where the top bar is long enough to hold the round, the clock gets that row's height.
+    const roundInBar = wide && !split && faceWidth >= LONG_BAR_PX;
+    const uprightShare = hasList ? 0.14 : short && hasPicker ? 0.17 : 0.21;
+    const heightShare = roundInBar ? 0.56 : wide ? 0.42 : uprightShare;
     const scaled = (variant, more = 1) => ({
       fontSize: Math.round(textStyles[variant].fontSize * scale * more),
       lineHeight: Math.round(textStyles[variant].lineHeight * scale * more),
@@ -38,6 +42,7 @@ export function useFaceLayout({ hasList, hasPicker }) {
       wide,
       short,
       split,
+      roundInBar,
       faceWidth,
       padding,
       padPx,

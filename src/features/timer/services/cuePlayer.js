@@ -5,7 +5,7 @@ import { warmUpVoice } from '@/platform/voice';
 import { createSpeaker } from './speaker';
 
 /** The voice waits for the beep before it. */
-const SOUND_MS = { work: 450, rest: 450, finish: 1150, tap: 0, countdown: 0 };
+const SOUND_MS = { work: 450, rest: 450, finish: 1150, tap: 60, countdown: 0 };
 /** Keeps flashes well under the three a second that can bring on a seizure. */
 const FLASH_GAP_MS = 900;
 /** Lets the finish and its words play out before the audio is handed back. */

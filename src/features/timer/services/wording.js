@@ -1,6 +1,7 @@
 // The timer's state in written words, for the screen and the lock screen.
 import { formatClock } from '@core/clock';
 import { isRunLeg } from '@core/hyrox';
+import { movementLabel } from '@core/movements/index';
 import { writeBlockHeader, writeLineParts } from '@core/notation/write';
 import { workLines } from '@core/scores/work';
 import { nextSetOf } from '@core/timer/sets';
@@ -9,7 +10,10 @@ import { i18n } from '@/shared/copy';
 
 const phase = (key, values) => i18n.t(`timer.phase.${key}`, values);
 
-export const nameOfBlock = (block) => block.title || writeBlockHeader(block);
+export function nameOfBlock(block) {
+  const lift = block.format === 'strength' && workLines(block.lines)[0];
+  return block.title || (lift ? movementLabel(lift.movement) : writeBlockHeader(block));
+}
 
 export const titleOfRun = (run) => run.workoutSnapshot.title || i18n.t('common.untitled');
 

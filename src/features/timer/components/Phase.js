@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Icon, Text } from '@/shared/components';
+import { colors, layoutStyles, space } from '@/shared/theme';
+import { paceWords, placeWords } from '../services/wording';
+
+/** Says in words what the clock is counting, so that its colour is never the only sign. */
+export function PhaseWords({ scene, paused, color, type, oneLine }) {
+  const { t } = useTranslation();
+  const place = placeWords(scene);
+  const phase = t(`timer.phase.${paused ? 'paused' : scene.kind}`);
+  const [headline, detail] = scene.kind === 'work' && !paused ? [place ?? phase] : [phase, place];
+  const isCrowded = scene.leadSec != null && !oneLine;
+  const text = { variant: 'figure', maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
+  return (
+    <View aria-live="polite" style={[styles.words, !oneLine && layoutStyles.fill]}>
+      <Text
+        {...text}
+        role="heading"
+        aria-level={2}
+        color={color}
+        style={[styles.capitals, oneLine || isCrowded ? type.medium : type.large]}
+      >
+        {headline}
+      </Text>
+      {detail && !isCrowded ? (
+        <Text {...text} color={colors.muted} style={[styles.capitals, styles.detail, type.small]}>
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** The lead on the best attempt, and Skip, which sits where no other button turns up under a second tap. */
+export function PhaseExtras({ scene: { leadSec, kind, segment }, type, act }) {
+  const { t } = useTranslation();
+  const skip = segment.skippable ? 'skip' : kind === 'waiting' && 'pass';
+  const color = leadSec < 0 ? colors.warn : colors.good;
+  return (
+    <>
+      {leadSec != null && (
+        <View style={styles.pace}>
+          {leadSec !== 0 && <Icon name={leadSec > 0 ? 'arrowUp' : 'arrowDown'} color={color} />}
+          <Text variant="figureSmall" maxFontSizeMultiplier={1.2} color={color} style={type.small}>
+            {paceWords(leadSec)}
+          </Text>
+        </View>
+      )}
+      {skip && (
+        <Button
+          compact
+          variant="secondary"
+          icon="skipForward"
+          label={t(`timer.${skip}`)}
+          onPress={() => act({ type: skip })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', alignItems: 'baseline', gap: space.ms },
+  capitals: { flexShrink: 1, textTransform: 'uppercase' },
+  detail: { flex: 1 },
+  pace: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,160 @@
+import { phone } from '../testing/gym';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { newRun } from '@core/timer/run';
+import { CINDY, EMOM, intervals, SQUATS, TABATA, workoutOf } from '@core/timer/testing/blocks';
+import { Button, Text } from '@/shared/components';
+import { selectLocal } from '@/state';
+import { renderWithStore } from '@/state/testing/renderWithStore';
+import { CueSettings, TimerHost, useStartTimer } from '..';
+import { QuickTimerScreen, TimerScreen } from '.';
+
+const Stack = createNativeStackNavigator();
+const ResultEntry = () => <Text>Result Entry</Text>;
+const HIDDEN = { includeHiddenElements: true };
+
+function Today({ route, navigation }) {
+  const start = useStartTimer();
+  return (
+    <>
+      <Button label="Begin" onPress={() => start(route.params.workout)} />
+      <Button label="Quick timer" onPress={() => navigation.navigate('QuickTimer')} />
+      <CueSettings />
+    </>
+  );
+}
+
+const wait = (sec) => act(() => jest.advanceTimersByTimeAsync(sec * 1000));
+
+async function open(blocks, local) {
+  const { store } = renderWithStore(
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Today" component={Today} initialParams={{ workout: workoutOf(...blocks) }} />
+        <Stack.Screen name="Timer" component={TimerScreen} />
+        <Stack.Screen name="QuickTimer" component={QuickTimerScreen} />
+        <Stack.Screen name="ResultEntry" component={ResultEntry} />
+      </Stack.Navigator>
+      <TimerHost />
+    </>,
+    { local },
+  );
+  await wait(0);
+  const drafts = () => Object.values(selectLocal(store.getState(), 'resultDrafts') ?? {});
+  return { store, results: () => drafts().flatMap(({ session }) => session.blockResults) };
+}
+
+async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await wait(0);
+}
+
+async function touch(pad) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(pad), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END },
+    ]),
+  );
+  await wait(1);
+}
+
+const runFrom = (block, secAgo) => newRun(workoutOf(block), { id: 'earlier', now: Date.now() - secAgo * 1000 });
+
+test('Round+ answers a finger and a screen reader, but not through the touch lock', async () => {
+  const { results } = await open([CINDY]);
+  await press('Begin');
+  await wait(15);
+  expect(phone.awake.size).toBeGreaterThan(0);
+  await touch('round');
+  fireEvent(screen.getByRole('button', { name: 'Round+' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
+  await press('Touch lock', 'switch');
+  await wait(1);
+  await touch('round');
+  await touch('pause');
+  expect(screen.getByRole('timer')).toHaveTextContent('19:51');
+  await press('Touch lock', 'switch');
+  await press('Finish');
+  expect(screen.getByText('Result Entry')).toBeVisible();
+  expect([results()[0].rounds, phone.awake.size]).toEqual([2, 0]);
+});
+
+test('a relaunch returns to the run', async () => {
+  await open([], { run: runFrom(EMOM, 160) });
+  expect(screen.getByText('Round 3 of 10')).toBeVisible();
+  expect(phone.heard).toEqual([]);
+});
+
+test('a run that ran out while the app was closed opens Result Entry, in silence', async () => {
+  const { results } = await open([], { run: runFrom(EMOM, 4000) });
+  expect(screen.getByText('Result Entry')).toBeVisible();
+  expect([results().length, phone.heard]).toEqual([1, []]);
+});
+
+test('starting another timer keeps the first as a draft', async () => {
+  const { results } = await open([], { run: { ...runFrom(CINDY, 100), actions: [{ type: 'round', at: 70_000 }] } });
+  await press('Back');
+  await press('Quick timer');
+  await press('Tabata', 'radio');
+  await press('Start');
+  expect(screen.getByRole('timer')).toHaveTextContent('0:10');
+  expect(results()).toMatchObject([{ rounds: 1 }]);
+});
+
+test('a block with an impossible time is never started', async () => {
+  await open([{ ...CINDY, capSec: null, flags: [{ field: 'capSec', raw: '12:75', reason: 'secondsOver59' }] }]);
+  await press('Begin');
+  expect(screen.queryByRole('timer')).toBeNull();
+});
+
+test('a set’s weight is corrected in place before it is ticked', async () => {
+  const { results } = await open([SQUATS]);
+  await press('Begin');
+  await press('Skip');
+  await press(/^Change set 1/);
+  fireEvent.changeText(screen.getByLabelText('Weight'), '82,5');
+  await press('Done');
+  await press('Set 1', 'checkbox');
+  expect(screen.getByRole('timer')).toHaveTextContent('2:00');
+  await press('Finish');
+  expect(results()[0].sets).toEqual([{ movement: 'back squat', reps: 5, kg: 82.5, unit: 'kg' }]);
+});
+
+test('a Tabata flashes its rest, and takes the interval’s reps in one tap', async () => {
+  const { results } = await open([TABATA]);
+  await press('Begin');
+  await wait(30);
+  expect(screen.getByTestId('flash-rest', HIDDEN)).toBeOnTheScreen();
+  await press('13 reps', 'radio');
+  await wait(1);
+  expect(screen.queryByTestId('flash-rest', HIDDEN)).toBeNull();
+  await press('Finish');
+  expect(results()[0].extraReps).toBe(13);
+});
+
+test('under reduced motion a steady frame takes the place of the flash', async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+  await open([intervals(2, 10, 5)]);
+  await press('Begin');
+  await wait(10);
+  await wait(2);
+  expect(screen.getByTestId('steady-work', HIDDEN)).toBeOnTheScreen();
+  expect(screen.queryByTestId('flash-work', HIDDEN)).toBeNull();
+});
+
+test('Test cues plays one of each, then hands the audio back', async () => {
+  await open([]);
+  await press('Test cues');
+  await wait(13);
+  expect(phone.heard.map(({ what }) => what).join(' ')).toBe(
+    'countdown countdown countdown work "Round 3. Twelve thrusters, 43 kilos." rest "Rest." finish "Time."',
+  );
+  await wait(0);
+  expect(phone.players).toEqual([]);
+});
