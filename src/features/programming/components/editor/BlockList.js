@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@core/limits';
 import { blankBlock, hasRoomForBlock, insertBlock, moveBlock } from '@core/programming/blockEdits';
@@ -18,7 +18,10 @@ export function BlockList({ workout, edit, sheet, setSheet }) {
 
   const [ordering, setOrdering] = useState(false);
   const { blocks } = workout;
-  const indexes = timedIndexes(blocks);
+  // The cards behind a sheet catch up after it has painted, so its steppers answer first.
+  const lagging = useDeferredValue(blocks);
+  const cards = sheet ? lagging : blocks;
+  const indexes = timedIndexes(cards);
 
   const editBlocks = useCallback(
     (change, stepName) => edit((current) => ({ blocks: change(current.blocks) }), stepName),
@@ -61,7 +64,7 @@ export function BlockList({ workout, edit, sheet, setSheet }) {
       {folded ? (
         <BlockOrder blocks={blocks} onMove={(from, to) => editBlocks((current) => moveBlock(current, from, to))} />
       ) : (
-        blocks.map((block, at) => (
+        cards.map((block, at) => (
           <EditableBlock key={block.id} block={block} index={indexes[at]} onOpen={setSheet} onEditBlock={editBlock} />
         ))
       )}
