@@ -1,4 +1,4 @@
-import { findMovement } from '../movements/index.js';
+import { raceLegs } from '../scores/raceLegs.js';
 import { plannedRounds } from '../scores/work.js';
 import { meanOf, percentChange, WEIGHT } from './figures.js';
 
@@ -8,15 +8,13 @@ const EVEN_SPREAD_PERCENT = 15;
 // A lap this far from the middle one is a missed or a doubled tap.
 const STRAY_FACTOR = 2;
 
-const isRun = (line) => findMovement(line.movement)?.pattern === 'run';
-
 /** The splits that timed equal pieces of work, as `{ of, lapsSec }`. A 21-15-9 has none. */
-function equalLaps([block, ...linked], { splitsSec, scoreType, rounds, capped }) {
-  if (linked.length > 0) return null;
-  if (block.format === 'racesim') {
-    const timedEachLine = splitsSec.length === block.lines.length;
-    return timedEachLine ? { of: 'runs', lapsSec: splitsSec.filter((_, at) => isRun(block.lines[at])) } : null;
-  }
+function equalLaps(group, result) {
+  const legs = raceLegs(group, result);
+  if (legs) return { of: 'runs', lapsSec: legs.filter((leg) => leg.isRun).map((leg) => leg.sec) };
+  if (group.length > 1) return null;
+  const [block] = group;
+  const { splitsSec, scoreType, rounds, capped } = result;
   if (!['amrap', 'fortime'].includes(block.format) || block.repScheme?.length || block.ladder || block.rotate)
     return null;
   if (scoreType === 'rounds')

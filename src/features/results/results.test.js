@@ -157,6 +157,18 @@ test('a shared workout links to its board, and Plus sees the fade', async () => 
   expect(screen.getByText('SharedBoard {"shareId":"link"}')).toBeOnTheScreen();
 });
 
+test('a race names its splits, and adds up its runs and its stations', async () => {
+  const run = { movement: 'run', distanceM: 1000 };
+  const race = block('racesim', {}, run, { movement: 'ski erg', distanceM: 1000 }, run, {
+    movement: 'sled push',
+    distanceM: 50,
+  });
+  await afterTimer(race, { timeSec: 1020, splitsSec: [300, 270, 310, 140] });
+  expect(screen.getByRole('button', { name: 'Split 4: Sled push: 2:20' })).toBeOnTheScreen();
+  await press('Save');
+  expect(screen.getByText('Runs (bright) 10:10 · stations 6:50')).toBeOnTheScreen();
+});
+
 test('every muscle is drawn and named', () => {
   const drawn = Object.values(FIGURE_PATHS).flatMap((view) => view.parts.map((part) => part.muscle));
   expect(drawn).toEqual(expect.arrayContaining(MUSCLES));

@@ -5,6 +5,7 @@ export const results = {
   scaled: 'Scaled',
   splits: 'Splits',
   splitNumber: 'Split {{number}}',
+  legNumber: 'Split {{number}}: {{name}}',
   rpeOf: 'RPE {{rpe}}',
   inReps_one: '{{score}} = 1 rep',
   inReps_other: '{{score}} = {{reps}} reps',
@@ -191,6 +192,7 @@ export const results = {
     },
   },
   charts: {
+    race: 'Runs (bright) {{runs}} · stations {{stations}}',
     splits: { title: 'Splits', range: 'Fastest {{low}} · slowest {{high}}' },
     reps: { title: 'Reps by effort', range: 'Most {{high}} · fewest {{low}}' },
   },

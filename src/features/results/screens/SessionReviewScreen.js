@@ -35,7 +35,7 @@ function Review({ session, isJustSaved, navigation }) {
     <Button
       label={t('common.done')}
       accent={formatColors[leadFormat(session.workoutSnapshot.blocks)]}
-      onPress={() => (isJustSaved ? goHome(navigation) : leave(navigation))}
+      onPress={() => (isJustSaved ? navigation.popTo('Tabs') : leave(navigation))}
     />
   );
   return (

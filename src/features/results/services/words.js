@@ -1,9 +1,11 @@
 // Parts and sets in words, shared by Result Entry and Session Review.
 import { formatClock } from '@core/clock';
+import { movementLabel } from '@core/movements/index';
 import { writeBlockHeader } from '@core/notation/write';
 import { formatNumber, sumOf } from '@core/numbers';
 import { movementsOf } from '@core/programming/outline';
 import { measureOf, setsByMovement } from '@core/scores/movementSets';
+import { raceLegs } from '@core/scores/raceLegs';
 import { scoredBlocks } from '@core/scores/scoreType';
 import { workLines } from '@core/scores/work';
 import { formatWeight } from '@core/units';
@@ -81,3 +83,12 @@ export const foldedSets = (sets, unit) =>
 /** Whether RX and scaled mean anything here: a lift that nobody prescribed is neither. */
 export const isPrescribed = ({ group, result }) =>
   result.scoreType !== 'load' || !result.rx || group.some((block) => block.lines.length > 0);
+
+/** "Split 4", and in a race "Split 4: Sled push". */
+export function nameOfSplit({ group, result }, index) {
+  const leg = raceLegs(group, result)?.[index];
+  return i18n.t(leg ? 'results.legNumber' : 'results.splitNumber', {
+    number: index + 1,
+    name: leg && movementLabel(leg.movement),
+  });
+}

@@ -115,7 +115,7 @@ function PartResult({ part, athlete, editor, showsMissing }) {
       {scaled ? <ScaledSuggestion scaled={scaled} onAccept={() => editor.result({ rx: false })} /> : null}
       <View style={[layoutStyles.wrap, styles.additions]}>
         {(result.splitsSec.length > 0 || ['time', 'rounds'].includes(result.scoreType)) && (
-          <Splits splitsSec={result.splitsSec} accent={accent} onChange={(splitsSec) => editor.result({ splitsSec })} />
+          <Splits part={part} accent={accent} onChange={(splitsSec) => editor.result({ splitsSec })} />
         )}
         <Chip icon="plus" label={t('results.entry.addMovement')} onPress={() => setSheet('movement')} />
       </View>

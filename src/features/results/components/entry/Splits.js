@@ -4,11 +4,13 @@ import { formatClock } from '@core/clock';
 import { removeAt, replaceAt } from '@core/scores/movementSets';
 import { Field } from '@/shared/components';
 import { DurationField } from '@/shared/inputs';
+import { nameOfSplit } from '../../services/words';
 import { ItemChips } from './ItemChips';
 
 const USUAL_SPLIT_SEC = 60;
 
-export function Splits({ splitsSec, accent, onChange }) {
+export function Splits({ part, accent, onChange }) {
+  const { splitsSec } = part.result;
   const { t } = useTranslation();
 
   function change(index, seconds) {
@@ -22,7 +24,7 @@ export function Splits({ splitsSec, accent, onChange }) {
         items={splitsSec}
         accent={accent}
         textOf={formatClock}
-        titleOf={(index) => t('results.splitNumber', { number: index + 1 })}
+        titleOf={(index) => nameOfSplit(part, index)}
         renderFields={(seconds, changeOpen) => (
           <DurationField
             label={t('results.entry.splitTime')}

@@ -9,14 +9,16 @@ import { estimatedMaxKg, formatEstimate, formatTonnage, setTonnageKg } from '@co
 import { FigureStrip, Section, Sheet, Text } from '@/shared/components';
 import { formatDay } from '@/shared/copy/dates';
 import { layoutStyles, space, surfaceStyles } from '@/shared/theme';
-import { describePart, foldedSets, writeTotals } from '../../services/words';
+import { describePart, foldedSets, nameOfSplit, writeTotals } from '../../services/words';
 
 const LISTED_ATTEMPTS = 5;
 
 function Line({ label, value }) {
   return (
     <View style={layoutStyles.spread}>
-      <Text variant="small">{label}</Text>
+      <Text variant="small" style={styles.label}>
+        {label}
+      </Text>
       <Text variant="figureSmall" style={styles.value}>
         {value}
       </Text>
@@ -79,7 +81,7 @@ export function PartSheet({ part, athlete: { unit }, onClose }) {
         <Section title={t('results.splits')}>
           <Box>
             {result.splitsSec.map((seconds, index) => (
-              <Line key={index} label={t('results.splitNumber', { number: index + 1 })} value={formatClock(seconds)} />
+              <Line key={index} label={nameOfSplit(part, index)} value={formatClock(seconds)} />
             ))}
           </Box>
         </Section>
@@ -103,5 +105,6 @@ export function PartSheet({ part, athlete: { unit }, onClose }) {
 
 const styles = StyleSheet.create({
   box: { padding: space.ms, gap: space.xs },
+  label: { flexShrink: 1 },
   value: { flexShrink: 1, textAlign: 'right' },
 });

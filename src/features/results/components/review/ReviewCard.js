@@ -23,7 +23,7 @@ const Bands = ({ children }) =>
   ));
 
 function figuresOf(session, unit, t) {
-  const minutes = Math.ceil(sessionDurationSec(session) / 60);
+  const minutes = Math.round(sessionDurationSec(session) / 60);
   return [
     { label: t('results.review.tonnage'), value: formatTonnage(sessionTonnageKg(session), unit) },
     minutes > 0 && { label: t('results.review.time'), value: t('results.review.minutes', { minutes }) },
