@@ -7,7 +7,12 @@ import { snapshotOf } from '../records/workout.js';
 const isDay = (value) => day.safeParse(value).success;
 const isInstant = (value) => instant.safeParse(value).success;
 
-const asInstant = (value) => (value?.length === 10 && isDay(value) ? noonOf(value).toISOString() : value);
+function asInstant(value) {
+  if (typeof value !== 'string') return value;
+  // A bare day stands for its noon. Databases and scripts often write a space for the T.
+  return value.length === 10 && isDay(value) ? noonOf(value).toISOString() : value.replace(' ', 'T');
+}
+
 // The day as it was written, whatever the zone: midnight UTC on the 6th is the 6th in New York too.
 const asDay = (value) => (value?.length > 10 && isInstant(value) ? value.slice(0, 10) : value);
 

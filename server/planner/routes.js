@@ -9,18 +9,7 @@ import { snapshotSchema } from '../../core/records/workout.js';
 import { tierCovers } from '../../core/tiers.js';
 import { ApiError } from '../errors.js';
 import { readPreferences } from '../sync/preferences.js';
-
-async function readSessionsBetween(db, userId, from, to) {
-  const rows = await db
-    .selectFrom('records')
-    .select('change')
-    .where('userId', '=', userId)
-    .where('kind', '=', 'session')
-    .where('day', '>=', from)
-    .where('day', '<=', to)
-    .execute();
-  return rows.flatMap(({ change }) => JSON.parse(change).record ?? []);
-}
+import { readSessionsBetween } from '../sync/sessions.js';
 
 async function requirePro({ user }) {
   if (!tierCovers(user.tier, 'pro')) throw new ApiError(403, 'tierTooLow', 'AI Week is part of Pro.');

@@ -9,7 +9,7 @@ function kindOf(status) {
   return status >= 500 ? 'server' : 'refused';
 }
 
-function outcomeOf({ ok, status }, text) {
+export function outcomeOf({ ok, status }, text) {
   let data = null;
   try {
     data = text ? JSON.parse(text) : null;

@@ -5,7 +5,7 @@ import { KEYS, namesIn } from '@/storage';
 import { accountFieldsChanged, callQueued, callRemoved, localChanged } from './slices';
 
 // What is being edited in one tab must not change under the athlete's hands because of another.
-const OWN_TO_A_TAB = ['editorDraft', 'weekDraft', 'pendingScan'].map((name) => KEYS.local + name);
+const OWN_TO_A_TAB = ['pasteDraft', 'pendingScan'].map((name) => KEYS.local + name);
 
 export const setLocal =
   (name, value) =>

@@ -8,6 +8,7 @@ export {
   deleteSession,
   deleteWorkout,
   loadSession,
+  loadSessionIndex,
   loadWorkout,
   saveMax,
   saveSession,

@@ -3,7 +3,7 @@ import { ownedBy } from '@core/sync/changes';
 import { preferenceEdits } from '@core/sync/preferences';
 import { i18n } from '@/shared/copy';
 import { InvalidRecordError } from '@/storage';
-import { selectRecord } from './selectors';
+import { selectIndex, selectRecord } from './selectors';
 import { notify, recordMissing, sessionChanged } from './slices';
 
 const save =
@@ -41,6 +41,12 @@ const reading = (kind, read) =>
 
 export const loadMonths = (kind, months) => reading(kind, (shelf) => shelf.loadMonths(months));
 export const loadIndex = (kind) => reading(kind, (shelf) => shelf.loadIndex());
+
+/** Resolves to the summaries of all sessions, oldest first. */
+export const loadSessionIndex = () => async (dispatch, getState) => {
+  await dispatch(loadIndex('session'));
+  return selectIndex(getState(), 'session').summaries;
+};
 
 /** Resolves to the record, or to null if there is none. */
 export const loadRecord = (kind, id) => async (dispatch, getState) => {

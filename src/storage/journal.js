@@ -7,10 +7,11 @@ import { KEYS, namesIn } from './keys';
  */
 export function createJournal(disk) {
   const entries = new Map();
+  const keyOf = (version) => KEYS.journal + version;
 
   function add(change) {
     entries.set(change.version, change);
-    disk.put(KEYS.journal + change.version, encodeChange(change), { vital: true });
+    disk.put(keyOf(change.version), encodeChange(change), { vital: true });
   }
 
   return {
@@ -20,21 +21,29 @@ export function createJournal(disk) {
 
     /** Reads those of the keys that are the journal's, and returns their changes. */
     async read(keys) {
-      const wanted = namesIn(KEYS.journal, keys).map((version) => KEYS.journal + version);
-      const changes = (await disk.readValues(wanted, decodeChange)).filter(Boolean);
-      for (const change of changes)
+      const changes = (await disk.readValues(namesIn(KEYS.journal, keys).map(keyOf), decodeChange)).filter(Boolean);
+      for (const change of changes) {
         if (change.sent || !entries.has(change.version)) entries.set(change.version, change);
+      }
       return changes;
     },
+
+    /** Forgets those of the changes that another tab has removed, and returns them. */
+    forgetAbsent: (changes, keys) =>
+      changes.filter(({ version }) => !keys.includes(keyOf(version)) && entries.delete(version)),
 
     markSent(versions) {
       for (const version of versions) if (entries.has(version)) add({ ...entries.get(version), sent: true });
     },
 
-    remove(changes) {
-      for (const { version } of changes) {
+    async remove(changes) {
+      // Oldest first, so that a kill cannot leave an old version as the journal's last word on a record.
+      const versions = changes.map(({ version }) => version).sort();
+      await disk.write(versions.map((version) => [keyOf(version), null]));
+      for (const version of versions) {
         entries.delete(version);
-        disk.put(KEYS.journal + version, null);
+        // Its write may still be waiting.
+        disk.put(keyOf(version), null);
       }
     },
   };

@@ -41,8 +41,15 @@ export function createLedger({ disk, lock, now, onChange, onDamage }) {
   const ofKind = (kind, changes) => changes.filter((change) => change.kind === kind);
   const show = (changes) => KINDS.forEach((kind) => shelves[kind].noteRecent(ofKind(kind, changes)));
 
+  /** Files changes in the archive, and takes what they replace out of the journal, where it would show after a restart. */
   async function file(changes) {
-    for (const kind of KINDS) if (ofKind(kind, changes).length) await shelves[kind].file(ofKind(kind, changes));
+    for (const kind of KINDS) {
+      const filed = ofKind(kind, changes);
+      if (!filed.length) continue;
+      await shelves[kind].file(filed);
+      const isReplaced = (entry) => filed.some(({ id, version }) => id === entry.id && version >= entry.version);
+      await journal.remove(journal.changes(kind).filter(isReplaced));
+    }
   }
 
   const replica = createReplica({ disk, parts, journal, shelves, exclusive, file, now });
@@ -58,13 +65,21 @@ export function createLedger({ disk, lock, now, onChange, onDamage }) {
     return result;
   }
 
+  async function catchUp() {
+    const recent = journal.changes();
+    const keys = await disk.keys();
+    await parts.survey(keys);
+    show(await journal.read(keys));
+    for (const kind of KINDS) await shelves[kind].reload();
+    show(journal.forgetAbsent(recent, keys));
+  }
+
   /** Runs a task alone, on an up-to-date view of the archive. */
   function exclusive(task) {
     return inTurn(async () => {
       const [stored] = await disk.read([KEYS.revision]);
       if (stored !== revision) {
-        await parts.survey(await disk.keys());
-        for (const kind of KINDS) await shelves[kind].reload();
+        await catchUp();
         if (!revised) revision = stored;
       }
       return task();
@@ -72,10 +87,7 @@ export function createLedger({ disk, lock, now, onChange, onDamage }) {
   }
 
   async function fileJournal() {
-    if (journal.size() < JOURNAL_ENTRIES) return;
-    const changes = journal.changes();
-    await file(changes);
-    journal.remove(changes);
+    if (journal.size() >= JOURNAL_ENTRIES) await file(journal.changes());
   }
 
   function changeFor(kind, { id, record }, stamp) {

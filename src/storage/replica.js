@@ -30,9 +30,7 @@ export function createReplica({ disk, parts, journal, shelves, exclusive, file, 
     const versionsIn = (part) => new Set(parts.indexes.get(part).map(({ version }) => version));
     await parts.writeUnsent(new Map(parts.named('').map((part) => [part, versionsIn(part)])));
     // Filed rather than rewritten in the journal, because the new cursor must not be stored ahead of them.
-    const recent = journal.changes();
-    await file(recent.map((change) => ({ ...change, sent: false })));
-    journal.remove(recent);
+    await file(journal.changes().map((change) => ({ ...change, sent: false })));
   }
 
   async function strikeOff(versions, among = [...parts.unsent.keys()]) {

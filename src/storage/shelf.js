@@ -102,7 +102,9 @@ export function createShelf({ kind, parts, journal, exclusive, onChange }) {
     isEmpty: () => [...newest.values()].every(({ month }) => month === DELETED),
     hasIndex: () => indexWanted,
 
-    noteRecent: (changes) => announce(changes.flatMap((change) => note(change, monthOfChange(change)))),
+    /** After changes have entered or left the journal. */
+    noteRecent: (changes) =>
+      announce(changes.flatMap((change) => [monthOfChange(change), ...note(change, monthOfChange(change))])),
 
     /** Opens the month that holds a record, if any does. */
     async locate(id) {

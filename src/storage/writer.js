@@ -31,9 +31,10 @@ export function createWriter({ keyValue, onWritten, onTrouble }) {
     await null;
     clearTimeout(retry);
     let stored = true;
-    let writes = [];
-    while ([...waiting.values()].some((write) => !writes.includes(write))) {
-      writes = [...waiting.values()];
+    const tried = new Set();
+    while ([...waiting.values()].some((write) => !tried.has(write))) {
+      const writes = [...waiting.values()];
+      writes.forEach((write) => tried.add(write));
       stored =
         (await store(writes.filter(({ vital }) => vital))) && (await store(writes.filter(({ vital }) => !vital)));
     }

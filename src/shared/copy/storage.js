@@ -37,19 +37,18 @@ export const storage = {
 
   exportBackup: {
     title: 'Export backup',
-    detail: 'Your whole log in one file',
     failed: 'The backup couldn’t be made. Free some space and try again.',
   },
   exportResults: {
     title: 'Export CSV',
-    detail: 'Your results, for a spreadsheet',
     failed: 'The file couldn’t be made. Free some space and try again.',
   },
   restoreBackup: {
     title: 'Restore backup',
-    detail: 'Adds what your log is missing',
     failed: 'The restore stopped part-way: this device may be full. Free some space and restore the file again.',
   },
+  explanation:
+    'A backup is your whole log in one file; restoring one adds what is missing. The CSV is for spreadsheets.',
   working: 'Working',
   restoring: '{{percent}}% restored',
   exported: 'The file holds {{items}}.',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Callout, Row, Section } from '@/shared/components';
+import { Callout, Row, Section, Text } from '@/shared/components';
 import { colors } from '@/shared/theme';
 import { SyncStatus } from './SyncStatus';
 import { useDataTasks } from './useDataTasks';
@@ -23,8 +23,6 @@ export function DataSettings() {
           key={name}
           icon={icon}
           title={t(`storage.${name}.title`)}
-          label={t(`storage.${name}.title`)}
-          detail={running === name ? progress : t(`storage.${name}.detail`)}
           trailing={running === name ? <ActivityIndicator color={colors.brand} aria-hidden /> : undefined}
           aria-busy={running === name}
           disabled={running !== null}
@@ -32,6 +30,7 @@ export function DataSettings() {
         />
       ))}
       {outcome && <Callout {...outcome} />}
+      <Text variant="small">{running ? progress : t('storage.explanation')}</Text>
     </Section>
   );
 }

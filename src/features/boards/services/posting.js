@@ -1,12 +1,9 @@
 import { entriesFrom } from '@core/boards/entries';
 import { i18n } from '@/shared/copy';
-import { enqueue, loadSession, loadWorkout, selectAccount } from '@/state';
-import { loadIndex } from '@/state/records';
-import { selectIndex } from '@/state/selectors';
+import { enqueue, loadSession, loadSessionIndex, loadWorkout, selectAccount } from '@/state';
 
-const sessionsOf = (workoutId) => async (dispatch, getState) => {
-  await dispatch(loadIndex('session'));
-  const { summaries } = selectIndex(getState(), 'session');
+const sessionsOf = (workoutId) => async (dispatch) => {
+  const summaries = await dispatch(loadSessionIndex());
   const own = summaries.filter((summary) => summary.workoutId === workoutId);
   return (await Promise.all(own.map(({ id }) => dispatch(loadSession(id))))).filter(Boolean);
 };
