@@ -1,4 +1,5 @@
 import { catalogue } from './catalogue.js';
+import { remembered } from './remembered.js';
 import { spellingKey, wordsOf } from './spelling.js';
 import { entryOf, nameOf } from './variants.js';
 
@@ -21,19 +22,11 @@ export const MAIN_LIFTS = [
   'overhead squat',
 ];
 
-const REMEMBERED_NAMES = 5000;
-const readings = new Map();
-
-// Statistics ask about the same few names for every set in five years of history.
-function read(name) {
-  if (!readings.has(name)) {
-    if (readings.size >= REMEMBERED_NAMES) readings.clear();
-    const words = wordsOf(name);
-    const entry = entryOf(words);
-    readings.set(name, { entry, key: entry?.name ?? (nameOf(words) || name.trim()) });
-  }
-  return readings.get(name);
-}
+const read = remembered((name) => {
+  const words = wordsOf(name);
+  const entry = entryOf(words);
+  return { entry, key: entry?.name ?? (nameOf(words) || name.trim()) };
+});
 
 function readMapped(name, movementMap) {
   const reading = read(name);

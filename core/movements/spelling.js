@@ -78,7 +78,7 @@ const ABBREVIATIONS = new Map(
 const WHOLE_NAMES = new Map(Object.entries({ ab: 'assault bike', cb: 'chest-to-bar', fc: 'farmer carry' }));
 
 export function singular(word) {
-  if (word.length < 3 || /(ss|ceps|legless)$/.test(word)) return word;
+  if (!word.endsWith('s') || word.length < 3 || /(ss|ceps|legless)$/.test(word)) return word;
   return word
     .replace(/(ss|ch|sh|x)es$/, '$1')
     .replace(/([^s])s$/, '$1')

@@ -26,12 +26,17 @@ const HYPHENATED = /\b(single|double|one|two|half|wide|close|strict|straight) (a
 export function knownPart(words) {
   const { spellings } = catalogue();
   const stems = words.map(singular);
-  for (let length = Math.min(words.length, LONGEST_NAME_WORDS); length > 0; length--)
-    for (let from = words.length - length; from >= 0; from--) {
-      const found = spellings.get(stems.slice(from, from + length).join(''));
-      if (found) return { ...found, from, to: from + length };
+  let longest = null;
+  for (let from = 0; from < stems.length; from++) {
+    let key = '';
+    for (let to = from + 1; to <= Math.min(stems.length, from + LONGEST_NAME_WORDS); to++) {
+      key += stems[to - 1];
+      const found = spellings.get(key);
+      if (found && (!longest || to - from >= longest.to - longest.from))
+        longest = { entry: found.entry, spelling: found.spelling, from, to };
     }
-  return null;
+  }
+  return longest;
 }
 
 /** The words as a name: singular, and hyphenated as the catalogue does it. */

@@ -18,6 +18,9 @@ const DATE = '(\\d{1,2})(?:st|nd|rd|th)?';
 const YEAR = '(?:,? (20\\d\\d))?';
 const WEEKDAY = new RegExp(`^(${WEEKDAYS.flat().join('|')})(?:-feira)?(?![a-zà-ÿ'])\\.?`);
 const DAY_NUMBER = /^(?:week ?\d+\W{0,3})?day ?(\d{1,2})\b/;
+const MAY_BE_A_DAY = new RegExp(
+  `^\\W*(?:${WEEKDAYS.flat().join('|')}|week|day|\\d+[-/.]\\d+[-/.]|(?:\\d+\\D{0,7})?${MONTH})`,
+);
 const GAP = /^[\s,:|/–—-]*/;
 
 const monthNumber = (name) => MONTHS.findIndex((month) => month.startsWith(name.slice(0, 3))) + 1;
@@ -47,6 +50,7 @@ const DATE_FORMS = [
 /** The day label that a line begins with, as `{ length, weekday, dayNumber, dates }`, or null. */
 export function readDayLabel(line) {
   const text = line.toLowerCase();
+  if (!MAY_BE_A_DAY.test(text)) return null;
   const label = { length: 0, weekday: null, dayNumber: null, dates: [] };
   const take = (pattern) => {
     const start = label.length + GAP.exec(text.slice(label.length))[0].length;

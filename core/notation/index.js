@@ -3,7 +3,7 @@
 import { LIMITS } from '../limits.js';
 import { readBlocks } from './blocks/index.js';
 import { splitDays } from './days.js';
-import { rowReader } from './lines/statements.js';
+import { MOST_DIFFERENT_ROWS, rowReader } from './lines/statements.js';
 import { rowsOf } from './tokens/rows.js';
 
 /** The limit that a text is past, as `{ reason, limit }`, or null. */
@@ -19,10 +19,11 @@ export function parseWorkoutText(text, { unit = 'kg' } = {}) {
   if (problem) return [{ dayLabel: null, title: '', sourceText: '', blocks: [], problem }];
 
   const statementsOf = rowReader(unit);
-  const read = (line) => rowsOf(line).flatMap(statementsOf);
+  const read = (line) => (line === '' ? [] : rowsOf(line).flatMap(statementsOf));
   return splitDays(text, read).map(({ dayLabel, source, statements }) => ({
     dayLabel,
     sourceText: source.join('\n').trim(),
+    ...(statements.some(({ unread }) => unread) && { problem: { reason: 'tooManyRows', limit: MOST_DIFFERENT_ROWS } }),
     ...readBlocks(statements, read),
   }));
 }

@@ -69,7 +69,7 @@ function writeScheme({ repScheme, ladder }) {
 
 /** A time, or what the coach wrote where that was no possible time. */
 function timeIn(block, field) {
-  const seconds = clockOf(block)[field];
+  const seconds = clockOf(block)[field] ?? block[field];
   return block.flags?.find((flag) => flag.field === field)?.raw ?? (seconds == null ? '' : formatClock(seconds));
 }
 
@@ -92,7 +92,10 @@ const HEADERS = {
   ],
   tabata: (block) => [joined(['Tabata', onAndOff(block), timesRounds(block)])],
   intervals: (block) => [
-    joined([timeIn(block, 'workSec') ? onAndOff(block) : 'Intervals', block.rounds !== 1 && timesRounds(block)]),
+    joined([
+      timeIn(block, 'workSec') ? onAndOff(block) : 'Intervals',
+      (block.rounds !== 1 || block.restSec > 0) && timesRounds(block),
+    ]),
   ],
   fortime: (block) => [
     block.rounds > 1 ? `${block.rounds} rounds for time` : 'For time',
@@ -115,6 +118,11 @@ export const writeBlockHeader = (block) => joined([...HEADERS[block.format](bloc
 
 const writeNote = (note) => note && note.replace(/^(?=.)/gm, 'Note: ');
 
+const mightSeemToRotate = ({ format, rotate, lines }) =>
+  !rotate &&
+  lines.length > 1 &&
+  (format === 'intervals' || (format === 'emom' && lines.some((line) => line.durationSec)));
+
 export function writeBlock(block) {
   const title = block.title && `"${block.title}"`;
   if (block.format === 'note')
@@ -124,6 +132,7 @@ export function writeBlock(block) {
       title,
       joined([block.linked && 'Then', writeBlockHeader(block)], ', '),
       block.teamSize > 1 && `Teams of ${block.teamSize}`,
+      mightSeemToRotate(block) && 'Each round:',
       ...block.lines.map((line) => writeLine(line, block)),
       block.scoreType && `Score: ${SCORE_WORDS[block.scoreType]}`,
       writeNote(block.note),

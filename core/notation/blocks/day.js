@@ -52,7 +52,11 @@ export function addNote(day, { text, row }) {
 
 export function addLine(day, line) {
   const note = [day.remark, line.note].filter(Boolean).join(', ');
-  day.draft.lines.push({ ...line, turn: day.turn, once: /^(buy|cash)/i.test(day.remark), note });
+  const placed = Object.assign({}, line, { turn: day.turn, once: /^(buy|cash)/i.test(day.remark), note });
+  // "Sets 1-4: 2 snatches" is four sets.
+  const [first, last] = day.setLabel?.match(/^set\D+(\d+)\D+(\d+)$/i)?.slice(1) ?? [];
+  if (last > 0 && last - first >= 0) placed.sets ??= last - first + 1;
+  day.draft.lines.push(placed);
   Object.assign(day, { turn: null, remark: null, setLabel: null, linking: false, listing: true });
 }
 

@@ -2,6 +2,8 @@
 import { findMovement } from '../../movements/index.js';
 import { hasAmount } from '../lines/readLine.js';
 
+export const MOST_HEAVY_REPS = 10;
+
 export const newDraft = (section, more) => ({ section, clock: {}, lines: [], notes: [], rows: new Set(), ...more });
 
 export const isLift = (line) => line.movement != null && findMovement(line.movement)?.loadable === true;
@@ -27,6 +29,7 @@ export const takesBareLines = (draft) =>
   draft.clock.format === 'deathby' ||
   draft.clock.repScheme != null ||
   draft.clock.ladder != null ||
+  draft.lines[0]?.scheme?.[0] > MOST_HEAVY_REPS ||
   (draft.clock.topReps != null && !draft.clock.building);
 
 /** The draft holds a movement's name and nothing to do with it yet, as in "Back squat" above "5 × 5". */

@@ -22,13 +22,16 @@ const LINE_FIELDS = [
   'pctOf',
   'heightCm',
   'alt',
-  'note',
 ];
 
 const TWO_WEIGHTS = /\b(double|dual) (dumbbell|kettlebell)/;
 
 const isSet = (value) => value != null && value !== false && value !== '';
-const withoutBlanks = (record) => Object.fromEntries(Object.entries(record).filter(([, value]) => isSet(value)));
+function withoutBlanks(record, fields = Object.keys(record)) {
+  const kept = {};
+  for (const field of fields) if (isSet(record[field])) kept[field] = record[field];
+  return kept;
+}
 
 /** A time's seconds. An impossible one leaves its field empty, and goes to `flags` as it was written. */
 function checked(field, time, flags, prefix = '') {
@@ -39,11 +42,13 @@ function checked(field, time, flags, prefix = '') {
 }
 
 function finishLine(line, index, { flags, rotate }) {
-  const fields = Object.fromEntries(LINE_FIELDS.map((field) => [field, line[field]]));
-  if (TWO_WEIGHTS.test(line.movement)) fields.implements ??= 2;
-  const note = [!rotate && line.turn, line.note].filter(Boolean).join(', ');
-  const durationSec = checked('durationSec', line.duration, flags, `lines.${index}.`);
-  return withoutBlanks({ ...fields, movement: line.movement.slice(0, LIMITS.titleChars), durationSec, note });
+  const settled = {
+    movement: line.movement.slice(0, LIMITS.titleChars),
+    durationSec: checked('durationSec', line.duration, flags, `lines.${index}.`),
+    implements: line.implements ?? (TWO_WEIGHTS.test(line.movement) ? 2 : null),
+    note: [!rotate && line.turn, line.note].filter(Boolean).join(', '),
+  };
+  return Object.assign(withoutBlanks(line, LINE_FIELDS), withoutBlanks(settled));
 }
 
 export function noteBlock(title, written) {

@@ -1,4 +1,5 @@
 // Statements into drafts: decides where one block ends and the next begins.
+import { LIMITS } from '../../limits.js';
 import { hasAmount, hasLoad } from '../lines/readLine.js';
 import { addNote, isNamedLine, newDay, openNextPart, openSection } from './day.js';
 import { isClocked, repeats } from './draft.js';
@@ -45,16 +46,26 @@ function isTelling({ type, kind, line }) {
   return !['note', 'score', 'loads'].includes(type);
 }
 
+const nextTelling = (statements, index) => statements.slice(index + 1, index + STATEMENTS_LOOKED_AHEAD).find(isTelling);
+
 /** Under "Scaling" or "Notes" everything is a remark, up to the next part. */
 const endsAside = ({ type, kind }) => type === 'heading' || type === 'name' || kind === 'part';
+
+/** Past a limit, rows are only collected, to be kept as a note. */
+const isFull = ({ drafts, draft }, { type }) =>
+  drafts.length > 2 * LIMITS.blocksPerWorkout || (draft.lines.length > 2 * LIMITS.linesPerBlock && type !== 'heading');
 
 export function gatherDrafts(written) {
   const statements = withTimetables(written);
   const day = newDay();
   statements.forEach((statement, index) => {
-    if (day.draft.section !== 'aside' || endsAside(statement)) {
-      const ahead = statements.slice(index + 1, index + STATEMENTS_LOOKED_AHEAD);
-      const next = statement.type === 'label' ? ahead[0] : ahead.find(isTelling);
+    if (!isFull(day, statement) && (day.draft.section !== 'aside' || endsAside(statement))) {
+      const next =
+        statement.type === 'label'
+          ? statements[index + 1]
+          : statement.type === 'note'
+            ? null
+            : nextTelling(statements, index);
       BY_TYPE[statement.type](day, statement, next, statements[index - 1]);
     }
     if (statements[index + 1]?.row !== statement.row && statement.type !== 'label') day.turn = null;

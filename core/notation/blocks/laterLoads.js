@@ -51,6 +51,7 @@ const sectionOf = (drafts) =>
   );
 
 export function applyLoads(drafts, loads) {
+  if (drafts.at(-1).lines.length > LIMITS.linesPerBlock) return;
   const lines = sectionOf(drafts.slice(-DRAFTS_LOOKED_BACK))
     .filter((draft) => draft === drafts.at(-1) || !draft.clock.building)
     .flatMap((draft) => draft.lines.slice(-LIMITS.linesPerBlock));
@@ -83,6 +84,9 @@ export function addSetPercent(draft, { pctLow, pctOf }) {
 export function shareLoad(draft, { movement, note, alt, ...load }) {
   const lifts = draft.lines.filter((line) => (isLift(line) || line.subject) && !hasLoad(line));
   if (load.percents && lifts.length < draft.lines.length) return false;
+  // Lifts one under another, with one percentage for them all, are a complex.
+  const isComplex = load.pctLow != null && lifts.length === draft.lines.length && !draft.superset && !draft.turns;
+  if (isComplex) for (const line of lifts.slice(1)) line.sameBar = true;
   for (const line of lifts) Object.assign(line, load, alt && { alt: { ...line.alt, ...alt } });
   return lifts.length > 0;
 }

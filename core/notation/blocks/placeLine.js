@@ -71,11 +71,12 @@ function roleOfName(day, { line, row }, next, previous) {
     const isOnlyWork = isClocked(draft) && draft.lines.length === 0 && !linesGoOn;
     const listed =
       (sameRow && previous.type !== 'line' && !isEmpty(draft)) ||
-      (day.listing && (isOnlyWork || (inList && linesGoOn && draft.lines.length > 0)));
+      (day.listing && (isOnlyWork || (inList && (linesGoOn || /. .*s$/i.test(row.text)) && draft.lines.length > 0)));
     return listed || (hasLoad(line) && line.alt) ? 'line' : 'note';
   }
   if (draft.lines.length === 0)
     return !inList && (isEmpty(draft) || isSetRow(next) || draft.clock.building) ? 'subject' : 'line';
+  if (sameRow && previous.type === 'line' && draft.lines.at(-1).scheme) return 'line';
   if (draft.clock.building && draft.lines.some((other) => other.movement === line.movement)) return 'note';
   if (inList && (day.listing || linesGoOn)) return 'line';
   if (day.listing && draft.lines.every(isBare) && !isSetRow(next) && !draft.clock.building && !draft.clock.repScheme)

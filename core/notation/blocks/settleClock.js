@@ -2,11 +2,11 @@
 import { findMovement } from '../../movements/index.js';
 import { sumOf } from '../../numbers.js';
 import { REST } from '../../records/formats.js';
-import { isLift } from './draft.js';
+import { isLift, MOST_HEAVY_REPS } from './draft.js';
 
 const MINUTE = { raw: '1:00', sec: 60 };
 const TABATA = { workSec: { raw: '20', sec: 20 }, restSec: { raw: '10', sec: 10 }, rounds: 8 };
-const MOST_HEAVY_REPS = 10;
+
 const LONGEST_STATION_SEC = 90;
 /** "E3MOM × 18" would last longer than a class, so there 18 is minutes. */
 const LONGEST_LIKELY_EMOM_SEC = 45 * 60;
@@ -35,6 +35,7 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
   const oneMovement = new Set(working.map((line) => line.movement)).size === 1;
   if (format === 'tabata' || format === 'deathby') return format;
   if (work) return 'intervals';
+  if (format === 'strength' && !draft.clock.building) return format;
   if (every && sets != null && rounds == null && !total && format !== 'emom' && working.every(isLift))
     return 'strength';
   if (format === 'amrap' && total && !every) return rounds > 1 ? 'intervals' : 'amrap';
@@ -81,7 +82,7 @@ function emomClock({ clock, turns, slot }, { lines, sets, repScheme, writtenOut 
   const every = clock.every ?? (byStations ? lines[0].duration : MINUTE);
   if (byStations && clock.rest) lines.push({ movement: REST });
   const overfull = sumOf(lines, (line) => line.duration?.sec ?? 0) > every.sec;
-  const cycle = turns > 1 ? turns : clock.rotate || overfull ? lines.length : 1;
+  const cycle = turns > 1 ? turns : (clock.rotate ?? overfull) ? lines.length : 1;
   const countIsMinutes =
     clock.format === 'emom' &&
     clock.count * every.sec > LONGEST_LIKELY_EMOM_SEC &&
@@ -90,9 +91,7 @@ function emomClock({ clock, turns, slot }, { lines, sets, repScheme, writtenOut 
   const stated = clock.count ?? clock.rounds ?? sets;
   // "4 rounds" of three stations is twelve intervals, where "× 12" has counted them already.
   const counted =
-    stated != null && (clock.count == null || stated < cycle) && !(stated % cycle === 0 && stated >= cycle * 3)
-      ? stated * cycle
-      : stated;
+    stated != null && clock.count == null && !(stated % cycle === 0 && stated >= cycle * 3) ? stated * cycle : stated;
   const length = clock.cap ?? slot;
   const listed = writtenOut ? lines.length : repScheme?.length;
   const rounds = total
@@ -122,11 +121,12 @@ function intervalsClock({ clock, turns, slot }, { lines, sets }) {
     };
   const off = clock.off ?? clock.rest;
   const offSec = off?.sec ?? 0;
-  const rotate = lines.length > 1 && (turns > 1 || clock.work.sec <= LONGEST_STATION_SEC);
-  const counted = clock.count != null || (turns > 1 && stated % lines.length === 0 && stated > lines.length);
+  const rotate = lines.length > 1 && (turns > 1 || (clock.rotate ?? clock.work.sec <= LONGEST_STATION_SEC));
+  const stations = turns > 1 ? turns : lines.length;
+  const counted = clock.count != null || (turns > 1 && stated % stations === 0 && stated > stations);
   const length = clock.total ?? (stated == null ? (clock.cap ?? slot) : null);
   const byLength = length && intervalsIn(length, clock.work.sec + offSec, offSec);
-  const rounds = byLength ?? (stated != null && rotate && !counted ? stated * lines.length : stated);
+  const rounds = byLength ?? (stated != null && rotate && !counted ? stated * stations : stated);
   return {
     workSec: clock.work,
     restSec: off,

@@ -1,5 +1,5 @@
 // A row that holds clock phrases, and perhaps its movements too: "EMOM 10: 3 power cleans".
-import { CLOCK_PHRASES, HEADER_WORDS } from '../tokens/clockPhrases.js';
+import { CLOCK_PHRASES, HEADER_WORDS, MAY_SET_CLOCK } from '../tokens/clockPhrases.js';
 import { leftover, READ, scan } from '../tokens/scan.js';
 import { readLines } from './readLines.js';
 import { PROSE_WORDS } from './vocabulary.js';
@@ -44,9 +44,12 @@ function readHeaderAndBody(text, { readText }) {
   const body = colon > 0 && text.slice(colon + 1).trim();
   if (!body || !/[a-z]/i.test(body.replace(/min\w*|sec\w*/gi, ''))) return null;
   const { tokens, left } = scan(text.slice(0, colon), CLOCK_PHRASES);
-  if (tokens.length === 0 || strayWords(left).length > 0 || /^(emom|amrap)$/i.test(text.slice(0, colon))) return null;
+  const header = text.slice(0, colon);
+  if (/ of$/i.test(header) && strayWords(left).length > 0 && tokens.some(({ format }) => format))
+    return [...statementsFor(tokens, { remark: header }), ...readText(body)];
+  if (tokens.length === 0 || strayWords(left).length > 0 || /^(emom|amrap)$/i.test(header)) return null;
   if (!setsClock(tokens) && !tokens.some((token) => token.repScheme)) return null;
-  return [...readClockRow(text.slice(0, colon), { readText }), ...readText(body)];
+  return [...readClockRow(header, { readText }), ...readText(body)];
 }
 
 /** In "Row 5 x 2:00, rest 1:00" the time straight after the movement is the movement's. */
@@ -66,6 +69,7 @@ function withoutLineTimes(text, { tokens, left }) {
 }
 
 export function readClockRow(text, reading) {
+  if (!MAY_SET_CLOCK.test(text)) return null;
   const { tokens, left } = withoutLineTimes(text, scan(text, CLOCK_PHRASES));
   if (tokens.length === 0) return null;
   const kept = tokens.some(({ keepText }) => keepText) ? text : null;
@@ -80,7 +84,10 @@ export function readClockRow(text, reading) {
   }
 
   const body = left.replace(EMPTY_BRACKETS, ' ').replace(READ_PARTS, ' ').replace(BEFORE_THE_LINES, '');
-  const lines = readLines(body.replace(/[\s:,/-]+$/, ''), reading.unit);
+  const lines =
+    body.startsWith('@') && tokens.some(({ work, rest }) => work || rest)
+      ? []
+      : readLines(body.replace(/[\s:,/-]+$/, ''), reading.unit);
   const namesItsMovement = tokens[0].from === 0 && ['deathby', 'tabata'].includes(tokens[0].format);
   const isWork = (line) => (line.movement == null ? line.reps != null || line.pctLow != null : !line.doubtful);
   if (lines.some(isWork) || (namesItsMovement && lines.length > 0))

@@ -9,6 +9,8 @@ const TALLEST_TARGET_M = 7;
 const SHORTEST_UNMARKED_RUN_M = 100;
 const LONGEST_PRIMED_MINUTES = 20;
 const LONGEST_COUNTDOWN = 20;
+const LIGHTEST_LOAD = 6;
+const MOST_TRAILING_REPS = 40;
 const HIGHEST_BOX_INCHES = 42;
 
 const onBox = ({ name }) => /box|step-(up|over)/.test(name);
@@ -50,6 +52,17 @@ function repsFields(token) {
 
 function numberFields(token, line, context) {
   const [first, second] = token.values;
+  // "Cleans 185" and "10 thrusters 43" end in their loads, where "Deadlift 10" ends in its reps.
+  const lightest = context.hasAmount ? LIGHTEST_LOAD : MOST_TRAILING_REPS + 1;
+  if (
+    token.ends &&
+    !token.counted &&
+    !token.range &&
+    context.movement?.loadable &&
+    !onBox(context) &&
+    first >= lightest
+  )
+    return loadFields(token, context.unit);
   const isAmount =
     token.counted || (!token.aside && (token.leads || context.inSets || (!context.hasAmount && second == null)));
   if (isAmount || (!context.hasAmount && !token.aside && !context.movement?.loadable && !onBox(context))) {

@@ -67,11 +67,11 @@ const LABELS = [
   { kind: 'paired', pattern: pattern`^[a-f][1-4](?:${AFTER_LABEL}|[ ])` },
   {
     kind: 'set',
-    pattern: pattern`^(?:(?:sets?|rounds?|rd) #?|#)\d\d?(?:-\d\d?)?${AFTER_LABEL}|^\d\d?:\d\d[ ](?=\d+ (?:@|x|reps|$))`,
+    pattern: pattern`^(?:(?:sets?|rounds?|rd) #?|#)\d\d?(?: (?:-|to|[aà]) \d\d?)?${AFTER_LABEL}|^\d\d?:\d\d[ ](?=\d+ (?:@|x|reps|$))`,
   },
   {
     kind: 'stamp',
-    pattern: pattern`^\(?(?:(?:at|on the|from) )?(?:\d\d?:\d\d - \d\d?:\d\d|(?<=at |from )\d\d?:\d\d|0?0:00|(?<=\(on the )\d\d?:\d\d(?=\)$)|(?<=on the )\d\d?:\d\d(?= - \d+ [a-z]))\b(?: mark)?[ :,.)-]*`,
+    pattern: pattern`^\(?(?:(?:at|on the|from) )?(?:\d\d?:\d\d - \d\d?:\d\d|(?<=at |from )\d\d?:\d\d|0?0:00|(?<=\(on the )\d\d?:\d\d(?=\):?$)|(?<=on the )\d\d?:\d\d(?= - \d+ [a-z]))\b(?: mark)?[ :,.)-]*`,
   },
   { kind: 'item', pattern: pattern`^(?:\(?[a-f][.):]|[a-f][ ]-[ ]|\(?\d\d?(?:\)|\.(?!\d)|:[ ]))[ ]*|^[a-f]$` },
 ];

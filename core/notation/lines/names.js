@@ -1,5 +1,6 @@
 // Finds the movement's name in what is left of a row once its numbers are read.
 import { catalogue } from '../../movements/catalogue.js';
+import { remembered } from '../../movements/remembered.js';
 import { singular, wordsOf } from '../../movements/spelling.js';
 import { knownPart, readableName } from '../../movements/variants.js';
 import { blank, READ } from '../tokens/scan.js';
@@ -31,7 +32,7 @@ function catalogueWords() {
 const isKnownWord = (word) => catalogueWords().words.has(singular(word)) || knownPart([word]) != null;
 
 /** Mends one wrong, missing or extra letter, or a lost space: "thursters", "DBSNATCH". */
-function respell(word) {
+const respell = remembered((word) => {
   if (word.length < SHORTEST_MISSPELT_CHARS || word.length > LONGEST_WORD_CHARS) return [word];
   if (isKnownWord(word) || PROSE_WORDS.has(word) || MANNER_WORDS.has(word)) return [word];
   for (let cut = 2; cut < word.length - 2; cut++) {
@@ -44,7 +45,7 @@ function respell(word) {
     near.get(typo),
   );
   return [meant.find((known) => known?.[0] === word[0]) ?? word];
-}
+});
 
 /** Runs of words with only spaces or hyphens between them. Each word is `{ word, from, to }`. */
 function phrasesOf(text) {
@@ -53,19 +54,21 @@ function phrasesOf(text) {
   for (const { 0: written, index: from } of text.matchAll(WORD)) {
     if (end == null || !INSIDE_A_PHRASE.test(text.slice(end, from))) phrases.push([]);
     end = from + written.length;
-    phrases.at(-1).push({ written, from, to: end });
+    // Alone, "AB" is a bike.
+    const inAName = /^ab$/i.test(written) && /^[ -]?[a-z]/i.test(text.slice(end, end + 2));
+    for (const word of spellOut(inAName ? 'abs' : written)) phrases.at(-1).push({ word, from, to: end });
   }
-  return phrases.map((phrase) => {
-    const spell = ({ written }) => wordsOf(phrase.length > 1 && /^ab$/i.test(written) ? 'abs' : written);
-    return phrase.flatMap((each) => spell(each).map((word) => ({ ...each, word })));
-  });
+  return phrases;
 }
+
+const spellOut = remembered(wordsOf);
 
 const plainWords = (words) => words.map(({ word }) => word);
 
 function nameIn(phrase) {
-  const spelt = phrase.flatMap((each) => respell(each.word).map((word) => ({ ...each, word })));
+  const spelt = phrase.flatMap(({ word: written, from, to }) => respell(written).map((word) => ({ word, from, to })));
   const gains =
+    spelt.some(({ word }, index) => word !== phrase[index]?.word) &&
     (knownPart(plainWords(spelt))?.spelling.length ?? 0) > (knownPart(plainWords(phrase))?.spelling.length ?? 0);
   const all = gains ? spelt : phrase;
   const isManner = ({ word }, index) =>
@@ -112,7 +115,7 @@ function resumed(name, nextPhrase, text) {
  * The first name in a text, as `{ name, known, strangers, from, to, left }`, or null where the text is a sentence.
  * `strangers` counts its words that the catalogue lacks, and `left` is the text without it.
  */
-export function findName(text) {
+export const findName = remembered((text) => {
   const outsideBrackets = text.replace(/\([^)]*\)?/g, (inside) => '('.repeat(inside.length));
   const phrases = phrasesOf(outsideBrackets);
   const start = phrases.findIndex((phrase) =>
@@ -124,4 +127,4 @@ export function findName(text) {
   const { words, known, strangers } = name;
   const left = words.reduce((rest, { from, to }) => blank(rest, from, to), text);
   return { name: readableName(plainWords(words)), known, strangers, from: words[0].from, to: words.at(-1).to, left };
-}
+});

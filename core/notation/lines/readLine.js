@@ -7,31 +7,36 @@ import { FIELDS_OF } from './fields.js';
 import { findName } from './names.js';
 import { JOINING_WORDS, LEAD_WORDS, MANNER_WORDS, PROSE_WORDS } from './vocabulary.js';
 
-const AMOUNT_FIELDS = ['reps', 'calories', 'distanceM', 'duration', 'scheme', 'max'];
-const AMOUNT_KINDS = new Set(['calories', 'distance', 'duration', 'scheme', 'max']);
 const SOMETIMES_LOADED = /lunge|step|squat|pistol|carry|sit-up|extension|twist|bridge|raise|pull-up|dip/;
+const ANYTHING_LEFT = new RegExp(`[^ ()${READ}]`);
+const LINKING_WORD = new RegExp(
+  `(?<=^|${READ})[ ,(]*\\b(?:of|x|at|with|for|reps?|and)\\b[ :.]{0,2}(?=${READ}|$)`,
+  'gi',
+);
+const STROKE = new RegExp(`(?<=${READ}) ?/ ?(?=[a-z])`, 'gi');
+/** Of any other kind, a range or a third value has no field, so it stays in the note as well. */
+const HELD_WHOLE = ['percent', 'scheme'];
 const MOST_REMARK_WORDS = 4;
 const MOST_REPS_OF_UNKNOWN = 500;
 
-export const hasAmount = (line) => AMOUNT_FIELDS.some((field) => line[field] != null);
+export const hasAmount = (line) =>
+  (line.reps ?? line.calories ?? line.distanceM ?? line.duration ?? line.scheme ?? line.max) != null;
 export const hasLoad = (line) => line.loadKg != null || line.pctLow != null || line.percents != null;
 export const mayBeLoaded = (name) => findMovement(name)?.loadable !== false || SOMETIMES_LOADED.test(name);
 
-/** Says where each token stands: before the name, in brackets, after "@" or after "or". */
-function placed(tokens, text, name) {
-  return tokens.map((token) => {
+/** Marks where each token stands: before the name, in brackets, after "@" or after "or". */
+function place(tokens, text, name) {
+  for (const token of tokens) {
     const [before, after] = [text.slice(0, token.from), text.slice(token.to)];
-    const bracketed = before.lastIndexOf('(') > before.lastIndexOf(')');
-    const afterAt = /(@|\bat|\bwith|w\/) ?$/i.test(before);
-    return {
-      ...token,
-      bracketed,
-      leads: !bracketed && !afterAt && token.from < (name?.from ?? Infinity),
-      aside: bracketed || afterAt,
-      alone: (afterAt || /\( ?$/.test(before)) && /^ ?($|[),])/.test(after),
-      alternative: name != null && /\bor\b|\/ ?\d+ [a-z]/i.test(text.slice(name.to, token.to + 2)),
-    };
-  });
+    const afterAt = /(@|\bat|\bwith|w\/) ?$/i.test(before.slice(-6));
+    token.bracketed = before.lastIndexOf('(') > before.lastIndexOf(')');
+    token.aside = token.bracketed || afterAt;
+    token.leads = !token.aside && token.from < (name?.from ?? Infinity);
+    token.alone = (afterAt || /\( ?$/.test(before)) && /^ ?($|[),])/.test(after);
+    token.ends = after === '' && name?.to === token.from - 1;
+    token.alternative = name != null && /\bor\b|\/ ?\d+ [a-z]/i.test(text.slice(name.to, token.to + 2));
+  }
+  return tokens;
 }
 
 function mayTake(line, fields, token) {
@@ -39,6 +44,7 @@ function mayTake(line, fields, token) {
     return false;
   if (hasLoad(fields)) return !hasLoad(line);
   if (!hasAmount(fields) || !hasAmount(line)) return true;
+  if (line.max && fields.reps != null && token.leads) return true;
   // A second amount is a remark, except in "30 s max burpees" and "max 10 m shuttles".
   return (
     !token.aside && !token.alternative && (fields.max ? line.duration != null : line.max && fields.duration != null)
@@ -56,6 +62,7 @@ function percentBase(left, token, line) {
 
 /** After an amount, "2x24" is two weights; "(2 x 250 m each)" is a remark. */
 function withLateSets(tokens) {
+  if (!tokens.some(({ kind }, index) => kind === 'sets' && index > 0)) return tokens;
   return tokens.flatMap((token, index) => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     const isLate = (sets) =>
@@ -80,27 +87,24 @@ function fill(text, tokens, name, unit) {
   };
   tokens.forEach((token, index) => {
     const previous = tokens[index - 1];
-    const inSets = previous?.kind === 'sets' && previous.to === token.from;
-    const measured = tokens.some(
-      (other) => other !== token && AMOUNT_KINDS.has(other.kind) && !other.aside && other.from < token.from,
-    );
-    const standing = inSets ? { ...token, aside: false } : token;
-    const fields = FIELDS_OF[token.kind](standing, line, {
-      ...context,
-      inSets,
-      hasAmount: hasAmount(line) || measured,
-    });
-    const taken = fields && mayTake(line, fields, standing);
+    context.inSets = previous?.kind === 'sets' && previous.to === token.from;
+    context.hasAmount = hasAmount(line);
+    if (context.inSets) token.aside = false;
+    const fields = FIELDS_OF[token.kind](token, line, context);
+    const taken = fields && mayTake(line, fields, token);
     if (taken) Object.assign(line, fields, fields.alt && { alt: { ...line.alt, ...fields.alt } });
     if (taken && token.kind === 'percent') left = percentBase(left, token, line);
-    const partly = token.range && !['number', 'percent'].includes(token.kind);
+    const partly =
+      !HELD_WHOLE.includes(token.kind) && (token.values?.length > 2 || (token.range && token.kind !== 'number'));
     const said =
       token.kind === 'inCalories' ? line.calories != null : taken && !partly && !token.remark && !fields.building;
     if (!said) left = left.slice(0, token.from) + text.slice(token.from, token.to) + left.slice(token.to);
   });
-  const note = leftover(
-    left.replace(new RegExp(`(?<=^|${READ})\\W*\\b(?:of|x|at|with|for|reps?|and)\\b\\W{0,2}(?=${READ}|$)`, 'gi'), READ),
-  );
+  if (line.reps != null && line.max) delete line.max;
+  // "30 x 10 m shuttle runs" are counted as reps.
+  if (line.sets > 1 && line.distanceM != null && /shuttle/.test(line.movement))
+    return { ...line, reps: line.sets, sets: null, distanceM: null, note: `${line.distanceM} m` };
+  const note = ANYTHING_LEFT.test(left) && leftover(left.replace(LINKING_WORD, READ).replace(STROKE, 'or '));
   return note ? { ...line, note } : line;
 }
 
@@ -145,7 +149,7 @@ export function readLine(text, unit) {
     !percent
   )
     return null;
-  const tokens = withLateSets(placed(scanned.tokens, text, name));
+  const tokens = withLateSets(place(scanned.tokens, text, name));
   const line = fill(text, tokens, name, unit);
   if (isPlausible(line, name, tokens, spare)) return line;
   const mayBeAName =

@@ -10,6 +10,7 @@ const JOINT = new RegExp(
 const UNFINISHED = /\b(or|of|with|x|to|for|every|after|in|at|on|holding)$/i;
 const BRACKETED_SETS = /\((\d+ ?x ?\d[^()]*,[^()]*)\)/i;
 const AND = /and|&/i;
+const COUNTED = /^(?:[\d:]|max|amrap|run|row)/i;
 const MOST_JOINTS = 24;
 
 const isNamed = (line) => line?.movement != null && findMovement(line.movement) != null;
@@ -17,12 +18,12 @@ const isBarbell = (line) => findMovement(line.movement).barbell;
 const isListed = (line) => !hasAmount(line) || line.scheme != null;
 const isLoadedSet = (line) => line?.reps != null && hasLoad(line);
 
-function areSeparate(before, after, joint) {
+function areSeparate(before, after, joint, counted) {
   if (!before || !after) return false;
   const spaced = joint === ' ';
   if (isLoadedSet(before) && isLoadedSet(after) && (!spaced || after.pctLow != null)) return true;
   if (!isNamed(before)) return false;
-  if (AND.test(joint) && !hasAmount(after))
+  if (AND.test(joint) && !counted)
     return (
       isNamed(after) &&
       isListed(before) &&
@@ -37,7 +38,8 @@ function areSeparate(before, after, joint) {
 /** Every line on a row, or none for a sentence. A line after a plus sign has `sameBar`. */
 export function readLines(written, unit) {
   const text = written.replace(BRACKETED_SETS, '$1');
-  const joints = [...text.matchAll(JOINT)].slice(0, MOST_JOINTS);
+  const joints = text.search(JOINT) < 0 ? [] : [...text.matchAll(JOINT)].slice(0, MOST_JOINTS);
+  if (joints.length === 0) return [readLine(text, unit)].filter(Boolean);
   const known = new Map();
   const read = (from, to) => {
     const piece = text.slice(from, to);
@@ -51,12 +53,15 @@ export function readLines(written, unit) {
     const from = at + joint.length;
     if (UNFINISHED.test(text.slice(piece.from, at))) return;
     const after = read(from, joints[index + 1]?.index);
-    if (!after || !areSeparate(read(piece.from, at), after, joint)) return;
+    if (!after || !areSeparate(read(piece.from, at), after, joint, COUNTED.test(text.slice(from)))) return;
     piece.to = at;
     pieces.push({ from, sameBar: joint.includes('+') });
   });
   const lines = pieces.map(({ from, to }) => read(from, to));
-  return lines.includes(null)
-    ? []
-    : lines.map((line, index) => (pieces[index].sameBar ? { ...line, sameBar: true } : line));
+  if (lines.includes(null)) return [];
+  const oneLoadAtTheEnd =
+    lines.every((line) => isNamed(line) && isBarbell(line)) && lines.findIndex(hasLoad) === lines.length - 1;
+  return lines.map((line, index) =>
+    pieces[index].sameBar || (index > 0 && oneLoadAtTheEnd) ? { ...line, sameBar: true } : line,
+  );
 }

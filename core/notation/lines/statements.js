@@ -21,6 +21,8 @@ const SAYS_ONLY_THE_TYPE = /^score: (time|rounds and reps|load|total reps)$/i;
 const DEATH_BY_SENTENCE =
   /\b(\d\d?|one) ([a-z -]{3,40}?) (?:in |on )?the (?:first|1st) minute,? (?:and )?(\d\d?|two)\b/i;
 const MOST_TITLE_WORDS = 8;
+/** More than two months of programming hold. It bounds the time that any text can take. */
+export const MOST_DIFFERENT_ROWS = 2000;
 
 const readMarkedNote = (text) => NOTE_MARK.test(text) && [noteOf(text.replace(NOTE_MARK, ''))];
 const readRestSlot = (text) =>
@@ -84,7 +86,7 @@ function readLoads(text, { unit }) {
 function readMovements(text, { unit }) {
   const aside = /^\([^()]*\)$/.test(text);
   const lines = readLines(
-    text.replace(/^\(([^()]*)\)$|^(?:barbell|weight|load|work with) ?[:=]? (.*%.*)/i, '@ $1$2'),
+    text.replace(/^\(([^()]*)\)$|^(?:(?:barbell|weight|load) ?[:=]|work with) (.*%.*)/i, '@ $1$2'),
     unit,
   );
   if (lines.length === 0 || (aside && lines.some((line) => line.movement != null || (hasAmount(line) && !line.sets))))
@@ -139,6 +141,7 @@ export function rowReader(unit) {
 
   function readText(text) {
     if (!known.has(text)) {
+      if (known.size > MOST_DIFFERENT_ROWS) return [{ type: 'note', text, unread: true }];
       let statements;
       READERS.some((reader) => (statements = reader(text, reading)));
       known.set(text, statements || [noteOf(text)]);
@@ -147,13 +150,9 @@ export function rowReader(unit) {
   }
 
   return (row) => {
-    const cells = NOTE_MARK.test(row.text) ? [] : row.text.split(/ ?\| ?/).filter(Boolean);
+    const cells = !row.text.includes('|') || NOTE_MARK.test(row.text) ? [] : row.text.split(/ ?\| ?/).filter(Boolean);
     const statements = cells.length > 1 ? readCells(cells, reading) : readText(cells[0] ?? row.text);
-    const asWritten = (text) => (text === row.text ? row.raw : text);
-    return (statements.length > 0 ? statements : [noteOf(row.text)]).map((statement) => ({
-      ...statement,
-      text: asWritten(statement.text),
-      row,
-    }));
+    const placed = (statement) => Object.assign({ row }, statement, statement.text === row.text && { text: row.raw });
+    return (statements.length > 0 ? statements : [noteOf(row.text)]).map(placed);
   };
 }

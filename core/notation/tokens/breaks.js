@@ -46,4 +46,5 @@ function atLostBreaks(text) {
   return rows;
 }
 
-export const splitAtBreaks = (line) => line.split(PLAIN_BREAK).flatMap(atLostBreaks);
+export const splitAtBreaks = (line) =>
+  PLAIN_BREAK.test(line) || LOST_BREAK.test(line) ? line.split(PLAIN_BREAK).flatMap(atLostBreaks) : [line];

@@ -61,6 +61,11 @@ export const CLOCK_PHRASES = [
     pattern: pattern`\balternat(?:e|ing)(?: between| movements| each minute)?(?=:?$)`,
     read: () => ({ rotate: true, weak: true }),
   },
+  { pattern: pattern`^each round:$`, read: () => ({ rotate: false }) },
+  {
+    pattern: pattern`^strength(?=,)|^(?=\d+ sets?, every)(\d+) sets?`,
+    read: ([sets]) => ({ format: 'strength', ...(sets && { rounds: Number(sets), inSets: true }) }),
+  },
   { pattern: pattern`\bdeath by\b`, read: () => ({ format: 'deathby' }) },
   {
     pattern: pattern`\b(?:in |as a )?(?:teams?|groups) of (\d\d?)(?:-\d)?`,
@@ -95,6 +100,10 @@ export const CLOCK_PHRASES = [
     }),
   },
   {
+    pattern: pattern`^(${TIME}) (?:off|easy|float)(?: between)?(?= (?:$|[,(@]))`,
+    read: ([time], [text]) => ({ rest: { time: readTime(time), scope: 'rounds' }, keepText: !/off/i.test(text) }),
+  },
+  {
     pattern: pattern`(?<![a-z])rest(?: for| exactly| about)?${GAP}(?:\d+ (?:-|to) )?(${SIGNED_TIME})${BETWEEN}`,
     read: readRest,
   },
@@ -107,7 +116,7 @@ export const CLOCK_PHRASES = [
     read: ([every, times, length]) => readEveryFew([every, times && /^\d+$/.test(length), length]),
   },
   {
-    pattern: pattern`^work:? (${TIME})(?= (?:$|[,(]|x \d))|^(${TIME}) (?:of )?(?:work|on)(?= (?:$|[,(]))`,
+    pattern: pattern`^work:? (${TIME})(?= (?:$|[,(]|x \d))|(?<=^|^\d+ x )(${TIME}) (?:of )?(?:work|on|hard|fast)(?= (?:$|[,(@]))`,
     read: ([before, after]) => ({ work: readTime(before ?? after) }),
   },
   { pattern: pattern`\bevery other minute`, read: () => ({ format: 'emom', every: minutes('2') }) },
@@ -143,7 +152,7 @@ export const CLOCK_PHRASES = [
     read: () => ({ scoreType: 'reps', weak: true }),
   },
   {
-    pattern: pattern`\b(?:(?:build(?:ing)?|work(?:ing)?) (?:up )?to|find|establish|test|(?<!(?:of|your|the|%|today'?s) )(?=heavy (?:set|single|double|triple|\d)|top set))(?: (?:an?|your|new|today'?s|daily|moderate(?:ly)?|heavy|heaviest|tough|challenging|top|max|technical|set|of)\b)*(?: (?:(single|double(?![ -]under)|triple)\b|(\d\d?)(?![\d%:]| (?:min|x|set))(?:[ -]?(?:rm|reps?(?:[ -]?max)?)\b)?))?`,
+    pattern: pattern`\b(?:(?:build(?:ing)?|work(?:ing)?) (?:up )?to|find|establish|test|(?<!(?:of|your|the|%|today'?s) )(?=heavy (?:set|single|double|triple|\d)|top set))(?:,? (?:an?|fast|your|new|today'?s|daily|moderate(?:ly)?|heavy|heaviest|tough|challenging|top|max|technical|set|of)\b)*(?: (?:(single|double(?![ -]under)|triple)\b|(\d\d?)(?![\d%:]| (?:min|x|set))(?:[ -]?(?:rm|reps?(?:[ -]?max)?)\b)?))?`,
     read: (groups, [text]) =>
       groups[0] || /heav|max|top|tough|rm|\d.*rep|of \d/i.test(text) ? readBuild(groups) : null,
   },
@@ -163,7 +172,7 @@ export const CLOCK_PHRASES = [
   { pattern: pattern`\brepeat (?:for )?x? (\d+)(?: (?:x|times))?`, read: counting },
   { pattern: pattern`${SCHEME}[ ,-]*(?:\.{2,}|etc\b\.?|and so on)`, read: readLadder },
   {
-    pattern: pattern`${SCHEME}(?: reps?\b)?|^\d{1,3}-\d{1,3}(?= (?:reps)?:?$)`,
+    pattern: pattern`${SCHEME}(?: reps?\b)?|(?<=^|${READ}, )\d{1,3}-\d{1,3}(?= (?:reps)?:?$)`,
     read: (_, [text]) => ({ repScheme: numbersIn(text), weak: true }),
   },
   {
@@ -179,6 +188,10 @@ export const CLOCK_PHRASES = [
     read: (counts) => ({ count: Number(counts.find(Boolean)), weak: true }),
   },
 ];
+
+/** Every phrase above holds one of these. Most rows hold none, and are spared the table. */
+export const MAY_SET_CLOCK =
+  /[:'"x]|\d ?(?:[-,] ?\d|[hs]\b|mn|e?m[ot])|min|sec|se[gk]|h(?:ou)?r|ro?u?n?d|set|rep|rest|cap|t\.?c|time|e?m?o?t?om|otm|amr|rft|afap|then|into|foll|for|every|team|group|pa[ir]|death|tabata|inter|heav|top|build|work|find|test|estab|altern|chipper|cycle|circuit|tour|serie|tiempo|much|off/i;
 
 /** Words that a header may hold beside its phrases without being a sentence. */
 export const HEADER_WORDS = new Set(

@@ -63,7 +63,8 @@ function readBodyWeight([times, over = 1]) {
 const remark = () => ({ kind: 'remark' });
 const measured =
   (kind, more) =>
-  (_, [text]) => ({ kind, values: numbersIn(text), range: isRange(text), ...more?.(text) });
+  (groups, [text]) =>
+    Object.assign({ kind, values: numbersIn(text), range: isRange(text) }, more?.(text, groups));
 
 const PERCENT_BASE = source`(?: (?:of|from) (?:(?:your|the|a)\b)?)? (?:(?:today'?s?|heaviest|heavy|top|above|that|last|previous|work(?:ing|out))\b(?: (?:set|single|double|triple|weight|lift|load|${MAX_OF}|\d\b))*|body[ -]?weight|bw\b|${MAX_OF})`;
 
@@ -77,7 +78,7 @@ export const QUANTITIES = [
     read: remark,
   },
   {
-    pattern: pattern`\b(?:90/90|\d[ -]?(?:point|position|pos|count|stop|way)s?)\b|\d+% (?:effort|pace|intensity)|\b\d-for-\d'?s?|(?<=[a-z] )x2(?= [a-z]{4})`,
+    pattern: pattern`\b(?:90/90|\d[ -]?(?:point|position|pos|count|stop|way)s?)\b|\d+% (?:effort|pace|intensity)|\b\d-for-\d'?s?|(?<=[bl] )x 2(?= [a-z]{3})`,
     read: remark,
   },
   { pattern: pattern`${PLAIN_TIME} (?:pause|eccentric|negative|descent|down|lower|hold (?:at|in))\w*`, read: remark },
@@ -127,6 +128,6 @@ export const QUANTITIES = [
   },
   {
     pattern: pattern`((?:\b|(?<=${READ}))x )?${START}${NUMBER}(?: (?:[/-]|to(?= \d)) ${NUMBER}){0,3}(?!\d|st\b|nd\b|rd\b|th\b)( (?:${REPS_WORD}(?: of\b)?|x(?![a-z])))?`,
-    read: ([times, word], match) => ({ ...measured('number')([], match), counted: Boolean(times || word) }),
+    read: measured('number', (text, [times, word]) => ({ counted: Boolean(times || word) })),
   },
 ];

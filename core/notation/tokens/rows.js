@@ -1,4 +1,5 @@
 // Text as it is pasted, typed or recognised in a photo, made into plain rows.
+import { remembered } from '../../movements/remembered.js';
 import { splitAtBreaks } from './breaks.js';
 import { READ } from './scan.js';
 
@@ -37,14 +38,13 @@ const SAME_NUMBER = [
   [/(?<![\d,])(\d+),(\d\d?)(?![\d]|,\d)/g, '$1.$2'],
   [/\b(?:(\d) )?([13])\/([24])(?=[ -]?(?:mile|pood|body|bw))/gi, (_, whole = 0, over, under) => +whole + over / under],
   [/^\d\d?(?:([./ ])\d\d?)(?:\1\d\d?)+(?=$|:| reps| for time)/i, (scheme) => scheme.replace(/\D/g, '-')],
-  // In a photo, words run together,
+  // In a photo, a zero is often read as the letter O, the l of lb as a capital i, and words run together.
+  [/(?<=\b\d+|\d:)o+(?=\d|\b|m\b|mr|kg)/gi, (letters) => '0'.repeat(letters.length)],
   [
     /(?<=\d ?(?:k?m|cals?))(?=run|row|ski|bike|sled|swim|farmer|echo|assault)|(?<=\d ?(?:mins?|rounds))(?=amrap|emom|for|cap|rest)/gi,
     ' ',
   ],
-  // zeros are often read as the letter O, and the l of lb as a capital i.
   [/(?<=\d ?)[i1]bs?\b/gi, 'lb'],
-  [/(?<=\b\d+|\d:)o+(?=\d|\b|m\b|kg)/gi, (letters) => '0'.repeat(letters.length)],
 ];
 
 const BULLET =
@@ -53,13 +53,17 @@ const LONGEST_ROW_CHARS = 300;
 
 const applying = (rules) => (text) => rules.reduce((result, [from, to]) => result.replace(from, to), text);
 
-export const plainLine = (line) => applying(SAME_MEANING)(line).replace(BULLET, '').trim();
+const NEEDS_TIDYING = /[^ -Za-z]| {2}|''|\*\*|[&<]/;
+const tidied = applying(SAME_MEANING);
+const withPlainNumbers = remembered(applying(SAME_NUMBER));
+
+export const plainLine = (line) => (NEEDS_TIDYING.test(line) ? tidied(line) : line).replace(BULLET, '').trim();
+
+const rowOf = (raw) => ({ raw, text: raw.length > LONGEST_ROW_CHARS ? '' : withPlainNumbers(raw) });
 
 /** One line's rows, as `{ raw, text }`: `raw` is for notes, and `text` has its numbers in one form. */
-export function rowsOf(line) {
-  const pieces = /^note: /i.test(line) ? [line] : splitAtBreaks(line);
-  return pieces
+export const rowsOf = (line) =>
+  (/^note: /i.test(line) ? [line] : splitAtBreaks(line))
     .map((piece) => piece.replace(BULLET, '').trim())
     .filter((raw) => /[^\s,:|_=-]/.test(raw))
-    .map((raw) => (raw.length > LONGEST_ROW_CHARS ? { raw, text: '' } : { raw, text: applying(SAME_NUMBER)(raw) }));
-}
+    .map(rowOf);

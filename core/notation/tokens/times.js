@@ -7,7 +7,7 @@ const MINUTES = source`(?:minut[eo]?[sn]?|mins?|mn)(?![a-z])\.?`;
 const SECONDS = source`(?:seconds?|secondes|segundos|secs?|seg|sek|s)(?![a-z])\.?`;
 
 /** A time that says it is one: 2:30, :40, 90 s, 1min30, 1 h 15 min. */
-export const PLAIN_TIME = source`(?:(?:\d+|(?<![^ (/,@]))(?::\d+){1,2}(?:[ -]?(?:${MINUTES}|${SECONDS}))?|\d+min\d+(?![\d:]|[ ]?[a-z]{2})|${DECIMAL}[ -]?(?:${HOURS}(?: \d+ ${MINUTES})?|${MINUTES}(?: (?:and )?\d+ ${SECONDS}(?! (?:on|off|work|rest)))?|${SECONDS}))`;
+export const PLAIN_TIME = source`(?:(?:\d+|(?<![^ (/,@]))(?::\d+){1,2}(?:[ -]?(?:${MINUTES}|${SECONDS}))?|\d+min\d\d(?![\d:]|[ ]?(?!for)[a-z]{2})|${DECIMAL}[ -]?(?:${HOURS}(?: \d+ ${MINUTES})?|${MINUTES}(?: (?:and )?\d+ ${SECONDS}(?! (?:on|off|work|rest)))?|${SECONDS}))`;
 /** Where a time is expected, the marks for feet and inches are minutes and seconds. */
 export const TIME = source`(?<![\d.])(?:${PLAIN_TIME}|${DECIMAL} (?:'(?:\d\d"?)?|"))`;
 export const TIME_OR_NUMBER = source`(?:${TIME}|(?<![\d.])${DECIMAL}(?![\d%]|\.\d))`;

@@ -20,6 +20,7 @@ export const programming = {
 
     tooManyBlocks: 'A workout holds {{limit}} blocks at most. Split the text into days.',
     tooManyLines: 'A block holds {{limit}} lines at most. Split it in two.',
+    tooManyRows: 'That is more than {{limit}} different rows. Paste one week at a time.',
   },
   block: {
     linked: 'Same clock',

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { BENCHMARKS } from '../benchmarks.js';
+import { LIMITS } from '../limits.js';
+import { isPlayable } from '../records/blockProblems.js';
+import { blockLengthSec } from '../records/formats.js';
+import { snapshotSchema } from '../records/workout.js';
+import { parseWorkoutText } from './index.js';
+import { anyBlock } from './testing/anyBlock.js';
+import { allBlocksOf } from './testing/read.js';
+import { GYM_DAY, GYM_WEEK } from './testing/samples.js';
+import { writeBlock } from './write.js';
+
+const SEEDED = { seed: 4, numRuns: 400, endOnFailure: true };
+const check = (...parts) => fc.assert(fc.property(...parts), SEEDED);
+const plain = (value) => JSON.parse(JSON.stringify(value));
+
+test('a block written as text is read back as the same block', () => {
+  check(anyBlock, (block) => assert.deepEqual(allBlocksOf(writeBlock(block)), [plain(block)], writeBlock(block)));
+});
+
+const eachRow = (change) => (text) => text.split('\n').map(change).join('\n');
+const RETYPINGS = [
+  (text) => text.toUpperCase(),
+  (text) => text.toLowerCase(),
+  (text) => text.replaceAll('\n', '\r\n'),
+  (text) => text.replaceAll('\n', '\n\n'),
+  (text) => text.replaceAll('\n\n', '\n'),
+  (text) => text.replaceAll(' ', '\u00A0'),
+  (text) => text.replaceAll('-', '–'),
+  (text) => text.replaceAll('–', '—'),
+  (text) =>
+    text
+      .replace(/"([^"\n]*)"/g, '“$1”')
+      .replaceAll('"', '″')
+      .replaceAll("'", '’'),
+  ...['• ', '- ', '* ', '\t'].map((bullet) => eachRow((row) => bullet + row)),
+];
+
+test('case, blank lines, CRLF, bullets, other dashes and other quotes change nothing', () => {
+  const anyText = fc.oneof(
+    anyBlock.map(writeBlock),
+    fc.constantFrom(GYM_DAY, GYM_WEEK, ...BENCHMARKS.map(({ text }) => text)),
+  );
+  const reading = (text) => JSON.stringify(allBlocksOf(text)).toLowerCase();
+  check(anyText, fc.subarray(RETYPINGS), (text, retypings) =>
+    assert.equal(reading(retypings.reduce((typed, retype) => retype(typed), text)), reading(text)),
+  );
+});
+
+const PIECES =
+  `AMRAP EMOM E2MOM every tabata rounds sets x for time cap rest on off min sec then death by odd: buy-in build to a
+  heavy heavy1 Monday WOD Scaling: warm-up burpees clean row DB max cal m kg # % @ / - + , ( ) | " ' : ... 0 1 5 21-15-9 12:75 0:00 3:00 999
+  99999999999999999999 1.5 Fran hyrox Rx A1. Set constructor __proto__`.split(/\s+/);
+const jumble = fc
+  .array(fc.tuple(fc.constantFrom(...PIECES), fc.constantFrom(' ', ' ', ' ', '\n', '')), { maxLength: 40, size: 'max' })
+  .map((pieces) => pieces.flat().join(''));
+
+test('no text makes the parser throw, give a record that cannot be stored, or a playable impossible time', () => {
+  check(fc.oneof({ arbitrary: jumble, weight: 5 }, fc.string({ unit: 'binary' })), (text) => {
+    for (const day of parseWorkoutText(text)) {
+      snapshotSchema.parse(day);
+      assert.equal(new Set(day.blocks.map((block) => block.id)).size, day.blocks.length);
+      for (const block of day.blocks.filter(isPlayable)) {
+        const lengthSec = blockLengthSec(block);
+        assert.ok(lengthSec == null || (lengthSec >= 1 && lengthSec <= LIMITS.blockSec));
+      }
+    }
+  });
+});
+
+test('seconds past 59 are never playable, wherever the time stands', () => {
+  const headers = [
+    'AMRAP @',
+    '@ AMRAP',
+    'For time, cap @',
+    '@ cap',
+    'EMOM @',
+    'Every @ x 5',
+    '@ on / :30 off x 4',
+    'Rest @ between rounds',
+  ];
+  check(fc.constantFrom(...headers), fc.nat(59), fc.integer({ min: 60, max: 99 }), (header, minutes, seconds) => {
+    const raw = `${minutes}:${seconds}`;
+    const [block] = allBlocksOf(`${header.replace('@', raw)}\n10 burpees`);
+    assert.deepEqual([block.flags.map((flag) => flag.raw), isPlayable(block)], [[raw], false]);
+  });
+});

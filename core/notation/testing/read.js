@@ -1,0 +1,14 @@
+import { parseWorkoutText } from '../index.js';
+
+export const withoutPlace = ({ id, order, ...block }) => block;
+
+/** Every block of a text, notes included, without ids. */
+export const allBlocksOf = (text, unit = 'kg') =>
+  parseWorkoutText(text, { unit }).flatMap((day) => day.blocks.map(withoutPlace));
+
+export const blocksOf = (text, unit) => allBlocksOf(text, unit).filter((block) => block.format !== 'note');
+
+/** A block's format and clock: all but its lines and its words. */
+export const clockPart = ({ lines, title, note, ...clock }) => clock;
+
+export const lineOf = (text, unit) => blocksOf(`For time\n${text}`, unit)[0].lines[0];
