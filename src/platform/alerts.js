@@ -18,6 +18,7 @@ const keyOf = ({ atMs, sound, title, body }) => [atMs, sound, title, body].join(
 /** By key, the ids of what is pending. Null until what an earlier launch left behind has been cancelled. */
 let pending = null;
 let permitted = null;
+let hasAsked = false;
 let latestPlan = null;
 
 async function askPermission(channelNames) {
@@ -38,7 +39,10 @@ async function askPermission(channelNames) {
         sound: sound && `${sound}.wav`,
       });
   const known = await Notifications.getPermissionsAsync();
-  return (known.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : known).granted;
+  // Android reports "denied" before it has ever asked, so the status says nothing.
+  if (known.granted || !known.canAskAgain || hasAsked) return known.granted;
+  hasAsked = true;
+  return (await Notifications.requestPermissionsAsync()).granted;
 }
 
 const schedule = ({ atMs, sound, title, body }) =>

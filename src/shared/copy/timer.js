@@ -68,8 +68,8 @@ export const timer = {
   options: {
     late: 'Started late?',
     lateDetail: 'Move this block’s clock to match the class.',
-    back: 'Clock back {{count}} s',
-    forward: 'Clock forward {{count}} s',
+    shift: '{{seconds}}s',
+    shiftName: 'Move the clock {{seconds}}s',
     blocks: 'Blocks',
     now: 'Now',
     startBlock: 'Start {{block}}',

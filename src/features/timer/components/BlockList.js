@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { canStart } from '@core/records/blockProblems';
 import { formatScore } from '@core/scores/index';
 import { resultsAt } from '@core/timer/results';
 import { Button, Disc, Row } from '@/shared/components';
@@ -15,7 +16,8 @@ export function BlockList({ onStart }) {
   const { play, athlete } = runner.getSnapshot().stage;
   const results = resultsAt(play, scene.segment.startMs, athlete);
 
-  return play.groups.map(([block], groupIndex) => {
+  return play.groups.map((group, groupIndex) => {
+    const [block] = group;
     const name = nameOfBlock(block);
     const result = results.find(({ blockId }) => blockId === block.id);
     const isNow = scene.segment.attempt?.groupIndex === groupIndex;
@@ -37,6 +39,7 @@ export function BlockList({ onStart }) {
           <Button
             compact
             variant="secondary"
+            disabled={!canStart({ blocks: group })}
             label={t(again ? 'timer.options.redo' : 'timer.pads.start')}
             name={t(again ? 'timer.options.redoBlock' : 'timer.options.startBlock', { block: name })}
             onPress={() => {

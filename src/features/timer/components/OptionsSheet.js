@@ -12,6 +12,8 @@ import { BlockList } from './BlockList';
 
 const SHIFTS_SEC = [-10, -1, 1, 10];
 
+const signed = (sec) => `${sec < 0 ? '−' : '+'}${Math.abs(sec)}`;
+
 function ClockShift() {
   const { t } = useTranslation();
   const runner = useRunner();
@@ -33,8 +35,8 @@ function ClockShift() {
             compact
             variant="secondary"
             style={layoutStyles.fill}
-            label={`${sec < 0 ? '−' : '+'}${Math.abs(sec)}s`}
-            name={t(sec < 0 ? 'timer.options.back' : 'timer.options.forward', { count: Math.abs(sec) })}
+            label={t('timer.options.shift', { seconds: signed(sec) })}
+            name={t('timer.options.shiftName', { seconds: signed(sec) })}
             onPress={() => shift(sec)}
           />
         ))}

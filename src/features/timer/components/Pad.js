@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { pressableWithoutTouch } from '@/platform/keys';
@@ -9,32 +9,47 @@ import { colors, radii, sizes, space } from '@/shared/theme';
 const LONGEST_TAP_MS = 2000;
 const FURTHEST_SLIDE_PX = 60;
 
+/** The library takes up a changed gesture a frame later, so the gesture stays the same and only its answer changes. */
+function createTap(testId, setPressed) {
+  let answer = null;
+  // Written inline, these would be compiled to worklets, which copy `answer` once.
+  const on = {
+    begin: () => setPressed(true),
+    end: (_event, tapped) => tapped && answer(),
+    finalize: () => setPressed(false),
+  };
+  const gesture = Gesture.Tap()
+    .withTestId(testId)
+    .runOnJS(true)
+    .maxDuration(LONGEST_TAP_MS)
+    .maxDistance(FURTHEST_SLIDE_PX)
+    .onBegin(on.begin)
+    .onEnd(on.end)
+    .onFinalize(on.finalize);
+  return {
+    gesture,
+    answerWith(latest) {
+      answer = latest;
+    },
+  };
+}
+
 /** One of the timer's big buttons. With an `accent` it is the main one. `onPress` gets its `name`. */
 export const Pad = memo(function Pad({ name, label, icon, accent, disabled, textSize, style, onPress }) {
   const [pressed, setPressed] = useState(false);
-  const tap = useMemo(
-    () =>
-      Gesture.Tap()
-        .withTestId(name)
-        .runOnJS(true)
-        .enabled(!disabled)
-        .maxDuration(LONGEST_TAP_MS)
-        .maxDistance(FURTHEST_SLIDE_PX)
-        .onBegin(() => setPressed(true))
-        .onEnd((_event, tapped) => tapped && onPress(name))
-        .onFinalize(() => setPressed(false)),
-    [disabled, name, onPress],
-  );
+  const [tap] = useState(() => createTap(name, setPressed));
+  const press = () => disabled || onPress(name);
+  useLayoutEffect(() => tap.answerWith(press));
   const filled = accent && !disabled;
   const ink = filled ? colors.onAccent : colors.text;
   return (
-    <GestureDetector gesture={tap}>
+    <GestureDetector gesture={tap.gesture}>
       <View
         role="button"
         aria-label={label}
         aria-disabled={disabled}
         collapsable={false}
-        {...pressableWithoutTouch(() => disabled || onPress(name))}
+        {...pressableWithoutTouch(press)}
         style={[
           styles.pad,
           style,

@@ -36,7 +36,7 @@ const SetRow = memo(function SetRow({ index, name, figures, done, isNext, accent
         </View>
       </Tappable>
       <Tappable
-        label={t('timer.sets.change', { number, set: `${name}, ${figures}` })}
+        label={t('timer.sets.change', { number, set: `${figures} ${name}` })}
         disabled={locked}
         style={styles.words}
         onPress={() => onEdit(index)}

@@ -39,8 +39,8 @@ export function Tasks({ scene, accent, type, wide }) {
   const { t } = useTranslation();
   const { kind, block, next, tasks, taskIndex } = scene;
   const now = tasks.slice(Math.max(0, taskIndex));
-  const isWorking = kind === 'work';
-  const hasNext = next && (next.isRest || next.tasks.length > 0) && !(isWorking && sameTasks(next.tasks, tasks));
+  const atWork = kind === 'work';
+  const hasNext = next && (next.isRest || next.tasks.length > 0) && !(atWork && sameTasks(next.tasks, tasks));
   const sizeOf = (index) => (index === 0 && !wide ? type.large : type.medium);
   const flow = wide ? styles.across : styles.down;
   return (
@@ -54,12 +54,12 @@ export function Tasks({ scene, accent, type, wide }) {
         <Task key={index} task={task} accent={accent} size={sizeOf(index)} />
       ))}
       {hasNext && (
-        <View style={[flow, (isWorking || !scene.segment.attempt) && !wide && styles.apart]}>
+        <View style={[flow, (atWork || !scene.segment.attempt) && !wide && styles.apart]}>
           <Text variant="label" style={type.label}>
             {t(scene.segment.attempt ? 'timer.next' : 'timer.first')}
           </Text>
           {(next.isRest ? [{ line: { movement: t('timer.phase.rest') } }] : next.tasks).map((task, index) =>
-            isWorking ? (
+            atWork ? (
               <Task key={index} task={task} color={colors.muted} accent={colors.muted} size={type.small} />
             ) : (
               <Task key={index} task={task} accent={accent} size={sizeOf(index)} />

@@ -45,6 +45,7 @@ export function useStartTimer() {
     const alone = clockGroups(workout.blocks).find((group) => group.some((block) => block.id === blockId));
     if (!canStart({ blocks: alone ?? workout.blocks })) return;
     dispatch(beginRun(workout, alone ? blockId : null));
-    navigation.dispatch((replace ? StackActions.replace : StackActions.push)('Timer'));
+    if (replace) navigation.dispatch(StackActions.replace('Timer'));
+    else navigation.navigate('Timer');
   };
 }

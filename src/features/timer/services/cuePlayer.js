@@ -6,6 +6,8 @@ import { createSpeaker } from './speaker';
 
 /** The voice waits for the beep before it. */
 const SOUND_MS = { work: 450, rest: 450, finish: 1150, tap: 60, countdown: 0 };
+/** On iOS the voice shares the app's audio session, and would pause the music if it spoke before the mode was set. */
+const OPENING_MS = 300;
 /** Keeps flashes well under the three a second that can bring on a seizure. */
 const FLASH_GAP_MS = 900;
 /** Lets the finish and its words play out before the audio is handed back. */
@@ -15,6 +17,7 @@ const LINGER_MS = 10_000;
 export function createCuePlayer({ onFlash, onVoiceFailure }) {
   const speaker = createSpeaker({ onFailure: onVoiceFailure });
   let flashedAtMs = -Infinity;
+  let readyAtMs = 0;
   let closesAtMs = null;
 
   function close() {
@@ -25,9 +28,10 @@ export function createCuePlayer({ onFlash, onVoiceFailure }) {
 
   return {
     /** Takes the audio, or keeps it. `options` are those of `openSound`. */
-    open(options) {
+    open(now, options) {
       if (closesAtMs === Infinity) return;
       closesAtMs = Infinity;
+      readyAtMs = now + OPENING_MS;
       openSound(options);
       warmUpVoice();
     },
@@ -46,7 +50,7 @@ export function createCuePlayer({ onFlash, onVoiceFailure }) {
         flashedAtMs = now;
         onFlash(flash);
       }
-      const fromMs = now + (sound && wanted.beeps ? SOUND_MS[sound] : 0);
+      const fromMs = Math.max(readyAtMs, now + (sound && wanted.beeps ? SOUND_MS[sound] : 0));
       for (const { phrase } of cues)
         if (phrase && wanted.voice) speaker.offer(phrase, { fromMs, untilMs: now + roomMs });
     },

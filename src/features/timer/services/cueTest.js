@@ -31,7 +31,7 @@ export function playCueTest({ wanted, onFlash, onVoiceFailure, onEnd }) {
     timeout = setTimeout(tick, Math.ceil(Math.min(dueMs, player.tick(now)) - now));
   }
 
-  player.open();
+  player.open(dueMs);
   tick();
   return () => {
     clearTimeout(timeout);

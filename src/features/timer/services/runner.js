@@ -46,7 +46,7 @@ function createRunner(store) {
   /** Plays what is due, and returns how long it is until the next cue. */
   function playCues(wanted, steadyMs) {
     const { run, stage, activeMs, running } = moment;
-    if (running) player.open({ title: titleOfRun(run), onPulse: tick });
+    if (running) player.open(steadyMs, { title: titleOfRun(run), onPulse: tick });
     else player.closeSoon(steadyMs);
     const due = dueCues(stage, heard, activeMs);
     const ahead = comingUp(stage, activeMs);

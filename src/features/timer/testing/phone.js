@@ -82,15 +82,19 @@ jest.mock('expo-speech', () => ({
 }));
 
 jest.mock('expo-notifications', () => {
-  const answer = (status) => ({ status, granted: status === 'granted' });
+  const answer = (status) => ({ status, granted: status === 'granted', canAskAgain: true });
+  let asked = false;
   let count = 0;
   return {
     AndroidImportance: { HIGH: 4 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: (handler) => (mockPhone.notificationHandler = handler),
     setNotificationChannelAsync: async (id, channel) => mockPhone.channels.set(id, channel),
-    getPermissionsAsync: async () => answer('undetermined'),
-    requestPermissionsAsync: async () => answer(mockPhone.permission),
+    getPermissionsAsync: async () => answer(asked ? mockPhone.permission : 'denied'),
+    async requestPermissionsAsync() {
+      asked = true;
+      return answer(mockPhone.permission);
+    },
     async scheduleNotificationAsync(request) {
       mockPhone.scheduled.set(++count, request);
       return count;
