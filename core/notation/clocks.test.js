@@ -58,7 +58,8 @@ const WHOLE_BLOCKS = [
   ['Row 5 x 2:00, rest 1:00', { format: 'intervals', workSec: 120, restSec: 60, rounds: 5 }],
   ['3 rounds\n1 min row\n1 min burpees\n1 min rest', { ...emom(60, 9), rotate: true }],
   ['EMOM x 4 rounds\nMin 1: 12 cal ski\nMin 2: 9 burpees\nMin 3: rest', { ...emom(60, 12), rotate: true }],
-  ['For time\n120 wall balls\nEvery 2:00 (starting at 0:00)\n4 burpees', { format: 'fortime' }],
+  ['For time\n120 wall balls\nEvery 2:00 (starting at 0:00)\n4 burpees', { format: 'fortime', everySec: 120 }],
+  ['For time\n120 wall balls\n4 burpees at the top of each minute', { format: 'fortime', everySec: 60 }],
   ['Conditioning 15min\n4 rounds\n10 burpees', { format: 'fortime', rounds: 4 }],
   ['Max double-unders in 2 minutes', amrap(120)],
 ];

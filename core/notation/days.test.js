@@ -53,6 +53,17 @@ test('days can be dates or numbers, and a date under a workout is not a day', ()
   assert.deepEqual(labels('3 rounds\nSun salutations\n10 burpees'), [null]);
 });
 
+test('a buy-in, its rounds and a cash-out share one clock and one cap', () => {
+  assert.deepEqual(
+    blocksOf('Buy-in: 600m run\n3 rounds for time\n10 burpees\nCash-out: 50 DU\nCap 15').map(clockPart),
+    [
+      { format: 'fortime', capSec: 900 },
+      { format: 'fortime', rounds: 3, linked: true },
+      { format: 'fortime', linked: true },
+    ],
+  );
+});
+
 test('rests fall between rounds, between parts or inside a block', () => {
   assert.equal(blocksOf('5 rounds\n800 m run\nRest 3 minutes')[0].restSec, 180);
   assert.equal(blocksOf('AMRAP 5\n9 burpees\nRest 4:00\nAMRAP 5\n9 cleans')[0].restAfterSec, 240);

@@ -41,7 +41,10 @@ export function openNextPart(day, clock = {}) {
     !isClocked(draft) &&
     !isStrengthWork(draft) &&
     !['untimed', 'strength'].includes(draft.section);
-  const linked = isTask && !draft.restAfter && (bareRounds || (day.linking && clock.format === 'fortime'));
+  const linked =
+    isTask &&
+    !draft.restAfter &&
+    (bareRounds || ((day.linking || draft.lines.at(-1).once) && clock.format === 'fortime'));
   return openBlock(day, { linked });
 }
 
@@ -51,7 +54,8 @@ export function addNote(day, { text, row }) {
 }
 
 export function addLine(day, line) {
-  const note = [day.remark, line.note].filter(Boolean).join(', ');
+  const { interruption } = day.draft;
+  const note = [interruption && `every ${interruption.raw}`, day.remark, line.note].filter(Boolean).join(', ');
   const placed = Object.assign({}, line, { turn: day.turn, once: /^(buy|cash)/i.test(day.remark), note });
   // "Sets 1-4: 2 snatches" is four sets.
   const [first, last] = day.setLabel?.match(/^set\D+(\d+)\D+(\d+)$/i)?.slice(1) ?? [];

@@ -1,5 +1,6 @@
 // A header either adds to the block in hand or begins the next. Coaches write it above or below its lines,
 // so what follows decides.
+import { MINUTE } from '../tokens/times.js';
 import { addNote, isNamedLine, openBlock, openNextPart } from './day.js';
 import {
   clashes,
@@ -77,7 +78,9 @@ export function placeClock(day, statement, next) {
     return;
   }
   if (isScore(day, statement)) return addNote(day, statement);
-  if (day.draft.section !== 'untimed' && (interrupts(day, statement, next) || isInnerRounds(day, statement, next))) {
+  const interrupting = interrupts(day, statement, next);
+  if (day.draft.section !== 'untimed' && (interrupting || isInnerRounds(day, statement, next))) {
+    if (interrupting) day.draft.interruption = clock.every ?? MINUTE;
     addNote(day, statement);
     day.listing = true;
     return;

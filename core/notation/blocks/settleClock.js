@@ -2,11 +2,12 @@
 import { findMovement } from '../../movements/index.js';
 import { sumOf } from '../../numbers.js';
 import { REST } from '../../records/formats.js';
+import { MINUTE } from '../tokens/times.js';
 import { isLift, MOST_HEAVY_REPS } from './draft.js';
 
-const MINUTE = { raw: '1:00', sec: 60 };
 const TABATA = { workSec: { raw: '20', sec: 20 }, restSec: { raw: '10', sec: 10 }, rounds: 8 };
 
+const EACH_MINUTE = /\b(each|every) minute/i;
 const LONGEST_STATION_SEC = 90;
 /** "E3MOM × 18" would last longer than a class, so there 18 is minutes. */
 const LONGEST_LIKELY_EMOM_SEC = 45 * 60;
@@ -173,6 +174,10 @@ const CLOCKS = {
 export function settleClock(draft, settled) {
   const format = formatOf(draft, settled);
   const fields = CLOCKS[format](draft, settled);
+  // A task can be interrupted on the clock: "4 burpees at the top of each minute".
+  if (format === 'fortime' || format === 'amrap')
+    fields.everySec ??=
+      draft.interruption ?? (settled.lines.some(({ note }) => EACH_MINUTE.test(note)) ? MINUTE : null);
   // Lines can take turns only one at a time.
   const crowded = draft.turns > 1 && settled.lines.length > draft.turns;
   return {

@@ -88,7 +88,7 @@ export const QUANTITIES = [
   },
   {
     pattern: pattern`(?:${START}(${NUMBER})(?:/([1-9]))? x? |\b)(?:body[ -]?weight|bw)\b(?! (?:squat|lunge|only))`,
-    read: (groups, match) => (groups[0] > 3 ? null : readBodyWeight(groups)),
+    read: (groups) => (groups[0] > 3 ? null : readBodyWeight(groups)),
   },
   {
     pattern: pattern`${START}(\d{1,2})[ -]?(?:rm|reps?[ -]?max)\b`,

@@ -4,7 +4,7 @@ import { splitAtBreaks } from './breaks.js';
 import { READ } from './scan.js';
 
 const SAME_MEANING = [
-  [/[\u200B-\u200F\u2060\uFEFF\uFE0F\u00AD]/g, ''],
+  [/[\u200B-\u200F\u2060\uFEFF\u00AD]|\uFE0F/g, ''],
   [new RegExp(`[^\\S\\n]+|${READ}`, 'g'), ' '],
   [/[‐-―−]/g, '-'],
   [/[‘’‚′´`]/g, "'"],

@@ -28,6 +28,8 @@ function secondsOf(text, bareUnitSec) {
   return { value: Math.round(first * unitSec + (second ?? 0) * (unitSec / 60)) };
 }
 
+export const MINUTE = { raw: '1:00', sec: 60 };
+
 export const inMinutes = () => 60;
 /** "Rest 2" is minutes and "rest 45" is seconds. */
 export const inLikelyUnit = (number) => (number < 10 ? 60 : 1);
