@@ -85,16 +85,13 @@ async function followName(trx, userId, changes) {
   if (displayName) await trx.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
 }
 
-/** Keeps each offered change that outranks the stored one, all or none. Returns the stored rows that outrank theirs. */
-export async function pushChanges(db, userId, offered) {
-  if (!offered.size) return [];
-  return db.transaction().execute(async (trx) => {
-    const head = await lockHead(trx, userId);
-    const stored = await storedVersions(trx, userId, [...offered.keys()]);
-    // Compared here, because a database's collation may order text differently.
-    const winners = [...offered.values()].filter((change) => !(stored.get(keyOf(change))?.version >= change.version));
-    if (winners.length) await writeRecords(trx, userId, winners, head);
-    await followName(trx, userId, winners);
-    return [...stored.values()].filter(({ key, version }) => version > offered.get(key).version);
-  });
+/** Inside a transaction, keeps each offered change that outranks the stored one. Returns the stored rows that won. */
+export async function pushChanges(trx, userId, offered) {
+  const head = await lockHead(trx, userId);
+  const stored = await storedVersions(trx, userId, [...offered.keys()]);
+  // Compared here, because a database's collation may order text differently.
+  const winners = [...offered.values()].filter((change) => !(stored.get(keyOf(change))?.version >= change.version));
+  if (winners.length) await writeRecords(trx, userId, winners, head);
+  await followName(trx, userId, winners);
+  return [...stored.values()].filter(({ key, version }) => version > offered.get(key).version);
 }

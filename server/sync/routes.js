@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { count, day } from '../../core/records/fields.js';
 import { changeSchema } from '../../core/sync/changes.js';
+import { groupCommitter } from './groupCommit.js';
 import { knowsCursor, pullFocus, pullPage } from './pull.js';
 import { checkChanges, pushChanges } from './push.js';
 
@@ -39,6 +40,8 @@ const schema = {
 };
 
 export async function syncRoutes(app) {
+  const commit = groupCommitter(app.db);
+
   app.post(
     '/sync',
     { onRequest: app.requireUser, schema },
@@ -46,7 +49,7 @@ export async function syncRoutes(app) {
       const { db } = app;
       const reset = cursor != null && !(await knowsCursor(db, user.id, cursor));
       const { offered, refused } = checkChanges(changes, user.id);
-      const outranked = await pushChanges(db, user.id, offered);
+      const outranked = offered.size ? await commit(user.id, (trx) => pushChanges(trx, user.id, offered)) : [];
       const after = reset ? 0 : (cursor?.after ?? 0);
       const { changes: pulled, ...page } = await (focus && !cursor
         ? pullFocus(db, user.id, focus)
