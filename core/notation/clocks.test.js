@@ -62,6 +62,8 @@ const WHOLE_BLOCKS = [
   ['For time\n120 wall balls\n4 burpees at the top of each minute', { format: 'fortime', everySec: 60 }],
   ['Conditioning 15min\n4 rounds\n10 burpees', { format: 'fortime', rounds: 4 }],
   ['Max double-unders in 2 minutes', amrap(120)],
+  ['5 x 30 sec fast\n30 sec easy between', { format: 'intervals', workSec: 30, restSec: 30, rounds: 5 }],
+  ['EMOM x 4\nSets 1-2: 2 snatches @ 70%\nSets 3-4: 1 snatch @ 80%', { ...emom(60, 4), rotate: true }],
 ];
 
 for (const [text, clock] of WHOLE_BLOCKS)

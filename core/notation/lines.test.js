@@ -36,6 +36,7 @@ const LINES = [
   ['5 deadlifts at 60% of 3RM', { movement: 'deadlift', reps: 5, pctLow: 60, pctOf: 'top set', note: 'at 60% of 3RM' }],
   ['5 back squats @ 31X1 @ RPE 8', { movement: 'back squat', reps: 5, note: '31X1 @ RPE 8' }],
   ['10 unbroken thursters', { movement: 'thruster', reps: 10, note: 'unbroken' }],
+  ['Cleans 85', { movement: 'clean', ...kg(85) }],
   ['12DBSNATCH', { movement: 'dumbbell snatch', reps: 12 }],
   ['2OOMRUN', { movement: 'run', distanceM: 200 }],
   ['10 flying monkeys', { movement: 'flying monkey', reps: 10 }],

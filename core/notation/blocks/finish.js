@@ -35,7 +35,8 @@ function withoutBlanks(record, fields = Object.keys(record)) {
 
 /** A time's seconds. An impossible one leaves its field empty, and goes to `flags` as it was written. */
 function checked(field, time, flags, prefix = '') {
-  if (time == null || typeof time === 'number') return time;
+  if (time == null || Number.isSafeInteger(time)) return time;
+  if (typeof time === 'number') return checked(field, { raw: String(time), reason: 'blockTooLong' }, flags);
   const reason = time.reason ?? timeProblem(field, time.sec);
   if (reason) flags.push({ field: prefix + field, raw: time.raw, reason });
   return reason ? null : time.sec;

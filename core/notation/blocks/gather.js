@@ -46,7 +46,16 @@ function isTelling({ type, kind, line }) {
   return !['note', 'score', 'loads'].includes(type);
 }
 
-const nextTelling = (statements, index) => statements.slice(index + 1, index + STATEMENTS_LOOKED_AHEAD).find(isTelling);
+/** What a statement is judged by: the next one for a label, and otherwise the next that is more than a remark. */
+function nextAfter(statements, index) {
+  const { type } = statements[index];
+  if (type === 'label' || type === 'note') return statements[index + 1];
+  return statements.slice(index + 1, index + STATEMENTS_LOOKED_AHEAD).find(isTelling);
+}
+
+/** "Four AMRAPs in 21 minutes" straight above the first of them only sums them up. */
+const isSummary = ({ lines, rows, notes, restAfter }, next) =>
+  lines.length === 0 && rows.size === 1 && notes.length > 0 && !restAfter && next?.lines.length > 0 && !next.headed;
 
 /** Under "Scaling" or "Notes" everything is a remark, up to the next part. */
 const endsAside = ({ type, kind }) => type === 'heading' || type === 'name' || kind === 'part';
@@ -60,27 +69,11 @@ export function gatherDrafts(written) {
   const day = newDay();
   statements.forEach((statement, index) => {
     if (!isFull(day, statement) && (day.draft.section !== 'aside' || endsAside(statement))) {
-      const next =
-        statement.type === 'label'
-          ? statements[index + 1]
-          : statement.type === 'note'
-            ? null
-            : nextTelling(statements, index);
-      BY_TYPE[statement.type](day, statement, next, statements[index - 1]);
+      BY_TYPE[statement.type](day, statement, nextAfter(statements, index), statements[index - 1]);
     }
     if (statements[index + 1]?.row !== statement.row && statement.type !== 'label') day.turn = null;
     day.draft.rows.add(statement.row);
   });
-  // "Four AMRAPs in 21 minutes" straight above the first of them only sums them up.
-  day.drafts.forEach((draft, index) => {
-    const next = day.drafts[index + 1];
-    draft.isSummary =
-      draft.lines.length === 0 &&
-      draft.rows.size === 1 &&
-      next?.lines.length > 0 &&
-      !next.headed &&
-      !draft.restAfter &&
-      draft.notes.length > 0;
-  });
+  day.drafts.forEach((draft, index) => (draft.isSummary = isSummary(draft, day.drafts[index + 1])));
   return day.drafts.filter((draft) => draft.rows.size > 0 || draft.lines.length > 0);
 }

@@ -17,7 +17,7 @@ function openPart(day, { label }) {
 /** A buy-in or a cash-out is done once, so beside rounds it is a block of its own on the same clock. */
 function placeEnd(day, { label }) {
   const { draft } = day;
-  if (repeats(draft) && draft.lines.length > 0) openNextPart(day);
+  if (draft.lines.length > 0 && (repeats(draft) || (isClocked(draft) && /out/i.test(label)))) openNextPart(day);
   else if (repeats(draft) && !isClocked(draft)) {
     const { cap, ...rounds } = draft.clock;
     day.afterBuyIn = rounds;

@@ -82,8 +82,11 @@ function roleOfName(day, { line, row }, next, previous) {
   if (day.listing && draft.lines.every(isBare) && !isSetRow(next) && !draft.clock.building && !draft.clock.repScheme)
     return 'line';
   if (announces) return 'subject';
-  if (isStrengthWork(draft)) return 'note';
-  return hasLoad(line) || (day.listing && (linesGoOn || !line.note)) ? 'line' : 'note';
+  const isTag = !linesGoOn && !hasLoad(line) && draft.lines.some((other) => other.movement === line.movement);
+  if (isTag || isStrengthWork(draft)) return 'note';
+  return hasLoad(line) || (day.listing && (linesGoOn || !line.note || /^(for|from) /i.test(line.note)))
+    ? 'line'
+    : 'note';
 }
 
 /** "Back squat 5 × 5" under "Bench press 3 × 8" is the next piece of work, unless they are a superset. */

@@ -44,7 +44,7 @@ function mayTake(line, fields, token) {
     return false;
   if (hasLoad(fields)) return !hasLoad(line);
   if (!hasAmount(fields) || !hasAmount(line)) return true;
-  if (line.max && fields.reps != null && token.leads) return true;
+  if (line.max && (fields.reps ?? fields.distanceM) != null && token.leads) return true;
   // A second amount is a remark, except in "30 s max burpees" and "max 10 m shuttles".
   return (
     !token.aside && !token.alternative && (fields.max ? line.duration != null : line.max && fields.duration != null)
@@ -100,7 +100,7 @@ function fill(text, tokens, name, unit) {
       token.kind === 'inCalories' ? line.calories != null : taken && !partly && !token.remark && !fields.building;
     if (!said) left = left.slice(0, token.from) + text.slice(token.from, token.to) + left.slice(token.to);
   });
-  if (line.reps != null && line.max) delete line.max;
+  if (line.max && (line.reps ?? line.distanceM) != null) delete line.max;
   // "30 x 10 m shuttle runs" are counted as reps.
   if (line.sets > 1 && line.distanceM != null && /shuttle/.test(line.movement))
     return { ...line, reps: line.sets, sets: null, distanceM: null, note: `${line.distanceM} m` };
@@ -125,6 +125,7 @@ function isPlausible(line, name, tokens, spare) {
   if (!name) return (hasAmount(line) || hasLoad(line)) && terse && !PROSE_WORDS.has(spare[0]);
   if (name.known && leads) return true;
   if (name.known && hasAmount(line)) return plain || tokens[0].from <= name.to + 2;
+  if (name.known && name.from === 0 && name.strangers === 0 && /^(for|from)$/.test(spare[0])) return true;
   if (name.known) return plain && name.strangers <= (hasLoad(line) ? 2 : 1);
   // An unknown name with a number after it is as likely an athlete and a score.
   const prescribed = leads || line.sets != null || line.pctLow != null || line.scheme != null;

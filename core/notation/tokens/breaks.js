@@ -7,7 +7,7 @@ const AMOUNT_AND_WORD = source`\d+(?:[/,-] ?\d+)*(?: [A-Za-z][A-Za-z-]|[A-Z][a-z
 const LOST_BREAK = new RegExp(
   [
     source`(?<=[A-Za-z][a-z]{2}|[a-z]\.|[Uu]p|[)#])(?=[A-Z][a-z]|[A-Z]{2})`,
-    source`(?<=[A-Za-z]{2}[a-wyzA-WYZ]|[Uu]p|\)|[a-z]\.)(?=${AMOUNT_AND_WORD})`,
+    source`(?<=[A-Za-z]{2}[a-wyzA-WYZ]|OH|RM|DU|[Uu]p|\)|[a-z]\.)(?=${AMOUNT_AND_WORD})`,
     source`(?<=[A-Z]{3}|\dRM|%|\d[-:]\d\d?)(?=[A-Z][a-z]{2})`,
     source`(?<=[A-Za-z)]{2}:)(?=[A-Z][a-z]{2}|\d+ (?![Mm]in|MIN|[Ss]ec|SEC|kg|lb|KG|LB)[A-Za-z])`,
     source`(?<=[a-z)])(?=\*[A-Z ])|(?<=\d|kg)(?=Women|Men\b)`,
