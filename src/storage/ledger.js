@@ -10,9 +10,15 @@ import { UNDATED } from './summaries';
 
 // The most that start-up reads from the journal, and the number of saves that share one rewrite of a month.
 const JOURNAL_ENTRIES = 40;
-const FILED_AT_ONCE = 250;
+const FILED_AT_ONCE = 500;
 
 export class InvalidRecordError extends Error {}
+
+function validated(value) {
+  const { change, problem } = readChange(value);
+  if (problem) throw new InvalidRecordError(problem);
+  return change;
+}
 
 /** One account's synced records on this device. */
 export function createLedger({ disk, lock, now, onChange, onDamage }) {
@@ -92,9 +98,7 @@ export function createLedger({ disk, lock, now, onChange, onDamage }) {
 
   function changeFor(kind, { id, record }, stamp) {
     const version = nextVersion(shelves[kind].versionOf(id), { now: stamp, deleted: !record, randomId: newId() });
-    const { change, problem } = readChange({ kind, id, version, record });
-    if (problem) throw new InvalidRecordError(problem);
-    return change;
+    return { kind, id, version, record };
   }
 
   return {
@@ -123,14 +127,14 @@ export function createLedger({ disk, lock, now, onChange, onDamage }) {
 
     /** Takes edits, {id, record}, with a null record to delete. They show at once; an invalid one throws, saving none. */
     save(kind, edits) {
-      const changes = edits.map((edit) => changeFor(kind, edit, replica.serverNow()));
+      const changes = edits.map((edit) => validated(changeFor(kind, edit, replica.serverNow())));
       changes.forEach(journal.add);
       shelves[kind].noteRecent(changes);
       // If filing fails, the changes are still in the journal, and the next save tries again.
       if (journal.size() >= JOURNAL_ENTRIES) exclusive(fileJournal).catch(() => {});
     },
 
-    /** Adds many records straight to the archive. They rank below any edit of the same records made elsewhere. */
+    /** Adds many validated records straight to the archive. They rank below any edit of them made elsewhere. */
     async addMany(kind, records, onProgress) {
       for (let start = 0; start < records.length; start += FILED_AT_ONCE) {
         const batch = records.slice(start, start + FILED_AT_ONCE);

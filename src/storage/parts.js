@@ -3,6 +3,8 @@ import { decodeChange, encodeChange, seal, unseal } from './encoding';
 import { KEYS, namesIn } from './keys';
 import { INDEX_STAMP, indexRow } from './summaries';
 
+const REMEMBERED_PARTS = 4;
+
 /** A part is named "kind/month/number". */
 export const kindOfPart = (part) => part.split('/')[0];
 export const monthOfPart = (part) => part.split('/')[1];
@@ -21,6 +23,8 @@ export function createParts({ disk, beforeChange, beforeLoss }) {
   let names = new Set();
   const indexes = new Map();
   const unsent = new Map();
+  // A long sync or restore reads back the part that it has just written. Lines that are the same need no second check.
+  let lastWritten = new Map();
 
   async function write(entries) {
     if (!entries.length) return;
@@ -39,6 +43,7 @@ export function createParts({ disk, beforeChange, beforeLoss }) {
     for (const part of contents.keys()) names.add(part);
     await write([...contents].map(([part, lines]) => recordsEntry(part, lines)));
     for (const [part, lines] of contents) if (!lines.length) names.delete(part);
+    if (contents.size) lastWritten = new Map([...contents].slice(-REMEMBERED_PARTS));
   }
 
   async function repair(part, lines, damagedTexts) {
@@ -53,7 +58,9 @@ export function createParts({ disk, beforeChange, beforeLoss }) {
     const texts = await disk.read(parts.map((part) => KEYS.records + part));
     const contents = new Map();
     for (const [index, part] of parts.entries()) {
-      const read = (texts[index]?.split('\n') ?? []).map((text) => ({ text, change: decodeChange(text) }));
+      const written = lastWritten.get(part) ?? [];
+      const decode = (text, at) => (written[at]?.text === text ? written[at] : { text, change: decodeChange(text) });
+      const read = (texts[index]?.split('\n') ?? []).map(decode);
       const isSound = ({ change }) => change?.kind === kindOfPart(part);
       const damaged = read.filter((line) => !isSound(line)).map(({ text }) => text);
       contents.set(part, read.filter(isSound));
