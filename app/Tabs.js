@@ -53,9 +53,9 @@ export function Tabs() {
 }
 
 // The bar colours each label by its focus.
-const { color, ...labelText } = StyleSheet.flatten(textStyles.label);
+const { color, ...labelText } = StyleSheet.flatten(textStyles.caption);
 
 const styles = StyleSheet.create({
-  label: { ...labelText, letterSpacing: 0.5 },
+  label: labelText,
   icon: { marginTop: space.xs },
 });

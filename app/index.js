@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import '@/platform/validation';
 import '@/shared/copy';
 import { createAppStore, startApp } from '@/state';
 import { App } from './App';

@@ -5,7 +5,6 @@ import { loadWorkout, selectLocal, selectProfile } from '@/state';
 import { renderWithStore } from '@/state/testing/renderWithStore';
 import { PasteTextScreen, WorkoutDetailScreen, WorkoutEditorScreen } from './screens';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 jest.mock('@/features/timer', () => ({ useStartTimer: () => jest.fn() }));
 

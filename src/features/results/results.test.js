@@ -10,7 +10,6 @@ import { loadSession, selectLocal } from '@/state';
 import { renderWithStore } from '@/state/testing/renderWithStore';
 import { LogResultScreen, ResultEntryScreen, SessionReviewScreen } from './screens';
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 
 const Stack = createNativeStackNavigator();
 const SCREENS = { LogResult: LogResultScreen, ResultEntry: ResultEntryScreen, SessionReview: SessionReviewScreen };

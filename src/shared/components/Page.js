@@ -7,6 +7,8 @@ import { colors, layoutStyles, sizes, space } from '@/shared/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
+// The title is pinned, so at the largest text sizes it would take the room that the content needs.
+const TITLE_FONT_SCALE = 1.2;
 const KEYBOARD_CLEARANCE = space.xl;
 
 function BackButton({ onPress }) {
@@ -24,11 +26,11 @@ export function Page({ title, root, onBack, actions, footer, scroll = true, scro
   const homeBar = root ? 0 : insets.bottom;
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View style={[styles.column, styles.header]}>
+      <View style={[styles.column, styles.header, root && !title && styles.bare]}>
         {!root && <BackButton onPress={onBack} />}
         <View style={layoutStyles.fill}>
           {title ? (
-            <Text variant={root ? 'display' : 'heading'} role="heading" numberOfLines={2}>
+            <Text variant={root ? 'display' : 'heading'} role="heading" numberOfLines={2} maxFontSizeMultiplier={TITLE_FONT_SCALE}>
               {title}
             </Text>
           ) : null}
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   column: { width: '100%', maxWidth: sizes.pageWidth, alignSelf: 'center', paddingHorizontal: space.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 72, paddingVertical: space.sm },
+  bare: { minHeight: space.lg },
   content: { gap: space.md },
   footer: { paddingTop: space.ms, borderTopWidth: 1, borderColor: colors.border },
 });

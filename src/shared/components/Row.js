@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layoutStyles, sizes, space, surfaceStyles } from '@/shared/theme';
+import { colors, sizes, space, surfaceStyles } from '@/shared/theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -10,13 +10,15 @@ export function Row({ title, detail, value, icon, color, leading, trailing, styl
   return (
     <Box style={[surfaceStyles.row, styles.row, style]} {...props}>
       {leading ?? (icon && <Icon name={icon} color={color ?? colors.muted} />)}
-      <View style={layoutStyles.fill}>
-        <Text variant="strong" color={color}>
-          {title}
-        </Text>
-        {detail ? <Text variant="small">{detail}</Text> : null}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="strong" color={color}>
+            {title}
+          </Text>
+          {detail ? <Text variant="small">{detail}</Text> : null}
+        </View>
+        {value != null && <Text variant="figureSmall">{value}</Text>}
       </View>
-      {value != null && <Text variant="figureSmall">{value}</Text>}
       {trailing ?? (props.onPress && <Icon name="chevronRight" size={18} color={colors.muted} />)}
     </Box>
   );
@@ -31,4 +33,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  // Where large text leaves the words too little room, the figure drops below them.
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  words: { flexGrow: 1, flexBasis: 104 },
 });

@@ -3,7 +3,6 @@ import { selectMaxes } from '@/state';
 import { renderWithStore } from '@/state/testing/renderWithStore';
 import { MaxesScreen } from './MaxesScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 
 const squat = (id, oneRmKg, day) => ({
   id,

@@ -4,7 +4,6 @@ import { selectMaxes, selectProfile } from '@/state';
 import { renderWithStore } from '@/state/testing/renderWithStore';
 import { OnboardingScreen } from './OnboardingScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getLocales: jest.fn(),
