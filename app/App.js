@@ -1,20 +1,19 @@
 import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { Platform } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { useFontsSettled } from '@/platform/fonts';
 import { GestureRoot } from '@/platform/gestureRoot';
 import { KeyboardProvider } from '@/platform/keyboard';
 import { ErrorBoundary } from '@/shared/components';
 import { fontFamilies, layoutStyles, paperTheme } from '@/shared/theme';
 import { Navigation } from './Navigation';
 
+const FONTS = { [fontFamilies.figures]: BarlowCondensed_700Bold };
+
 export function App({ store }) {
-  const [fontsLoaded, fontsFailed] = useFonts({ [fontFamilies.figures]: BarlowCondensed_700Bold });
-  // A browser swaps the font in when it arrives; a phone would keep the fallback.
-  if (!fontsLoaded && !fontsFailed && Platform.OS !== 'web') return null;
+  if (!useFontsSettled(FONTS)) return null;
   return (
     <Provider store={store}>
       <GestureRoot style={layoutStyles.fill}>

@@ -7,12 +7,12 @@ import { colors } from '@/shared/theme';
 import { useAccount, useProfile } from '@/state';
 import { later } from './later';
 import { linking } from './linking';
-import { NoticeBar } from './NoticeBar';
 import { ATHLETE_ROUTES } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 const AthleteServices = later('AthleteServices', { background: true });
+const NoticeBar = later('NoticeBar', { background: true });
 const OnboardingScreen = later('OnboardingScreen');
 const SharedBoardScreen = later('SharedBoardScreen');
 const GoogleButton = later('GoogleButton', { background: true });

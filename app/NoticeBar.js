@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Snackbar } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import { Button, IconButton, Text } from '@/shared/components';
 import { colors, layoutStyles, radii, sizes, space } from '@/shared/theme';
@@ -9,29 +8,31 @@ import { dismissNotice, useNotice } from '@/state';
 
 const SHOWN_MS = 8000;
 // Clears the tab bar and a screen's main button.
-const BOTTOM_PX = 92;
+const BOTTOM_PX = 84;
 
 export function NoticeBar() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const insets = useSafeAreaInsets();
   const notice = useNotice();
-
-  useEffect(() => {
-    if (!notice || notice.sticky) return undefined;
-    const timeout = setTimeout(() => dispatch(dismissNotice(notice.id)), SHOWN_MS);
-    return () => clearTimeout(timeout);
-  }, [dispatch, notice]);
-
   if (!notice) return null;
+
   const dismiss = () => dispatch(dismissNotice(notice.id));
   const act = () => {
     dismiss();
     notice.action.onPress();
   };
+  // The buttons are our own, because Paper's are smaller than a thumb.
   return (
-    <View style={[styles.layer, { bottom: BOTTOM_PX + insets.bottom }]}>
-      <View style={[layoutStyles.row, styles.bar]}>
+    <Snackbar
+      key={notice.id}
+      visible
+      duration={notice.sticky ? Infinity : SHOWN_MS}
+      onDismiss={dismiss}
+      wrapperStyle={styles.layer}
+      style={styles.bar}
+      contentStyle={styles.content}
+    >
+      <View style={layoutStyles.row}>
         <Text role="alert" style={layoutStyles.fill}>
           {notice.message}
         </Text>
@@ -40,18 +41,12 @@ export function NoticeBar() {
         )}
         <IconButton plain icon="x" label={t('common.dismiss')} onPress={dismiss} />
       </View>
-    </View>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
-  bar: {
-    width: '100%',
-    maxWidth: sizes.pageWidth,
-    paddingLeft: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radii.row,
-    backgroundColor: colors.raised,
-  },
+  layer: { bottom: BOTTOM_PX, alignSelf: 'center', maxWidth: sizes.pageWidth },
+  bar: { marginHorizontal: space.md, borderRadius: radii.row },
+  content: { marginVertical: space.xs, marginRight: 0 },
 });

@@ -1,5 +1,6 @@
 // The second download on the web: all but Sign-in and Today. Keep it the only dynamic import, because Metro moves
 // whatever two lazy chunks share into the first download.
+import '@/shared/copy/later';
 import { BoardsHost } from '@/features/boards';
 import { TimerHost } from '@/features/timer';
 
@@ -12,6 +13,7 @@ export * from '@/features/programming/screens';
 export * from '@/features/progress/screens';
 export * from '@/features/results/screens';
 export * from '@/features/timer/screens';
+export { NoticeBar } from './NoticeBar';
 
 /** Work that goes on whichever screen is showing. */
 export function AthleteServices() {

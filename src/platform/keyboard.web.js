@@ -1,3 +1,8 @@
 // Browsers keep the focused field in view by themselves.
+import { ScrollView } from 'react-native';
+
 export { Fragment as KeyboardProvider } from 'react';
-export { ScrollView as KeyboardAwareScrollView, View as KeyboardAvoidingView } from 'react-native';
+export { View as KeyboardAvoidingView } from 'react-native';
+
+// A page with nothing to press must still scroll by keyboard.
+export const KeyboardAwareScrollView = (props) => <ScrollView tabIndex={0} {...props} />;

@@ -1,4 +1,5 @@
-import { MD3DarkTheme } from 'react-native-paper';
+// Paper's Babel plugin has no entry for this theme, so importing it from the index would bundle every component.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
 import { colors } from './tokens';
 
 export const paperTheme = {
@@ -15,5 +16,8 @@ export const paperTheme = {
     outline: colors.borderStrong,
     outlineVariant: colors.border,
     error: colors.bad,
+    inverseSurface: colors.raised,
+    inverseOnSurface: colors.text,
+    inversePrimary: colors.record,
   },
 };

@@ -1,0 +1,11 @@
+import { boards } from './boards';
+import { capture } from './capture';
+import { i18n } from './index';
+import { log } from './log';
+import { planner } from './planner';
+import { programming } from './programming';
+import { progress } from './progress';
+import { results } from './results';
+import { timer } from './timer';
+
+i18n.addResourceBundle('en', 'translation', { boards, capture, log, planner, programming, progress, results, timer });
