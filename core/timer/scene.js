@@ -12,6 +12,17 @@ import { countsByHand, repsByRound, resultsAt, roundsDone } from './results.js';
 import { nextSetOf, setsWithin } from './sets.js';
 import { roundsToTime, runsOnIntervals } from './steps.js';
 
+/** The screen and every tick's cues ask the same questions, and a load is resolved against years of maxes. */
+function oncePerSegment(answer) {
+  const byStage = new WeakMap();
+  return (stage, segment) => {
+    if (!byStage.has(stage)) byStage.set(stage, new Map());
+    const answers = byStage.get(stage);
+    if (!answers.has(segment)) answers.set(segment, answer(stage, segment));
+    return answers.get(segment);
+  };
+}
+
 const liftedBefore = ({ play, athlete }, segment) =>
   resultsAt(play, segment.attempt?.startMs ?? segment.startMs, athlete).flatMap((result) => result.sets);
 
@@ -32,18 +43,18 @@ const taskOfSet = ({ line, load, set }) => ({
 });
 
 /** A strength block's sets as they stood in a segment. The tap that ended it belongs to what came after. */
-export function setsAt(stage, segment) {
+export const setsAt = oncePerSegment((stage, segment) => {
   if (segment.block?.format !== 'strength') return null;
   const segments = [...segmentsUpTo(segment).slice(0, -1), { ...segment, endTap: null }];
   return setsWithin(segments, segment.block, stage.athlete, liftedBefore(stage, segment));
-}
+});
 
 /** The work of a work segment. */
-export function tasksAt(stage, segment) {
+export const tasksAt = oncePerSegment((stage, segment) => {
   if (segment.block.format !== 'strength' || runsOnIntervals(segment.block)) return tasksOf(stage, segment, segment);
   const row = nextSetOf(setsAt(stage, segment));
   return row ? [taskOfSet(row)] : [];
-}
+});
 
 /** Where the athlete works next within the block, or in the next on its clock: `{ block, round, leg }` or null. */
 function placeAfter({ block, round, leg, attempt }) {
@@ -59,7 +70,7 @@ function openingOf(block, round = 0) {
 }
 
 /** `{ tasks, isRest }` of what follows a segment, or null where nothing does. */
-export function upNext(stage, segment) {
+export const upNext = oncePerSegment((stage, segment) => {
   const { kind, block, groupIndex } = segment;
   if (kind === 'over') return null;
   if (block?.format === 'strength' && !runsOnIntervals(block) && segment.round != null)
@@ -68,7 +79,7 @@ export function upNext(stage, segment) {
   if (!place) return null;
   const tasks = tasksOf(stage, segment, place);
   return { tasks, isRest: tasks.length === 0 && place.block.lines.length > 0 };
-}
+});
 
 /** The rounds up to this one in which the athlete counts reps, as `{ round, reps }`. */
 function repCounts({ athlete }, { block, round, attempt }, segments) {

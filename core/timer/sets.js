@@ -2,7 +2,8 @@
 import { impliedWork, loadAfter, weightOf } from '../scores/sets.js';
 import { tapsIn } from './play.js';
 
-const asksTheSame = (a, b) => ['movement', 'loadKg', 'pctLow', 'pctOf'].every((field) => a[field] === b[field]);
+const asksTheSame = (a, b) =>
+  ['movement', 'loadKg', 'pctLow', 'pctHigh', 'pctOf'].every((field) => a[field] === b[field]);
 
 function valuesOf({ reps, kg, unit }) {
   return { reps, kg, ...(unit && { unit }) };
@@ -28,8 +29,9 @@ export function setsOf(block, taps, athlete, lifted = []) {
 
   const resolved = [];
   for (const [index, { line, amount, own, done, repeats }] of rows.entries()) {
-    const load = loadAfter(line, athlete, [...lifted, ...resolved.map((row) => row.set)]);
-    const before = resolved.findLast((row) => asksTheSame(row.line, line))?.set;
+    const alike = resolved.findLast((row) => asksTheSame(row.line, line));
+    const load = alike ? alike.load : loadAfter(line, athlete, [...lifted, ...resolved.map((row) => row.set)]);
+    const before = alike?.set;
     const set = {
       movement: line.movement,
       ...amount,

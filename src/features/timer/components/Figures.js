@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '@core/clock';
@@ -33,7 +33,9 @@ function figuresOf({ segment, block, race, laps, roundsDone, roundCount }, face,
   return figures.filter(Boolean).slice(0, MOST_FIGURES);
 }
 
-const Figure = memo(function Figure({ label, value, type, inline }) {
+const Figure = memo(function Figure({ name, number, value, type, inline }) {
+  const { t } = useTranslation();
+  const label = useMemo(() => t(`timer.figures.${name}`, { number }), [name, number, t]);
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.figure, inline && styles.inline]}>
       <Text variant="figure" maxFontSizeMultiplier={1.2} style={inline ? type.small : type.medium}>
@@ -48,7 +50,6 @@ const Figure = memo(function Figure({ label, value, type, inline }) {
 
 /** Where height is short, each label stands beside its figure. */
 export function Figures({ scene, layout: { type, wide, short } }) {
-  const { t } = useTranslation();
   // As text, so that a tick which changes no figure draws nothing.
   const figures = JSON.parse(
     useMoment((moment) => JSON.stringify(moment.scene === scene ? figuresOf(scene, moment.face, wide) : [])),
@@ -59,7 +60,8 @@ export function Figures({ scene, layout: { type, wide, short } }) {
       {figures.map(([name, value]) => (
         <Figure
           key={name}
-          label={t(`timer.figures.${name}`, { number: scene.laps.length })}
+          name={name}
+          number={name === 'lap' ? scene.laps.length : null}
           value={value}
           type={type}
           inline={wide || short}

@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { writeLineParts } from '@core/notation/write';
 import { nextSetOf, tickOf } from '@core/timer/sets';
 import { formatWeight } from '@core/units';
@@ -8,6 +9,7 @@ import { Button, Icon, Tappable, Text } from '@/shared/components';
 import { colors, layoutStyles, radii, sizes, space, surfaceStyles, tintedSurface } from '@/shared/theme';
 import { SetSheet } from './SetSheet';
 
+const SCROLL_AFTER_MS = 500;
 const ROW_PX = sizes.button + space.xs;
 
 function wordsOf({ line, set }, t) {
@@ -18,8 +20,14 @@ function wordsOf({ line, set }, t) {
   return { name, figures: [count, weight].filter(Boolean).join(' · ') };
 }
 
-const SetRow = memo(function SetRow({ index, name, figures, done, isNext, accent, locked, onToggle, onEdit }) {
+// Every tap makes all rows anew, and most read as they did.
+const readsTheSame = ({ row: a, ...before }, { row: b, ...after }) =>
+  shallowEqual(before, after) && a.done === b.done && shallowEqual(a.set, b.set);
+
+const SetRow = memo(function SetRow({ row, isNext, accent, locked, onToggle, onEdit }) {
   const { t } = useTranslation();
+  const { index, done } = row;
+  const { name, figures } = wordsOf(row, t);
   const number = index + 1;
   return (
     <View style={[surfaceStyles.row, styles.row, isNext && [tintedSurface(accent), { borderColor: accent }]]}>
@@ -58,7 +66,7 @@ const SetRow = memo(function SetRow({ index, name, figures, done, isNext, accent
       </Tappable>
     </View>
   );
-});
+}, readsTheSame);
 
 /** A strength block's sets: tick one off, or tap it to correct its weight and reps. */
 export function SetList({ sets, note, accent, locked, act }) {
@@ -72,7 +80,10 @@ export function SetList({ sets, note, accent, locked, act }) {
     latest.current = sets;
   }, [sets]);
   useEffect(() => {
-    scroller.current?.scrollTo({ y: Math.max(0, nextIndex - 1) * (ROW_PX + space.xs), animated: false });
+    // Scrolling forces a layout, which can wait until the tick has been drawn.
+    const y = Math.max(0, nextIndex - 1) * (ROW_PX + space.xs);
+    const timeout = setTimeout(() => scroller.current?.scrollTo({ y }), SCROLL_AFTER_MS);
+    return () => clearTimeout(timeout);
   }, [nextIndex]);
 
   const toggle = useCallback(
@@ -88,9 +99,7 @@ export function SetList({ sets, note, accent, locked, act }) {
       {sets.map((row) => (
         <SetRow
           key={row.index}
-          index={row.index}
-          {...wordsOf(row, t)}
-          done={row.done}
+          row={row}
           isNext={row.index === nextIndex}
           accent={accent}
           locked={locked}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatClock } from '@core/clock';
@@ -7,8 +8,7 @@ import { nameOfBlock, taskWords } from '../services/wording';
 
 const RECENT_LAPS = 12;
 
-function Task({ task, size, color, accent }) {
-  const { work, load, extras } = taskWords(task);
+const Task = memo(function Task({ work, load, extras, size, color, accent }) {
   return (
     <Text variant="figure" color={color} maxFontSizeMultiplier={1.2} style={size}>
       {work}
@@ -16,7 +16,7 @@ function Task({ task, size, color, accent }) {
       {extras ? <Text variant="small">{`  ${extras}`}</Text> : null}
     </Text>
   );
-}
+});
 
 /** A bare clock has no work to show, so its splits take the room. */
 function RecentLaps({ laps, size }) {
@@ -51,7 +51,7 @@ export function Tasks({ scene, accent, type, wide }) {
         </Text>
       )}
       {now.map((task, index) => (
-        <Task key={index} task={task} accent={accent} size={sizeOf(index)} />
+        <Task key={index} {...taskWords(task)} accent={accent} size={sizeOf(index)} />
       ))}
       {hasNext && (
         <View style={[flow, (atWork || !scene.segment.attempt) && !wide && styles.apart]}>
@@ -60,9 +60,9 @@ export function Tasks({ scene, accent, type, wide }) {
           </Text>
           {(next.isRest ? [{ line: { movement: t('timer.phase.rest') } }] : next.tasks).map((task, index) =>
             atWork ? (
-              <Task key={index} task={task} color={colors.muted} accent={colors.muted} size={type.small} />
+              <Task key={index} {...taskWords(task)} color={colors.muted} accent={colors.muted} size={type.small} />
             ) : (
-              <Task key={index} task={task} accent={accent} size={sizeOf(index)} />
+              <Task key={index} {...taskWords(task)} accent={accent} size={sizeOf(index)} />
             ),
           )}
         </View>
