@@ -4,6 +4,9 @@ import { LIMITS } from '../../core/limits.js';
 import { readableSize } from '../../core/pictures.js';
 
 const STORED_QUALITY = 75;
+const COLOUR_SAMPLES = 1000;
+const GOLDEN_RATIO = 0.618034;
+const BACKGROUND_SHARE = 0.35;
 
 const opened = ({ data, width, height }) => sharp(data, { raw: { width, height, channels: 3 } });
 
@@ -21,6 +24,18 @@ export async function decodePicture(bytes) {
       .flatten({ background: 'white' })
       .toColourspace('srgb'),
   );
+}
+
+/** A screen's background is exactly one colour, which a camera never gives. */
+export function isScreenshot({ data, width, height }) {
+  const counts = new Map();
+  for (let sample = 0; sample < COLOUR_SAMPLES; sample++) {
+    const x = Math.floor(((sample * GOLDEN_RATIO) % 1) * width);
+    const y = Math.floor((sample / COLOUR_SAMPLES) * height);
+    const colour = data.readUIntBE(3 * (y * width + x), 3);
+    counts.set(colour, (counts.get(colour) ?? 0) + 1);
+  }
+  return Math.max(...counts.values()) > BACKGROUND_SHARE * COLOUR_SAMPLES;
 }
 
 /** Clockwise, by a multiple of 90 degrees. */

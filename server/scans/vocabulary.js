@@ -16,7 +16,7 @@ const BOARD_WORDS =
   teams partner pairs build find heavy light moderate easy hard fast slow steady pace tempo pause unbroken ub side arm
   leg legs arms left right weight body bodyweight bw load complete perform remaining until add increase go no not is
   if all one two three four five today day week workout class coach notes men women male female recovery active open gym
-  minute station stations quality hold single double
+  minute station stations quality sub tough start completed hold single double
   monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat sun
   january february march april may june july august september october november december
   jan feb mar apr jun jul aug sep sept oct nov dec`);

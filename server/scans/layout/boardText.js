@@ -3,9 +3,6 @@ import { passagesOf } from './columns.js';
 import { splitByDay } from './days.js';
 import { withoutStatusBar, withoutStrayLines } from './strayLines.js';
 
-// No line ends on one of these unless a narrow screen broke it there.
-const WRAPPED = /( (?:your|the|and|with|to|at|of(?=\n(?:your|1RM))))\n(?=.)/g;
-
 function levelled(boxes) {
   const tilt = tiltOf(boxes);
   return boxes.map((box) => ({ ...box, ...rotate(box, -tilt), angle: box.angle - tilt }));
@@ -13,7 +10,7 @@ function levelled(boxes) {
 
 const textOfBoxes = (boxes) =>
   passagesOf(boxes)
-    .map((lines) => withoutStrayLines(lines).join('\n').replace(WRAPPED, '$1 ').trim())
+    .map((lines) => withoutStrayLines(lines).join('\n').trim())
     .filter(Boolean)
     .join('\n\n');
 

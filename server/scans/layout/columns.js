@@ -22,7 +22,7 @@ function strips(boxes) {
 function standsAlone(boxes) {
   const texts = rowsOf(boxes).map(textOf);
   const named = texts.filter(namesSomething);
-  return named.length >= Math.max(MIN_ROWS, texts.length / 2) && texts.some((text) => /\d/.test(text));
+  return texts.length >= MIN_ROWS && named.length >= texts.length / 2 && texts.some((text) => /\d/.test(text));
 }
 
 const gapBetween = (left, right) => Math.min(...right.map(leftOf)) - Math.max(...left.map(rightOf));

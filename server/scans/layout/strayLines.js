@@ -5,7 +5,7 @@ import { gymWordCount } from '../vocabulary.js';
 
 const TIME = /\d{0,2} ?: ?\d\d(?::\d\d)?/;
 const ROUNDS_AND_REPS = /\d+ ?(?:rds?|rounds?)? ?\+ ?\d+(?: ?reps?)?/;
-const DATE = /\b\d\d?([/.])\d\d?\1(?:20)?[23]\d\b/;
+const DATE = /\b\d\d?([/.])\d\d?\1(?:20\d\d|2\d|3[1-9])\b/;
 const RESULT = new RegExp([DATE, TIME, ROUNDS_AND_REPS].map(({ source }) => source).join('|'), 'gi');
 const RESULT_WORDS = /\b(?:rx'?d?|sc|scaled|pr|dnf|score|result|time|total|r(?:ound|d)?(?= ?\d))\b/gi;
 const RESULTS_HEADING = /^(?:scores?|results?|leaderboard|times|splits)\W*$/i;
@@ -64,7 +64,7 @@ const withoutDate = (line) => (readDayLabel(line) ? line : line.replace(DATE, ''
 
 /** One passage's lines without results, dates and an app's buttons. */
 export function withoutStrayLines(lines) {
-  const workout = withoutResults(lines.filter((line) => !APP_CONTROLS.test(line)));
+  const workout = withoutResults(lines.filter((line) => line.endsWith('.') || !APP_CONTROLS.test(line)));
   return workout.flatMap((line) => (line !== '' && withoutDate(line) === '' ? [] : [withoutDate(line)]));
 }
 

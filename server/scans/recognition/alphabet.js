@@ -1,40 +1,49 @@
-const WRITTEN = /^[ -~À-ÿ]$/;
-// The model was trained mostly on Chinese, and often picks these for marks that look the same.
-const LOOK_ALIKES = new Map(
-  Object.entries({
-    '-': '—一─–_',
-    x: '×',
-    '+': '十',
-    "'": '’‘′`´',
-    '"': '”“″',
-    ',': '、',
-    '.': '。',
-    '•': '·●▪■○◆',
-    ':': '∶',
-    '>': '→',
-  }).flatMap(([mark, others]) => [mark, ...others].map((other) => [other, mark])),
-);
-// By hand these can't be told from digits, however sure the model is. Only the words around them can say.
-const DIGIT_TWINS = new Map(
-  Object.entries({
-    0: 'OoDU',
-    1: 'Il|[])(/\\i',
-    2: 'Zz',
-    4: 'YHuy',
-    5: 'Ss',
-    6: 'bG',
-    7: 'T',
-    8: 'B',
-    9: 'gq',
-    '/': '1',
-  }).flatMap(([digit, twins]) => [...twins].map((twin) => [twin, digit])),
-);
-const TWIN_SHARE = 0.08;
+const WRITTEN = /^[ -~À-ÿ•]$/;
 const MIN_CHANCE = 0.0005;
 
-function plainForm(character) {
-  const plain = LOOK_ALIKES.get(character) ?? character.normalize('NFKC');
-  return character === '' || plain === '•' || WRITTEN.test(plain) ? plain : null;
+/** From `{a: 'xy'}` to a Map of x and y to a. */
+const inverted = (table) =>
+  new Map(Object.entries(table).flatMap(([meant, seen]) => [...seen].map((mark) => [mark, meant])));
+
+// The model was trained mostly on Chinese, and often picks these for marks that look the same.
+const PLAIN_MARKS = inverted({
+  '-': '—一─–_',
+  x: '×',
+  '+': '十',
+  "'": '’‘′`´',
+  '"': '”“″',
+  ',': '、',
+  '.': '。',
+  '•': '·●▪■○◆',
+  ':': '∶',
+  '>': '→',
+});
+
+// A mark lends a share of its chance to its twin, however sure the model is. The words around it then decide.
+const TWINS = [
+  { share: 0.7, of: inverted({ l: 'I' }) },
+  {
+    share: 0.08,
+    of: inverted({
+      0: 'OoDU',
+      1: 'Il|[])(/\\i',
+      2: 'Zz',
+      4: 'YHuy',
+      5: 'Ss',
+      6: 'bG',
+      7: 'T',
+      8: 'B',
+      9: 'gq',
+      '/': '1',
+    }),
+  },
+];
+
+function readingsOf(character) {
+  const mark = PLAIN_MARKS.get(character) ?? character.normalize('NFKC');
+  if (mark !== '' && !WRITTEN.test(mark)) return [];
+  const twins = TWINS.filter(({ of }) => of.has(mark)).map(({ of, share }) => ({ mark: of.get(mark), share }));
+  return [{ mark, share: 1 }, ...twins];
 }
 
 /**
@@ -42,16 +51,13 @@ function plainForm(character) {
  * characters that a gym writes to their chance. The empty string means no character.
  */
 export function frameReader(characters) {
-  const usable = characters.map((character, index) => [plainForm(character), index]).filter(([mark]) => mark !== null);
+  const readings = characters.flatMap((character, index) => readingsOf(character).map((each) => ({ ...each, index })));
   return (output) =>
     Array.from({ length: output.length / characters.length }, (_, step) => {
       const frame = new Map([['', MIN_CHANCE]]);
-      const add = (mark, chance) =>
-        mark !== undefined && chance > MIN_CHANCE && frame.set(mark, (frame.get(mark) ?? 0) + chance);
-      for (const [mark, index] of usable) {
-        const chance = output[step * characters.length + index];
-        add(mark, chance);
-        add(DIGIT_TWINS.get(mark), chance * TWIN_SHARE);
+      for (const { mark, share, index } of readings) {
+        const chance = share * output[step * characters.length + index];
+        if (chance > MIN_CHANCE) frame.set(mark, (frame.get(mark) ?? 0) + chance);
       }
       return frame;
     });

@@ -6,6 +6,7 @@ const BEAM_WIDTH = 24;
 const CANDIDATES_PER_LOOK = 12;
 // The model often leaves out spaces, so one may be put in anywhere at this chance.
 const UNSEEN_SPACE_CHANCE = 0.1;
+const INSIDE_WORD = /^[a-zA-Z][a-z]$/;
 // A character that one look missed altogether counts against a text without ruling it out.
 const UNSEEN_CHANCE = 0.0002;
 
@@ -14,9 +15,7 @@ const CHARACTER_BONUS = 1;
 // At 1 the surest look decides; higher values ask the looks to agree.
 const SOFTNESS = 4;
 
-const priorOf = (text, options) => CHARACTER_BONUS * text.replaceAll(' ', '').length - oddnessOf(text, options);
-
-function likelyTexts(frames) {
+function likelyTexts(frames, priorOf) {
   // `open` is the chance of the ways that end on the text's last character, `closed` of those past it.
   let beam = [{ text: '', open: 0, closed: 1 }];
   for (const frame of frames) {
@@ -32,7 +31,7 @@ function likelyTexts(frames) {
         else {
           if (mark === last) add(text, 'open', open * chance);
           add(text + mark, 'open', (mark === last ? closed : open + closed) * chance);
-          if (mark !== ' ' && last !== ' ')
+          if (mark !== ' ' && last !== ' ' && !INSIDE_WORD.test(last + mark))
             add(`${text} ${mark}`, 'open', (open + closed) * chance * UNSEEN_SPACE_CHANCE);
         }
       }
@@ -78,8 +77,10 @@ function confidenceOf(frames) {
 }
 
 /** The text that best fits several looks at one line, each given as frames, and the way that gyms write. */
-export function decodeLine(looks) {
-  const { text } = [...new Set(looks.flatMap(likelyTexts))]
+export function decodeLine(looks, { languageWeight }) {
+  const priorOf = (text, options) =>
+    languageWeight * (CHARACTER_BONUS * text.replaceAll(' ', '').length - oddnessOf(text, options));
+  const { text } = [...new Set(looks.flatMap((frames) => likelyTexts(frames, priorOf)))]
     .map((candidate) => {
       const mean = sumOf(looks, (frames) => Math.exp(logChanceOf(candidate, frames) / SOFTNESS)) / looks.length;
       return { text: candidate, score: SOFTNESS * Math.log(mean) + priorOf(candidate) };

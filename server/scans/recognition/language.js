@@ -1,5 +1,5 @@
 // How gyms write, as costs that tip a doubtful reading: "1O" is a number and "AMRAP" a word. Each cost is the log of
-// how much likelier the picture must make the odd reading for it to win, so clear print is never overruled.
+// how much likelier the picture must make the odd reading for it to win, so a clear picture has the last word.
 import { isGymWord, startsGymWord, UNIT_WORDS } from '../vocabulary.js';
 
 const COSTS = {
@@ -21,7 +21,7 @@ const COSTS = {
   brokenScheme: 4,
   oddAmount: 0.7,
 };
-const TOKENS = /(?<![a-z])(?:e\d+(?::\d\d)?m(?:om?)?|[tcgs]2(?:b|oh?|r))(?![a-z])|[a-zà-ÿ]+|\d+|\S/gi;
+const TOKENS = /(?<![a-z])(?:e\d+(?::\d\d)?m(?:om?)?|[tcgs]2(?:b|oh?|r)|z[1-5](?!\d))(?![a-z])|[a-zà-ÿ]+|\d+|\S/gi;
 const COMMON_MARKS = new Set('-/:@%+.,()#&\'"•');
 const WORDS_BEFORE_NUMBERS = /^(?:x|e|emom|amrap|rpe|[a-dz])$/;
 const DIGIT_LIKE = /^[oilstzbxu]+$/;
@@ -37,9 +37,10 @@ function wordCost(written, before, after, growing) {
   const known = growing ? startsGymWord(word) : isGymWord(word);
   // "B)" and "A1" name a part of the day.
   if (before === '' && /^[a-f](?:[.):]|\d[.):]| [-a-z]|$)/i.test(word + after) && word.length === 1) return cost;
+  if (word === 's' && before.endsWith("'")) return cost;
   if (word.length === 1) {
     if (!growing && !isUnit && !LONE_LETTERS.test(word)) cost += COSTS.loneLetter;
-  } else if (!known && !/\d/.test(word)) cost += COSTS.unknownWord + COSTS.unknownLetter * Math.min(word.length, 8);
+  } else if (!known && !/\d/.test(word)) cost += COSTS.unknownWord + COSTS.unknownLetter * word.length;
   const amongNumbers = /[@/] ?$|\d[-:]$/.test(before) || /^[%/]|^-\d/.test(after);
   if (DIGIT_LIKE.test(word) && !isUnit && (amongNumbers || !known))
     cost += COSTS.letterForDigit * word.replaceAll('x', '').length;

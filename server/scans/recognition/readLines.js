@@ -1,3 +1,4 @@
+import { isScreenshot } from '../picture.js';
 import { frameReader } from './alphabet.js';
 import { decodeLine } from './decode.js';
 import { inked } from './ink.js';
@@ -13,6 +14,8 @@ const FURTHER_FRAMINGS = [
   { ink: true, padTo: 320, stretch: 0.7 },
   { ink: true, padTo: 320, height: 0.85 },
 ];
+// Print is seldom in doubt, and a coach's prose is full of words that no list holds.
+const LANGUAGE_WEIGHT_IN_PRINT = 0.35;
 const SIDE_MARGIN = 0.3;
 
 // The model was trained on strips filled out with grey to a fixed width, and reads short ones better that way.
@@ -27,6 +30,7 @@ function padded(strip, width) {
 
 /** Returns `look(box)`, which reads a box once, and `lookAgain(line)`, which rereads it if it was doubtful. */
 export function lineReader(models, picture) {
+  const languageWeight = isScreenshot(picture) ? LANGUAGE_WEIGHT_IN_PRINT : 1;
   const framesOf = frameReader(models.characters);
 
   async function framesAt(box, { height = 1, stretch = 1, ink, padTo = 0 }) {
@@ -39,14 +43,14 @@ export function lineReader(models, picture) {
 
   async function look(box) {
     const looks = [await framesAt(box, FIRST_FRAMING)];
-    return { ...box, ...decodeLine(looks), looks };
+    return { ...box, ...decodeLine(looks, { languageWeight }), looks };
   }
 
   async function lookAgain(line) {
     if (line.confidence >= SURE_CONFIDENCE) return line;
     const looks = [...line.looks];
     for (const framing of FURTHER_FRAMINGS) looks.push(await framesAt(line, framing));
-    return { ...line, ...decodeLine(looks) };
+    return { ...line, ...decodeLine(looks, { languageWeight }) };
   }
 
   return { look, lookAgain };

@@ -1,0 +1,111 @@
+import { drawBoard, drawWeek, WEEK } from '../server/scans/testing/drawBoard.js';
+import { expectAccessible } from './support/accessibility.js';
+import { asFile, choosePictures, startScan } from './support/capture.js';
+import { expect, test } from './support/fixtures.js';
+import { button, shown, signUp, tap } from './support/steps.js';
+
+const AMRAP = 'AMRAP 12\n10 Thrusters\n15 Burpees';
+const UNREADABLE = "Couldn't read that board — try again or edit manually";
+
+const boardPhoto = (page) => page.getByRole('img', { name: 'Photo of the board' });
+
+test.beforeEach(({ page }) => signUp(page));
+
+test('Acceptance check 4: a cap of 12:75 on a scanned board is flagged, and Start waits for the fix', async ({
+  page,
+}) => {
+  await startScan(page, await drawBoard('For time\n50 Burpees\nCap 12:75'));
+  await expectAccessible(page);
+  await tap(page, 'Read');
+  await expect(shown(page, /Seconds go from 0 to 59/).first()).toBeVisible();
+  await expect(boardPhoto(page)).toBeVisible();
+  await tap(page, 'Zoom in');
+  await expect(button(page, 'Zoom out')).toBeVisible();
+  await expectAccessible(page);
+
+  await tap(page, 'Save');
+  await expect(button(page, 'Start')).toBeDisabled();
+  await tap(page, 'Edit');
+  await page.getByRole('textbox', { name: /cap/i }).fill('12:45');
+  await tap(page, 'Save');
+  await expect(button(page, 'Start')).toBeEnabled();
+
+  await page.reload();
+  await expect(boardPhoto(page)).toBeVisible();
+});
+
+test('Acceptance check 12: a scan with no network says "Needs connection" and offers the manual editor', async ({
+  page,
+  context,
+}) => {
+  await startScan(page, await drawBoard(AMRAP));
+  await context.setOffline(true);
+  await tap(page, 'Read');
+  await expect(shown(page, 'Needs connection')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Edit manually');
+  await expect(button(page, 'Save')).toBeVisible();
+
+  await context.setOffline(false);
+  await page.goto('/scan');
+  await expect(shown(page, 'This photo is still waiting to be read.')).toBeVisible();
+  await tap(page, 'Read');
+  await expect(shown(page, /thruster/i).first()).toBeVisible();
+});
+
+test('a five-column week becomes five workouts on their weekdays', async ({ page }) => {
+  await page.clock.setFixedTime('2027-03-01T06:00:00Z');
+  await page.reload();
+  await tap(page, 'Import Week');
+  await expectAccessible(page);
+  await choosePictures(page, asFile(await drawWeek()));
+  await tap(page, 'Read');
+  await expect(shown(page, '5 workouts to add')).toBeVisible();
+  await tap(page, 'Save');
+  await expect(button(page, 'Scan')).toBeVisible();
+  await expect(shown(page, /Thruster|Deadlift|Back squat|Wall ball|Air squat/i).last()).toContainText(/Air squat/i);
+});
+
+test('one unreadable picture of a week does not lose the others', async ({ page }) => {
+  await tap(page, 'Import Week');
+  const pictures = await Promise.all([WEEK[0], 'Fresh coffee', WEEK[3]].map((text) => drawBoard(text)));
+  await choosePictures(
+    page,
+    pictures.map((picture) => asFile(picture)),
+  );
+  await tap(page, 'Read');
+  await expect(shown(page, UNREADABLE)).toBeVisible();
+  await button(page, 'Continue with 2 workouts').waitFor();
+  await expectAccessible(page);
+  await tap(page, 'Continue with 2 workouts');
+  await expect(shown(page, '2 workouts to add')).toBeVisible();
+});
+
+test('only what is inside the crop is read', async ({ page }) => {
+  await startScan(page, await drawBoard([AMRAP, 'EMOM 10\n5 Deadlifts']));
+  const preview = await page.getByRole('img', { name: 'Preview of the picture' }).boundingBox();
+  await page.getByRole('slider', { name: 'Crop, top right' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(preview.x + preview.width / 2, preview.y, { steps: 4 });
+  await page.mouse.up();
+  await tap(page, 'Read');
+  await expect(shown(page, /thruster/i).first()).toBeVisible();
+  await expect(shown(page, /deadlift/i)).toHaveCount(0);
+});
+
+test('a file that is no picture is refused, and a wait can be cancelled or runs out after 20 s', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/scan');
+  await choosePictures(page, asFile(Buffer.from('AMRAP 12'), 'notes.txt', 'text/plain'));
+  await expect(shown(page, /not a picture/)).toBeVisible();
+
+  await page.route('**/scans?*', () => {});
+  await choosePictures(page, asFile(await drawBoard(AMRAP)));
+  await tap(page, 'Read');
+  await tap(page, 'Cancel');
+  await Promise.all([page.waitForRequest('**/scans?*'), tap(page, 'Read')]);
+  await page.clock.fastForward(20_000);
+  await expect(shown(page, UNREADABLE)).toBeVisible();
+  await expect(button(page, 'Edit manually')).toBeVisible();
+  await expect(button(page, 'Read')).toBeEnabled();
+});

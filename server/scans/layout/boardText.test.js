@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { rotate } from '../geometry.js';
+import { boardText } from './boardText.js';
+
+const CELL = { width: 20, height: 50 };
+const BOARD = { width: 2000, height: 1500 };
+
+/** The boxes of a board typed as a grid, in which two spaces or more part one box from the next. */
+const boxesOf = (rows) =>
+  rows.flatMap((row, down) =>
+    [...row.matchAll(/\S+(?: \S+)*/g)].map(({ 0: text, index }) => ({
+      text,
+      x: (index + text.length / 2) * CELL.width,
+      y: (down + 1) * CELL.height,
+      width: text.length * CELL.width,
+      height: 0.8 * CELL.height,
+      angle: 0,
+    })),
+  );
+const read = (...rows) => boardText(boxesOf(rows), BOARD);
+
+const WEEK = [
+  'Week 12 programming',
+  'Mon          Tue           Wed',
+  'AMRAP 12     For time      Back squat',
+  '10 Burpees   21-15-9       5x5',
+  '             Deadlifts',
+];
+const WEEK_TEXT = 'Mon\nAMRAP 12\n10 Burpees\n\nTue\nFor time\n21-15-9\nDeadlifts\n\nWed\nBack squat\n5x5';
+
+test('a weekly board in columns reads day by day, however it is tilted and in whatever order it was found', () => {
+  const boxes = boxesOf(WEEK);
+  const shuffled = fc.shuffledSubarray(boxes, { minLength: boxes.length });
+  const holds = (found, angle) =>
+    boardText(
+      found.map((box) => ({ ...box, ...rotate(box, angle), angle })),
+      BOARD,
+    ) === WEEK_TEXT;
+  fc.assert(fc.property(shuffled, fc.double({ min: -0.3, max: 0.3, noNaN: true }), holds), { seed: 7 });
+});
+
+test('a grid of days comes out in the week’s order, whether it runs across or down', () => {
+  const daysIn = (a, b, c, d) => read(`${a}       ${b}`, '5k Run    2k Row', `${c}       ${d}`, '9 Dips    8 Dips');
+  for (const text of [daysIn('Mon', 'Tue', 'Wed', 'Thu'), daysIn('Mon', 'Wed', 'Tue', 'Thu')]) {
+    assert.deepEqual(text.match(/Mon|Tue|Wed|Thu/g), ['Mon', 'Tue', 'Wed', 'Thu']);
+  }
+});
+
+test('days down the side keep their rows, with the label at the top or in the middle', () => {
+  const text = 'Monday\nAMRAP 12\n10 Burpees\n15 Dips\n\nTuesday\nEMOM 8\n5 Cleans\n9 Dips';
+  const work = ['AMRAP 12', '10 Burpees', '15 Dips', '', 'EMOM 8', '5 Cleans', '9 Dips'];
+  for (const row of [0, 1]) {
+    const labels = { [row]: 'Monday', [row + 4]: 'Tuesday' };
+    assert.equal(read(...work.map((line, index) => (labels[index] ?? '').padEnd(12) + line)), text);
+  }
+});
+
+test('two columns under one day are read one after the other', () => {
+  assert.equal(
+    read(
+      '                 Tuesday',
+      'Strength         For time',
+      'Deadlift 5x3     50 Burpees',
+      'Rest 2 minutes between all the sets',
+    ),
+    'Tuesday\nStrength\nDeadlift 5x3\n\nFor time\n50 Burpees\n\nRest 2 minutes between all the sets',
+  );
+});
+
+test('a table’s figures stay with their movements', () => {
+  assert.equal(read('Back squat     5 x 5', 'Bench press    4 x 8'), 'Back squat 5 x 5\nBench press 4 x 8');
+  assert.equal(
+    read('10 reps    Thrusters    43/30 kg', '15 reps    Burpees'),
+    '10 reps Thrusters 43/30 kg\n15 reps Burpees',
+  );
+});
+
+test('scores, split times and dates are left out', () => {
+  const workout = ['5 Rounds', '400m Run'];
+  const results = [
+    ['8:15'],
+    ['', '8+25    11/6/25'],
+    ['', '1. 2:29', '2. 2:3b', '3. 2:44'],
+    ['', 'Scores', 'Mike 8:15 Rx', 'Sarah 942'],
+  ];
+  for (const lines of results) assert.equal(read(...workout, ...lines), workout.join('\n'));
+  assert.equal(read('5 Rounds     Jo 5+12', '400m Run     Priya 6+3 Rx'), workout.join('\n'));
+});
+
+test('a prescription that looks like a score stays', () => {
+  const endings = [
+    ['Time cap', '12:75'],
+    ['Plank', '1:00'],
+    ['Clean and jerk', '1+1'],
+    ['Dead hang 0:45'],
+    ['Deadlift', '10/8/6'],
+    ['Deadlift', '10/20/30'],
+    ['Thrusters', '21-15-9'],
+    ['Rest 2:00'],
+  ];
+  for (const lines of endings) assert.equal(read('3 Rounds', ...lines), ['3 Rounds', ...lines].join('\n'));
+});
+
+test('a screenshot loses its status bar, its strip of days and its buttons, and its sentences are whole', () => {
+  const rows = [
+    '9:41                         5G 87%',
+    '',
+    'Mon  Tue  Wed  Thu  Fri  Sat  Sun',
+    '4    5    6    7    8    9    10',
+    'Squat snatch 8x2 at 70% of your',
+    '1RM',
+    'Keep the bar close and finish each',
+    'pull',
+    'Log result',
+  ];
+  assert.equal(
+    boardText(boxesOf(rows), { width: 720, height: 1600 }),
+    'Squat snatch 8x2 at 70% of your 1RM\nKeep the bar close and finish each pull',
+  );
+});

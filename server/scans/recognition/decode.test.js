@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { frameReader } from './alphabet.js';
+import { decodeLine } from './decode.js';
+
+/** What the model would give if it were all but sure that it saw `seen`. */
+function framesOf(seen) {
+  const characters = ['', ...new Set(seen)];
+  const steps = [...seen].flatMap((mark) => [mark, '']);
+  return frameReader(characters)(steps.flatMap((mark) => characters.map((each) => (each === mark ? 0.99 : 0))));
+}
+const read = (seen, languageWeight = 1) => decodeLine([framesOf(seen)], { languageWeight }).text;
+
+test('handwritten letters that stand where numbers go are read as numbers', () => {
+  const meant = {
+    'lO Burpees': '10 Burpees',
+    'Squat SxS': 'Squat 5x5',
+    '@TO-80%': '@70-80%',
+    '2)-15-9': '21-15-9',
+    'Cleans 135195': 'Cleans 135/95',
+    '5×3 一 95 Ib': '5x3 - 95 lb',
+  };
+  for (const [seen, text] of Object.entries(meant)) assert.equal(read(seen), text);
+});
+
+test('what a coach really writes is left alone, by hand and in print', () => {
+  const lines = [
+    'B) Deadlift 3RM',
+    'A1. Dips',
+    'E2MOM x 6',
+    '12 T2B',
+    '10 S2OH',
+    '30s Plank',
+    '50 SU',
+    'Cap 12:75',
+    '1000m Row',
+    '137 lb',
+    'Z2 Bike',
+    'Fran',
+  ];
+  for (const line of lines) assert.deepEqual([read(line), read(line, 0.35)], [line, line]);
+});
