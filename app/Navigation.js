@@ -5,17 +5,17 @@ import { SignInScreen } from '@/features/account/screens/SignInScreen';
 import { ErrorBoundary } from '@/shared/components';
 import { colors } from '@/shared/theme';
 import { useAccount, useProfile } from '@/state';
-import { later } from './later';
+import { later, Prefetch, whenHere } from './later';
 import { linking } from './linking';
 import { ATHLETE_ROUTES } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
-const AthleteServices = later('AthleteServices', { background: true });
-const NoticeBar = later('NoticeBar', { background: true });
+const AthleteServices = whenHere('AthleteServices');
+const NoticeBar = whenHere('NoticeBar');
 const OnboardingScreen = later('OnboardingScreen');
 const SharedBoardScreen = later('SharedBoardScreen');
-const GoogleButton = later('GoogleButton', { background: true });
+const GoogleButton = whenHere('GoogleButton');
 const SignIn = (props) => <SignInScreen {...props} Google={GoogleButton} />;
 
 const THEME = {
@@ -63,6 +63,7 @@ export function Navigation() {
       </Stack.Navigator>
       {stage === 'training' && <AthleteServices key={userId} />}
       <NoticeBar />
+      <Prefetch />
     </NavigationContainer>
   );
 }
