@@ -26,7 +26,9 @@ test('Acceptance check 4: a cap of 12:75 on a scanned board is flagged, and Star
   await tap(page, 'Save');
   await expect(button(page, 'Start')).toBeDisabled();
   await tap(page, 'Edit');
+  await page.getByRole('button', { name: /^Time cap/ }).click();
   await page.getByRole('textbox', { name: /cap/i }).fill('12:45');
+  await tap(page, 'Done');
   await tap(page, 'Save');
   await expect(button(page, 'Start')).toBeEnabled();
 

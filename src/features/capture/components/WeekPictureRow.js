@@ -7,8 +7,7 @@ function statusOf({ workouts, problem }, reading, t) {
   if (reading) return t('capture.reading');
   if (problem) return t(`capture.problems.${problem}`);
   if (!workouts) return t('capture.week.ready');
-  const labels = workouts.flatMap(({ dayLabel }) => dayLabel ?? []);
-  return labels.length === workouts.length ? labels.join(', ') : t('capture.week.found', { count: workouts.length });
+  return (workouts.length === 1 && workouts[0].dayLabel) || t('capture.week.found', { count: workouts.length });
 }
 
 export function WeekPictureRow({ scan, number, reading, locked, onRemove }) {

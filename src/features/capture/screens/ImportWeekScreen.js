@@ -47,7 +47,7 @@ export function ImportWeekScreen({ navigation }) {
   const assign = (workouts) => assignWeek(workouts, { source: 'week' });
   const week = useWeekScans(assign);
   const problem = week.problem ?? (online ? null : 'offline');
-  const someFailed = week.scans.some((scan) => scan.problem);
+  const someFailed = week.scans.some((scan) => scan.picture && scan.problem);
 
   return (
     <Page title={t('capture.week.title')} footer={<WeekFooter week={week} onContinue={assign} />}>

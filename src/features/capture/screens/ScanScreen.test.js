@@ -1,0 +1,93 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { selectLocal } from '@/state';
+import { renderWithStore } from '@/state/testing/renderWithStore';
+import { ImportWeekScreen, ScanScreen } from '.';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ exists: true })) }));
+
+const Stack = createNativeStackNavigator();
+const PHOTO = { uri: 'file:///board.heic', width: 4000, height: 3000, fileSize: 3e6 };
+
+function manipulatorAt(size) {
+  const saveAsync = async ({ format }) => ({ uri: `file:///small.${format}`, ...size });
+  const steps = {
+    crop: () => steps,
+    resize: manipulatorAt,
+    renderAsync: async () => ({ ...size, saveAsync, release: () => {} }),
+    release: () => {},
+  };
+  return steps;
+}
+
+const open = (component, content) =>
+  renderWithStore(
+    <Stack.Navigator>
+      <Stack.Screen name="Capture" component={component} />
+    </Stack.Navigator>,
+    content,
+  );
+const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(() => {
+  ImageManipulator.manipulate = () => manipulatorAt({ width: 3000, height: 4000 });
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [PHOTO] });
+});
+
+test('with the camera denied, the library and the settings are offered', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  open(ScanScreen);
+  await tap('Take photo');
+  await tap('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(screen.getByRole('button', { name: 'Choose from library' })).toBeEnabled();
+});
+
+test('a photo is shrunk to an upright JPEG, and kept when the server can’t be reached', async () => {
+  const { store } = open(ScanScreen);
+  await tap('Take photo');
+  await tap('Read');
+  await screen.findByText('Needs connection');
+  expect(selectLocal(store.getState(), 'pendingScan')).toEqual({
+    uri: 'file:///small.jpeg',
+    width: 1800,
+    height: 2400,
+  });
+});
+
+test('a photo taken while Android ended the app is there on return', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [PHOTO] });
+  open(ScanScreen);
+  expect(await screen.findByRole('button', { name: 'Read' })).toBeEnabled();
+});
+
+test.each([
+  [{ fileSize: 16e6 }, /over 15 MB/],
+  [{ width: 9000, height: 6000 }, /over 50 megapixels/],
+])('a picture past a limit is refused by its cause', async (excess, message) => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ ...PHOTO, ...excess }] });
+  open(ScanScreen);
+  await tap('Choose from library');
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a week takes seven pictures, and says that it left out the eighth', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: Array(8).fill(PHOTO) });
+  open(ImportWeekScreen);
+  await tap('Choose from library');
+  await waitFor(() => expect(screen.getAllByText('Ready to read')).toHaveLength(7));
+  expect(screen.getByText(/7 pictures at most/)).toBeOnTheScreen();
+});
