@@ -26,7 +26,7 @@ export function useFaceLayout({ hasList, hasPicker }) {
     const wide = width > height;
     const short = !wide && height < TALL_PX;
     const scale = clamp(Math.min(screen.width, screen.height) / PHONE_SHORT_SIDE_PX, 0.8, wide ? 2.4 : 1.5);
-    const padPx = Math.max(sizes.timerTarget, Math.round(PAD_COLUMN_PX * Math.min(scale, 1.6)));
+    const padPx = Math.max(sizes.timerTarget, Math.round(PAD_COLUMN_PX * scale));
     const faceWidth = wide ? width - padPx - space.md : width;
     // In landscape, sets and reps stand beside the clock.
     const split = wide && (hasList || hasPicker);
