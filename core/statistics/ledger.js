@@ -24,10 +24,11 @@ function liftsOf(summary, nameOf) {
       const name = nameOf(set.movement);
       const forLoad = isForLoad(result);
       if (!isOwnLift(set, name) || !(forLoad || name.entry?.barbell)) continue;
-      if (!lifts.has(name.key)) lifts.set(name.key, { estimateKg: 0, heaviestKg: 0 });
+      if (!lifts.has(name.key)) lifts.set(name.key, { estimateKg: 0, heaviestKg: 0, forLoad: false });
       const lift = lifts.get(name.key);
       const estimateKg = roundTo(estimatedMaxKg(set.kg, set.reps), 6);
-      if (estimateKg > lift.estimateKg) Object.assign(lift, { estimateKg, set, forLoad });
+      if (estimateKg > lift.estimateKg) Object.assign(lift, { estimateKg, set });
+      lift.forLoad ||= forLoad;
       if (set.reps === 1 && set.kg > (lift.single?.kg ?? 0)) lift.single = set;
       lift.heaviestKg = Math.max(lift.heaviestKg, set.kg);
     }
@@ -37,7 +38,7 @@ function liftsOf(summary, nameOf) {
 
 function noteLifts(summary, nameOf, book) {
   for (const [movement, lift] of liftsOf(summary, nameOf)) {
-    const before = book.best(`lift ${movement}`) ?? { estimateKg: 0, heaviestKg: 0, singleKg: 0 };
+    const before = book.best(`lift ${movement}`) ?? { estimateKg: 0, heaviestKg: 0, singleKg: 0, tested: false };
     const effort = { summary, movement, ...lift, before };
     const beatsBefore = lift.estimateKg > before.estimateKg || lift.heaviestKg > before.heaviestKg;
     if (lift.forLoad || beatsBefore) book.efforts.push(effort);
@@ -46,6 +47,7 @@ function noteLifts(summary, nameOf, book) {
       estimateKg: Math.max(before.estimateKg, lift.estimateKg),
       heaviestKg: Math.max(before.heaviestKg, lift.heaviestKg),
       singleKg: Math.max(before.singleKg, lift.single?.kg ?? 0),
+      tested: before.tested || lift.forLoad,
     });
   }
 }
@@ -86,7 +88,7 @@ function readMonth(summaries, bests, nameOf) {
  */
 export function createLedger() {
   const bests = new Map();
-  const pages = [];
+  let pages = [];
   let lastNamer = null;
 
   return function read(months, movementMap) {
@@ -94,8 +96,11 @@ export function createLedger() {
     let kept = 0;
     if (nameOf === lastNamer) while (kept < pages.length && pages[kept].summaries === months[kept]) kept += 1;
     lastNamer = nameOf;
-    while (pages.length > kept) for (const [name, value] of pages.pop().overwritten) bests.set(name, value);
-    for (const summaries of months.slice(kept)) pages.push(readMonth(summaries, bests, nameOf));
-    return [...pages];
+    if (kept === pages.length && kept === months.length) return pages;
+
+    for (const page of pages.slice(kept).reverse())
+      for (const [name, value] of page.overwritten) bests.set(name, value);
+    pages = [...pages.slice(0, kept), ...months.slice(kept).map((summaries) => readMonth(summaries, bests, nameOf))];
+    return pages;
   };
 }

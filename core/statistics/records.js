@@ -1,10 +1,12 @@
 // Turns the ledger's pages into PRs and lift histories. The maxes on file come in only here, so changing one is cheap.
 import { maxesOnFile } from '../maxes.js';
-import { roundTo } from '../numbers.js';
 import { scoreValue } from '../scores/index.js';
 import { createLedger } from './ledger.js';
 import { namerFor } from './naming.js';
 import { asResult } from './summary.js';
+
+// 225 lb typed again as 102.1 kg is the same bar, and a gain that rounds to 0.0 is none.
+const SAME_WEIGHT_KG = 0.05;
 
 /** `(effort, source?) => kg`: the lift's max when the effort's session began, or 0. */
 function maxLookup({ maxes = [], movementMap }) {
@@ -12,7 +14,7 @@ function maxLookup({ maxes = [], movementMap }) {
   return ({ movement, summary }, source) => {
     const own = maxes.filter((max) => nameOf(max.movement).key === movement && (!source || max.source === source));
     const [onFile] = maxesOnFile(own, { movementMap, at: Date.parse(summary.startedAt) }).values();
-    return roundTo(onFile?.oneRmKg ?? 0, 6);
+    return onFile?.oneRmKg ?? 0;
   };
 }
 
@@ -30,16 +32,17 @@ function liftRecords(effort, maxOf) {
   const add = (kind, value, previous, from) =>
     records.push(recordOf(summary, kind, movement, { movement, value, previous: previous || null, set: from }));
 
-  const estimateToBeat = Math.max(before.estimateKg, maxOf(effort));
-  // With nothing to measure it against, a set in a metcon may well be light: it is a baseline.
-  if (estimateKg > estimateToBeat && (forLoad || estimateToBeat > 0)) add('e1rm', estimateKg, estimateToBeat, set);
+  const onFileKg = maxOf(effort);
+  // One metcon's light reps beating another's is no PR: it takes a set done for load, or a max, to measure against.
+  if (!forLoad && !before.tested && onFileKg === 0) return records;
 
-  // Nobody has lifted an estimated max, so a single need only beat an entered one.
-  if (single?.kg === heaviestKg && heaviestKg > before.heaviestKg) {
+  const estimateToBeat = Math.max(before.estimateKg, onFileKg);
+  if (estimateKg - estimateToBeat > SAME_WEIGHT_KG) add('e1rm', estimateKg, estimateToBeat, set);
+
+  if (single?.kg === heaviestKg && heaviestKg - before.heaviestKg > SAME_WEIGHT_KG) {
+    // Nobody has lifted an estimated max, so a single need only beat an entered one.
     const enteredKg = maxOf(effort, 'entered');
-    const measured = forLoad || before.heaviestKg > 0 || enteredKg > 0;
-    if (measured && roundTo(single.kg, 6) > enteredKg)
-      add('1rm', single.kg, Math.max(before.singleKg, enteredKg), single);
+    if (single.kg - enteredKg > SAME_WEIGHT_KG) add('1rm', single.kg, Math.max(before.singleKg, enteredKg), single);
   }
   return records;
 }

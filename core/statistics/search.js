@@ -80,7 +80,8 @@ export function frequentNames(summaries, count) {
   for (const { title, results } of summaries.slice(-RECENT_SESSIONS))
     for (const result of results) {
       const name = result.title ?? (result.scoreType === 'load' ? result.movements?.[0] : title);
-      if (name && result.key) tallies.set(result.key, { name, times: (tallies.get(result.key)?.times ?? 0) + 1 });
+      const attempt = `${result.key} ${name}`;
+      if (name && result.key) tallies.set(attempt, { name, times: (tallies.get(attempt)?.times ?? 0) + 1 });
     }
   const repeated = [...tallies.values()].filter(({ times }) => times > 1).sort((a, b) => b.times - a.times);
   return [...new Set(repeated.map(({ name }) => name))].slice(0, count);

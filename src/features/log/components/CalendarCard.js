@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FORMATS } from '@core/records/formats';
@@ -7,6 +8,23 @@ import { useSwipe } from '../hooks/useSwipe';
 import { nameOfRange } from '../services/words';
 import { DayGrid } from './DayGrid';
 import { markStyles } from './DayTile';
+
+const MarkName = memo(function MarkName({ mark, label }) {
+  return (
+    <View style={styles.entry}>
+      <View style={markStyles[mark]} />
+      <Text variant="caption">{label}</Text>
+    </View>
+  );
+});
+
+const Arrow = memo(function Arrow({ scale, count, onStep }) {
+  const { t } = useTranslation();
+  const [icon, name] = count < 0 ? ['chevronLeft', 'previous'] : ['chevronRight', 'next'];
+  return <IconButton plain icon={icon} label={t(`log.${name}.${scale}`)} onPress={() => onStep(count)} />;
+});
+
+const OPENS_A_SHEET = <Icon name="chevronDown" size={16} color={colors.muted} />;
 
 /** Names the marks that are on show, so that colour is never the only signal. */
 function MarkKey({ marks }) {
@@ -24,10 +42,7 @@ function MarkKey({ marks }) {
   return (
     <View aria-hidden style={styles.key}>
       {entries.map(([mark, label]) => (
-        <View key={mark} style={styles.entry}>
-          <View style={markStyles[mark]} />
-          <Text variant="caption">{label}</Text>
-        </View>
+        <MarkName key={mark} mark={mark} label={label} />
       ))}
     </View>
   );
@@ -40,7 +55,7 @@ export function CalendarCard({ range, marks, today, weekStart, onStep, onJump, o
   return (
     <View style={[surfaceStyles.card, styles.card]} {...swipe}>
       <View style={styles.header}>
-        <IconButton plain icon="chevronLeft" label={t(`log.previous.${range.scale}`)} onPress={() => onStep(-1)} />
+        <Arrow scale={range.scale} count={-1} onStep={onStep} />
         <Tappable
           label={t('log.jump.open', { range: detail ? `${title} ${detail}` : title })}
           aria-live="polite"
@@ -51,11 +66,11 @@ export function CalendarCard({ range, marks, today, weekStart, onStep, onJump, o
             <Text variant="heading" centered style={styles.words}>
               {title}
             </Text>
-            <Icon name="chevronDown" size={16} color={colors.muted} />
+            {OPENS_A_SHEET}
           </View>
           {detail && <Text variant="caption">{detail}</Text>}
         </Tappable>
-        <IconButton plain icon="chevronRight" label={t(`log.next.${range.scale}`)} onPress={() => onStep(1)} />
+        <Arrow scale={range.scale} count={1} onStep={onStep} />
       </View>
       <DayGrid range={range} marks={marks} today={today} weekStart={weekStart} onDayPress={onDayPress} />
       <MarkKey marks={marks} />

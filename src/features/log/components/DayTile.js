@@ -4,19 +4,27 @@ import { leadFormat } from '@core/records/formats';
 import { Tappable, Text } from '@/shared/components';
 import { i18n } from '@/shared/copy';
 import { formatDay } from '@/shared/copy/dates';
-import { colors, formatColors, radii, sizes, tint } from '@/shared/theme';
+import { colors, formatColors, radii, sizes, space, tint } from '@/shared/theme';
 
 const MOST_DOTS = 3;
 const UNMARKED = { sessions: 0, formats: [], records: 0, planned: 0 };
 
+// A month names some 150 marks from a dozen phrases, and translating each anew shows in its render time.
+const phrases = new Map();
+function say(key, count) {
+  const name = `${key} ${count}`;
+  if (!phrases.has(name)) phrases.set(name, i18n.t(key, { count }));
+  return phrases.get(name);
+}
+
 function describeDay(day, isToday, { sessions, formats, records, planned }) {
   return [
     formatDay(day, 'long'),
-    isToday && i18n.t('common.today').toLowerCase(),
-    sessions > 0 && i18n.t('log.sessionCount', { count: sessions }),
-    ...formats.map((format) => i18n.t(`common.formats.${format}`)),
-    records > 0 && i18n.t('log.recordCount', { count: records }),
-    planned > 0 && i18n.t('log.plannedCount', { count: planned }),
+    isToday && say('common.today').toLowerCase(),
+    sessions > 0 && say('log.sessionCount', sessions),
+    ...formats.map((format) => say(`common.formats.${format}`)),
+    records > 0 && say('log.recordCount', records),
+    planned > 0 && say('log.plannedCount', planned),
   ]
     .filter(Boolean)
     .join(', ');
@@ -25,48 +33,63 @@ function describeDay(day, isToday, { sessions, formats, records, planned }) {
 /** A trained day is filled, with a dot for each format; a PR adds a diamond, and a planned workout a ring. */
 export const DayTile = memo(function DayTile({ day, mark = UNMARKED, isToday, onPress }) {
   const { sessions, formats, records, planned } = mark;
-  const fill = sessions > 0 && tint(formatColors[leadFormat(formats.map((format) => ({ format })))], 0.16);
+  const fill = sessions > 0 && fillStyles[leadFormat(formats.map((format) => ({ format })))];
   return (
     <Tappable
       label={describeDay(day, isToday, mark)}
       haptic="tick"
       onPress={() => onPress(day)}
-      style={[styles.tile, fill && { backgroundColor: fill }, isToday && styles.today]}
+      style={[styles.tile, fill, isToday && styles.today]}
     >
-      <Text variant="figureSmall" maxFontSizeMultiplier={1.3} color={fill || isToday ? undefined : colors.muted}>
+      <Text variant="figureSmall" maxFontSizeMultiplier={1.3} style={fill || isToday ? styles.date : styles.idleDate}>
         {Number(day.slice(8))}
       </Text>
-      <View style={styles.marks}>
-        {formats.slice(0, MOST_DOTS - (records > 0) - (planned > 0)).map((format) => (
-          <View key={format} style={markStyles[format]} />
-        ))}
-        {records > 0 && <View style={markStyles.record} />}
-        {planned > 0 && <View style={markStyles.planned} />}
-      </View>
+      {formats.slice(0, MOST_DOTS - (records > 0) - (planned > 0)).map((format, index) => (
+        <View key={index} style={markStyles[format]} />
+      ))}
+      {records > 0 && <View style={markStyles.record} />}
+      {planned > 0 && <View style={markStyles.planned} />}
     </Tappable>
   );
 });
 
 const dot = { width: 7, height: 7, borderRadius: radii.round };
+const date = { width: '100%', textAlign: 'center' };
+
+const byFormat = (styleOf) =>
+  Object.fromEntries(Object.entries(formatColors).map(([format, color]) => [format, styleOf(color)]));
+
+const fillStyles = StyleSheet.create(byFormat((color) => ({ backgroundColor: tint(color, 0.16) })));
 
 export const markStyles = StyleSheet.create({
-  ...Object.fromEntries(
-    Object.entries(formatColors).map(([format, backgroundColor]) => [format, { ...dot, backgroundColor }]),
-  ),
-  record: { ...dot, borderRadius: 1, margin: 1, backgroundColor: colors.record, transform: [{ rotate: '45deg' }] },
-  planned: { ...dot, width: 8, height: 8, borderWidth: 1.5, borderColor: colors.muted },
+  ...byFormat((backgroundColor) => ({ ...dot, backgroundColor })),
+  record: {
+    ...dot,
+    borderRadius: 1,
+    marginHorizontal: 1,
+    backgroundColor: colors.record,
+    transform: [{ rotate: '45deg' }],
+  },
+  planned: { ...dot, borderWidth: 1.5, borderColor: colors.muted },
 });
 
 const styles = StyleSheet.create({
+  // The date fills the first line and the marks wrap below it, which spares a month thirty wrappers.
   tile: {
     alignSelf: 'stretch',
-    alignItems: 'center',
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
     justifyContent: 'center',
+    columnGap: 3,
     minHeight: sizes.target,
+    paddingVertical: space.xs,
     borderRadius: radii.inset,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
   today: { borderColor: colors.text },
-  marks: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 9 },
+  date,
+  idleDate: { ...date, color: colors.muted },
 });

@@ -1,26 +1,26 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { holds } from '@core/statistics/index';
 import { IconButton, Segmented, Tappable, Text } from '@/shared/components';
 import { colors, layoutStyles, radii, sizes, surfaceStyles, tintedSurface } from '@/shared/theme';
 
 const SCALES = ['week', 'month'];
 
 /** Week or month, the way back to today, and the filter. */
-export function RangeBar({ range, today, filtering, onScale, onToday, onFilter }) {
+export const RangeBar = memo(function RangeBar({ scale, showsToday, today, filtering, onScale, onToday, onFilter }) {
   const { t } = useTranslation();
   return (
     <View style={layoutStyles.row}>
       <Segmented
         label={t('log.scale')}
         options={SCALES.map((value) => ({ value, label: t(`log.scales.${value}`) }))}
-        value={range.scale}
+        value={scale}
         onChange={onScale}
         style={layoutStyles.fill}
       />
       <Tappable
         label={t('log.backToToday')}
-        disabled={holds(range, today)}
+        disabled={showsToday}
         onPress={onToday}
         style={[surfaceStyles.card, styles.round]}
       >
@@ -39,7 +39,7 @@ export function RangeBar({ range, today, filtering, onScale, onToday, onFilter }
       />
     </View>
   );
-}
+});
 
 const centered = { alignItems: 'center', justifyContent: 'center' };
 

@@ -8,7 +8,7 @@ import { FigureRow } from '@/shared/charts/FigureRow';
 import { describeSet } from '@/shared/charts/recordWords';
 import { Section } from '@/shared/components';
 import { nameOfDay } from '@/shared/copy/dates';
-import { MixChart, MuscleChart } from './RangeCharts';
+import { MixChart, MuscleChart, TonnageChart } from './RangeCharts';
 import { ShortList } from './ShortList';
 
 const HeaviestLifts = memo(function HeaviestLifts({ work, unit, today }) {
@@ -31,12 +31,13 @@ const HeaviestLifts = memo(function HeaviestLifts({ work, unit, today }) {
   );
 });
 
-/** What lies between the tonnage chart and the list of sessions. */
-export const RangeDetails = memo(function RangeDetails({ work, records, athlete, today }) {
+/** What lies below the fold, down to the list of sessions. A month's calendar pushes its chart there too. */
+export const RangeDetails = memo(function RangeDetails({ log: { range, work, records }, weekStart, athlete, today }) {
   const { t } = useTranslation();
   const { unit } = athlete;
   return (
     <>
+      {range.scale === 'month' && <TonnageChart work={work} range={range} weekStart={weekStart} unit={unit} />}
       <MixChart work={work} />
       <HeaviestLifts work={work} unit={unit} today={today} />
       <ShortList

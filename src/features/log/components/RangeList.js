@@ -10,7 +10,7 @@ const FIRST_SESSIONS = 7;
 const idOf = (work) => work.session.id;
 
 /** The scrolling page. `children` paint at once; the details and sessions below the fold follow when there is time. */
-export function RangeList({ log, athlete, today, children }) {
+export function RangeList({ log, weekStart, athlete, today, children }) {
   const navigation = useNavigation();
   const settled = useDeferredValue(log.ready ? log : null, null);
   // An empty range has no chart to push the last range's details out of sight, so they go at once.
@@ -36,12 +36,14 @@ export function RangeList({ log, athlete, today, children }) {
         keyExtractor={idOf}
         renderItem={renderItem}
         initialNumToRender={FIRST_SESSIONS}
+        windowSize={5}
+        maxToRenderPerBatch={4}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
             {children}
-            {lower && <RangeDetails work={lower.work} records={lower.records} athlete={athlete} today={today} />}
+            {lower && <RangeDetails log={lower} weekStart={weekStart} athlete={athlete} today={today} />}
           </View>
         }
       />

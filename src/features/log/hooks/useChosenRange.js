@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shiftDay } from '@core/days';
 import { holds, rangeAround, shiftRange } from '@core/statistics/index';
 
@@ -12,20 +12,18 @@ export function useChosenRange(today, weekStart) {
   const [{ scale, anchor }, setChoice] = useState({ scale: 'week', anchor: null });
   const range = useMemo(() => rangeAround(anchor ?? today, scale, weekStart), [anchor, today, scale, weekStart]);
 
-  const step = useCallback(
-    (count) =>
-      setChoice((choice) => {
-        const current = rangeAround(choice.anchor ?? today, choice.scale, weekStart);
-        return { ...choice, anchor: anchorIn(shiftRange(current, count), today) };
-      }),
-    [today, weekStart],
-  );
+  const moves = useMemo(() => {
+    const change = (next) => setChoice((choice) => ({ ...choice, ...next(choice) }));
+    return {
+      step: (count) =>
+        change((choice) => ({
+          anchor: anchorIn(shiftRange(rangeAround(choice.anchor ?? today, choice.scale, weekStart), count), today),
+        })),
+      setScale: (next) => change(() => ({ scale: next })),
+      showToday: () => change(() => ({ anchor: null })),
+      showMonth: (month) => setChoice({ scale: 'month', anchor: anchorIn(rangeAround(`${month}-01`, 'month'), today) }),
+    };
+  }, [today, weekStart]);
 
-  return {
-    range,
-    step,
-    setScale: (next) => setChoice({ scale: next, anchor }),
-    showToday: () => setChoice({ scale, anchor: null }),
-    showMonth: (month) => setChoice({ scale: 'month', anchor: anchorIn(rangeAround(`${month}-01`, 'month'), today) }),
-  };
+  return { range, ...moves };
 }

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { movementKey } from '@core/movements/index';
+import { LiftInsight } from '@/features/results';
 import { Button, Empty, Loading, Page, Section, Segmented, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useToday';
 import { space } from '@/shared/theme';
@@ -43,6 +44,7 @@ export function ProgressScreen({ navigation, route }) {
             onChange={(name) => navigation.setParams({ movement: name })}
           />
           <EstimateCard movement={movement} efforts={lifts.get(movement)} records={ofLift} unit={unit} today={today} />
+          <LiftInsight movement={movement} />
         </>
       ) : (
         <Empty icon="chartLine" title={t('progress.emptyTitle')} detail={t('progress.emptyDetail')}>

@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { frequentNames, searchHistory, standingOf, summarizeSession } from './index.js';
+import { CINDY, FRAN, lifted, logged, scored } from './testing/logged.js';
+
+const titled = (title, session) => ({ ...session, workoutSnapshot: { ...session.workoutSnapshot, title } });
+const summaries = [
+  logged('2024-03-01', scored(FRAN, { timeSec: 272 }, 'Fran')),
+  titled('Tuesday', logged('2024-06-04', scored(FRAN, { timeSec: 310 }))),
+  titled('Squats + “Fran”', logged('2024-09-01', lifted('back squat', [100, 5]), scored(FRAN, { timeSec: 290 }))),
+  { ...logged('2024-10-01', scored(CINDY, { rounds: 12 }, 'Cindy')), note: 'Drop-in at Zürich, coach’s idea' },
+  logged('2024-11-01', lifted('toes-to-bar', [0, 10]), lifted('Back Squats', [90, 3])),
+  { ...logged('2024-12-01', scored(FRAN, { timeSec: 100 }, 'Fran')), state: 'abandoned' },
+].map(summarizeSession);
+
+const found = (query, options) =>
+  searchHistory(summaries, query, options).map(({ summary, result }) => `${summary.day} ${result.format}`);
+
+test('a name finds its attempts, newest first, and not the lifting of the same day', () => {
+  for (const query of ['Fran', ' fra ', '"FRAN"'])
+    assert.deepEqual(found(query), ['2024-09-01 fortime', '2024-03-01 fortime']);
+});
+
+test('a benchmark is found by its work where nobody wrote its name', () => {
+  const hits = searchHistory(summaries, 'fran', { keys: [summaries[0].results[0].key] });
+  const { last, best, count } = standingOf(hits);
+  assert.deepEqual([last.result.timeSec, best.result.timeSec, count], [290, 272, 3]);
+});
+
+test('a movement is found by any of its names, and its best is the heaviest', () => {
+  assert.deepEqual(found('T2B'), ['2024-11-01 strength']);
+  assert.deepEqual(found('pullups'), found('pull-up'));
+  const { last, best, count } = standingOf(searchHistory(summaries, 'back squat'));
+  assert.deepEqual([last.summary.day, best.summary.day, count], ['2024-11-01', '2024-09-01', 2]);
+});
+
+test('words may come from the note, the format and the movements at once, whatever their accents', () => {
+  assert.deepEqual(found("zurich coach's push amrap", { formatNames: { amrap: 'AMRAP' } }), ['2024-10-01 amrap']);
+});
+
+test('the middle of a word, a pattern and a blank find nothing', () => {
+  for (const query of ['ran', '.*', '(', '', '  ', 'constructor', '__proto__']) assert.deepEqual(found(query), []);
+});
+
+test('only what was repeated under one name is suggested', () => {
+  const again = summarizeSession(logged('2025-01-01', scored(FRAN, { timeSec: 280 }, 'Fran')));
+  assert.deepEqual(frequentNames([...summaries, again], 5), ['Fran']);
+});
