@@ -4,7 +4,12 @@ const appId = process.env.APP_ID ?? 'app.workouttimerlog';
 const serverUrl = process.env.EXPO_PUBLIC_API_URL;
 // Only an HTTPS server can vouch for the app, which lets its share links open there.
 const linkHost = serverUrl?.startsWith('https://') ? new URL(serverUrl).hostname : null;
+const isPlainHttp = Boolean(serverUrl?.startsWith('http://'));
 const keepAliveAudio = process.env.EXPO_PUBLIC_KEEP_ALIVE_AUDIO !== '0';
+
+// A development build takes the address from `npm run phone`. Any other would look for its server on the phone itself.
+if (!serverUrl && ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE))
+  throw new Error("Set EXPO_PUBLIC_API_URL to your server's address for this build. See docs/phone.md.");
 
 const shareLinks = {
   action: 'VIEW',
@@ -12,6 +17,8 @@ const shareLinks = {
   category: ['BROWSABLE', 'DEFAULT'],
   data: [{ scheme: 'https', host: linkHost, pathPrefix: '/s/' }],
 };
+
+const localNetwork = { NSLocalNetworkUsageDescription: 'Your training syncs with a server on this network.' };
 
 export default {
   name: 'Workout Timer Log',
@@ -27,7 +34,11 @@ export default {
     bundleIdentifier: appId,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { ITSAppUsesNonExemptEncryption: false, NSSupportsLiveActivities: true },
+    infoPlist: {
+      ITSAppUsesNonExemptEncryption: false,
+      NSSupportsLiveActivities: true,
+      ...(isPlainHttp && localNetwork),
+    },
   },
   android: {
     package: appId,
@@ -64,5 +75,6 @@ export default {
     'expo-localization',
     '@react-native-community/datetimepicker',
     ['./plugins/withStorageSize.cjs', { megabytes: 200 }],
+    ...(isPlainHttp ? ['./plugins/withPlainHttp.cjs'] : []),
   ],
 };

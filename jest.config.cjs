@@ -2,6 +2,7 @@ const UNTRANSPILED =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|react-redux|@reduxjs|immer';
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/(app|src)/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/src/shared/testing/setup.js'],

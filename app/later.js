@@ -2,6 +2,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { Loading } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useToday';
 import { useAccount, useSessionsBetween, useWorkoutsBetween } from '@/state';
+import { loadLaterScreens } from './loadLaterScreens';
 
 const LONGEST_WAIT_MS = 2000;
 const RETRY_MS = 5000;
@@ -15,7 +16,7 @@ function watch(notify) {
 }
 
 async function fetchScreens() {
-  screens ??= await import('./laterScreens');
+  screens ??= await loadLaterScreens();
   watchers.forEach((notify) => notify());
 }
 

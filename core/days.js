@@ -1,6 +1,6 @@
 // A day is a local calendar day, "YYYY-MM-DD", and a month is "YYYY-MM". Both sort as text. The arithmetic
 // runs in UTC, where every day has 24 hours, so travel and daylight saving cannot move a record.
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 const utcOf = (day) => new Date(`${day}T00:00:00Z`);
 const dayOfUtc = (ms) => new Date(ms).toISOString().slice(0, 10);

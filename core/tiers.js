@@ -1,8 +1,8 @@
+import { DAY_MS } from './days.js';
 import { TIERS } from './records/profile.js';
 
 export const TRIAL_DAYS = 7;
 export const PAID_TIERS = TIERS.slice(1);
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Whether `tier` gives all that `other` does. */
 export const tierCovers = (tier, other) => TIERS.indexOf(tier) >= TIERS.indexOf(other);

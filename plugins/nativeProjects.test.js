@@ -76,3 +76,19 @@ test('a build without keep-alive audio claims no background playback', (context)
     [],
   );
 });
+
+test('a build for a plain-HTTP server on the local network is allowed to reach it', (context) => {
+  const { manifest, plist } = prebuild(context, { EXPO_PUBLIC_API_URL: 'http://192.168.1.20:8787' });
+  assert.match(manifest, /usesCleartextTraffic="true"/);
+  assert.doesNotMatch(manifest, /autoVerify/);
+  assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+  assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  assert.match(plist, /NSLocalNetworkUsageDescription/);
+});
+
+test('a release build with no server address is refused', (context) => {
+  assert.throws(
+    () => prebuild(context, { EAS_BUILD_PROFILE: 'production', EXPO_PUBLIC_API_URL: '' }),
+    /Set EXPO_PUBLIC_API_URL/,
+  );
+});

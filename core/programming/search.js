@@ -1,4 +1,5 @@
 import { movementKey } from '../movements/index.js';
+import { remembered } from '../movements/remembered.js';
 
 // "Pull-up", "pull up" and "pullup" are one word to a search, and accents don't matter.
 const squashed = (text) =>
@@ -6,11 +7,6 @@ const squashed = (text) =>
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f\s'’"“”.\-\u2010-\u2015]/g, '');
-
-function remembered(compute) {
-  const known = new Map();
-  return (key) => known.get(key) ?? known.set(key, compute(key)).get(key);
-}
 
 /**
  * Returns `search(summaries, { query, format })` over `{ title, formats, movements }`, which keeps their order.

@@ -1,10 +1,9 @@
-import { daysApart, localDay, noonOf } from '../days.js';
+import { DAY_MS, daysApart, localDay, noonOf } from '../days.js';
 import { movementLabel } from '../movements/index.js';
 import { clockGroups } from '../rounds.js';
 import { resultsWithBlocks } from '../statistics/sessionResults.js';
 import { prefillResult } from './prefill.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const USUAL_REPS = 5;
 
 const stamp = (ms) => new Date(ms).toISOString();

@@ -1,3 +1,4 @@
+import { remembered } from '../movements/remembered.js';
 import { compareResults } from '../scores/index.js';
 import { namerFor } from './naming.js';
 import { asResult } from './summary.js';
@@ -13,12 +14,6 @@ const spaced = (text) =>
     .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]+/g, ' ');
 
-/** Remembers each text's answer: five years of history hold only a few hundred different names. */
-function remembering(answer) {
-  const known = new Map();
-  return (text) => known.get(text) ?? known.set(text, answer(text)).get(text);
-}
-
 /** A session's title or note speaks of its conditioning piece, where it has one. */
 const mainResult = (results) => results.filter((result) => result.format !== 'strength').at(-1) ?? results.at(-1);
 
@@ -32,13 +27,13 @@ export function searchHistory(summaries, query, { movementMap, formatNames = {},
 
   // One bit for each word found, so that the words may come from different fields.
   const everyWord = 2 ** words.length - 1;
-  const inText = remembering((text = '') => {
+  const inText = remembered((text = '') => {
     const haystack = spaced(text);
     return words.reduce((found, word, bit) => (haystack.includes(` ${word}`) ? found | (1 << bit) : found), 0);
   });
   const nameOf = namerFor(movementMap);
   const meant = nameOf(query.trim()).key;
-  const inMovement = remembering((name) =>
+  const inMovement = remembered((name) =>
     nameOf(name).key === meant ? everyWord : inText(name) | inText(nameOf(name).key),
   );
   const inResult = ({ key, title, format, movements = [] }) =>

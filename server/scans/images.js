@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '../../core/days.js';
 
 /** More than ten years of daily boards. */
 const ACCOUNT_IMAGE_BYTES = 1e9;
 // A phone can hold a workout for some time before the server hears that it uses a photo.
-const UNUSED_GRACE_MS = 30 * 24 * 60 * 60 * 1000;
+const UNUSED_GRACE_MS = 30 * DAY_MS;
 const IDS_PER_STATEMENT = 500;
 
 const urlOf = (id) => `/images/${id}`;

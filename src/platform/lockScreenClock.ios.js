@@ -8,6 +8,7 @@ import {
   multilineTextAlignment,
   padding,
 } from '@expo/ui/swift-ui/modifiers';
+import { isRunningInExpoGo } from 'expo';
 import { createLiveActivity } from 'expo-widgets';
 import { createTurns } from './inTurn';
 
@@ -50,7 +51,8 @@ function LockScreenClock(props) {
   };
 }
 
-const inTurn = createTurns();
+// Expo Go lacks the widgets module, and the first use of that import would be a fatal error there.
+const inTurn = isRunningInExpoGo() ? () => {} : createTurns();
 let factory = null;
 let shown = null;
 

@@ -18,7 +18,6 @@ import clipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import cloudOff from 'lucide-react-native/icons/cloud-off';
 import cloudUpload from 'lucide-react-native/icons/cloud-upload';
 import copy from 'lucide-react-native/icons/copy';
-import crop from 'lucide-react-native/icons/crop';
 import download from 'lucide-react-native/icons/download';
 import dumbbell from 'lucide-react-native/icons/dumbbell';
 import ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -41,7 +40,6 @@ import play from 'lucide-react-native/icons/play';
 import plus from 'lucide-react-native/icons/plus';
 import refreshCw from 'lucide-react-native/icons/refresh-cw';
 import repeat from 'lucide-react-native/icons/repeat';
-import rotateCw from 'lucide-react-native/icons/rotate-cw';
 import search from 'lucide-react-native/icons/search';
 import settings from 'lucide-react-native/icons/settings';
 import share2 from 'lucide-react-native/icons/share-2';
@@ -83,7 +81,6 @@ const GLYPHS = {
   cloudOff,
   cloudUpload,
   copy,
-  crop,
   download,
   dumbbell,
   ellipsis,
@@ -106,7 +103,6 @@ const GLYPHS = {
   plus,
   refreshCw,
   repeat,
-  rotateCw,
   search,
   settings,
   share2,

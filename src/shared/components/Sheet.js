@@ -8,7 +8,8 @@ import { Text } from './Text';
 
 /**
  * A bottom sheet, open while it is rendered. iOS shows one modal for each parent, so a sheet opened from a sheet
- * is rendered inside it. A `tall` one keeps its height while a search changes its content.
+ * is rendered inside it, or in its place if one tap closes both: iOS would leave the outer one covering the screen.
+ * A `tall` one keeps its height while a search changes its content.
  */
 export function Sheet({ title, onClose, footer, tall, scroll = true, children }) {
   const { t } = useTranslation();

@@ -35,7 +35,9 @@ export function Wheel({ label, value, max, onChange, write = String }) {
         accessible
         role="slider"
         tabIndex={0}
-        aria-label={label}
+        // On a phone, ScrollView does not translate aria props as View does.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: write(value) }}
         aria-valuemin={0}
         aria-valuemax={max}
         aria-valuenow={value}

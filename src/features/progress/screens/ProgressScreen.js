@@ -74,6 +74,8 @@ export function ProgressScreen({ navigation, route }) {
           ListEmptyComponent={<Text variant="small">{t('progress.noRecords')}</Text>}
           initialNumToRender={FIRST_ROWS}
           windowSize={5}
+          // The lift picker is in the header, and this list would spend its first tap on closing the keyboard.
+          keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           contentContainerStyle={styles.list}
         />

@@ -16,6 +16,7 @@ export function MovementOptions({ movement, sets, editor, onClose }) {
     editor.sets((all) => swapMovement(all, movement, other));
   }
 
+  if (isSwapping) return <MovementPicker allowOwn onPick={swap} onClose={() => setIsSwapping(false)} />;
   return (
     <Sheet title={movementLabel(movement)} onClose={onClose}>
       <SwitchRow
@@ -37,7 +38,6 @@ export function MovementOptions({ movement, sets, editor, onClose }) {
         title={t('results.entry.removeMovement')}
         onPress={() => editor.drop(movement)}
       />
-      {isSwapping && <MovementPicker allowOwn onPick={swap} onClose={() => setIsSwapping(false)} />}
     </Sheet>
   );
 }

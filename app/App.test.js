@@ -1,0 +1,146 @@
+// The whole app as a phone runs it: React Native's own components, which refuse much that a browser lets pass.
+import { phone, resetPhone } from '@/features/timer/testing/phone';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { aMax, aSession, aWorkout } from '@core/testing/sampleRecords';
+import { createAppStore, saveMax, saveSession, saveWorkouts, signedIn, startApp, updateProfile } from '@/state';
+import { fakeKeyValue, fakeNetwork, fakeSecrets } from '@/storage/testing/fakeDevice';
+import { App } from './App';
+import { ATHLETE_ROUTES, ENTRY_ROUTES, TAB_ROUTES } from './routes';
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'exp://development/',
+  getInitialURL: async () => null,
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
+
+const TODAY = '2025-01-08';
+const IDS = { workoutId: 'planned', sessionId: 'logged', draftId: 'gone', shareId: 'board' };
+const DAY = 'Back squat 5x5 @70-80%\n\nAMRAP 12\n15 KB swings 24/16 kg\n10 burpees';
+const TEXT_HOSTS = ['Text', 'TextInput', 'RNSVGText', 'RNSVGTSpan'];
+
+const wait = (sec = 1) => act(() => jest.advanceTimersByTimeAsync(sec * 1000));
+
+/** A phone throws on text outside <Text>, and the test renderer does not. */
+function strayText(node) {
+  if (TEXT_HOSTS.includes(node.type)) return [];
+  return (node.children ?? []).flatMap((child) => (typeof child === 'string' ? [child] : strayText(child)));
+}
+
+function expectNoFault() {
+  expect(console.error.mock.calls).toEqual([]);
+  expect(strayText({ children: [screen.toJSON()].flat() })).toEqual([]);
+}
+
+async function tap(name) {
+  const button = screen.getAllByRole('button', { name }).at(-1);
+  // The timer's pads take touches through gesture-handler, so they are pressed as a screen reader does.
+  if (button.props.onAccessibilityAction) fireEvent(button, 'accessibilityAction');
+  else fireEvent.press(button);
+  await wait();
+  expectNoFault();
+}
+
+async function openTab(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await wait();
+  expectNoFault();
+}
+
+async function after(sec, name) {
+  jest.setSystemTime(Date.now() + sec * 1000);
+  await wait();
+  await tap(name);
+}
+
+const type = (name, text) => fireEvent.changeText(screen.getByLabelText(name), text);
+
+/** Leaves an account on the device as an earlier launch would, and starts the app from there with no connection. */
+async function launch({ profile = { onboarded: true }, saves = [] } = {}) {
+  const device = {
+    keyValue: fakeKeyValue(),
+    secrets: fakeSecrets(),
+    network: fakeNetwork(false),
+    request: async () => ({ ok: false, kind: 'offline' }),
+  };
+  if (profile) {
+    const { dispatch } = createAppStore(device);
+    dispatch(signedIn({ token: 'token', userId: 'athlete' }));
+    await wait(15);
+    [updateProfile({ unit: 'kg', ...profile }), ...saves].forEach(dispatch);
+    await wait();
+    dispatch((_dispatch, _getState, { open }) => open.close());
+  }
+  const store = createAppStore(device);
+  store.dispatch(startApp());
+  render(<App store={store} />);
+  await wait();
+  await wait();
+  expectNoFault();
+}
+
+/** The routes whose screens are mounted. */
+const openRoutes = () =>
+  screen.UNSAFE_root.findAll(({ props }) => props.route?.name && props.navigation).map(({ props }) => props.route.name);
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(`${TODAY}T06:00:00`) });
+  jest.spyOn(console, 'error').mockClear();
+  resetPhone();
+});
+afterEach(() => void jest.clearAllTimers());
+
+test('offline, a pasted day is saved, timed aloud, logged and found in the Log', async () => {
+  await launch({ saves: [saveMax(aMax('squat', 120))] });
+  await tap('Paste text');
+  type('Workout text', DAY);
+  await tap('Read');
+  await tap('Save');
+  expect(screen.getByText(/84–96 kg/)).toBeOnTheScreen();
+
+  await tap('Start');
+  for (let set = 0; set < 5; set += 1) await after(120, 'Set done');
+  await after(5, 'Finish');
+  await after(5, 'Start');
+  for (let round = 0; round < 4; round += 1) await after(165, 'Round+');
+  expect(phone.heard).not.toEqual([]);
+  expect(phone.awake.size).toBeGreaterThan(0);
+  await after(5, 'Finish');
+
+  await wait();
+  type('Extra reps', '20');
+  await tap('Save');
+  // 25 squats at 85 kg, and 75 swings at 24 kg.
+  expect(screen.getByLabelText('Tonnage: 3,925 kg')).toBeOnTheScreen();
+  await tap('Done');
+  await openTab('Log');
+  expect(screen.getByLabelText(/^Tonnage: 3,925 kg/)).toBeOnTheScreen();
+  expect([phone.awake.size, phone.scheduled.size, phone.activities]).toEqual([0, 0, []]);
+}, 240_000);
+
+test.each(Object.entries({ ...TAB_ROUTES, ...ATHLETE_ROUTES, SharedBoard: ENTRY_ROUTES.SharedBoard }))(
+  'a link opens %s',
+  async (name, path) => {
+    await launch({
+      saves: [saveWorkouts([aWorkout('planned', TODAY)]), saveSession(aSession('logged', '2025-01-07'))],
+    });
+    const [, onLink] = Linking.addEventListener.mock.lastCall;
+    act(() => onLink({ url: `workouttimerlog://${path.replace(/:(\w+)/, (_match, id) => IDS[id])}` }));
+    await wait();
+    await wait();
+    expectNoFault();
+    expect(openRoutes()).toContain(name);
+  },
+);
+
+test('a new phone starts at Sign-in', async () => {
+  await launch({ profile: null });
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a new account passes through Onboarding to Today', async () => {
+  await launch({ profile: { onboarded: false } });
+  await tap('Skip');
+  expect(screen.getByRole('button', { name: 'Scan' })).toBeOnTheScreen();
+});

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { LIMITS } from '../limits.js';
+import { holds } from '../testing/holds.js';
+import { blockProblems, canStart, isPlayable } from './blockProblems.js';
+import { blockLengthSec, FORMATS } from './formats.js';
+
+const AMRAP = { format: 'amrap', capSec: 720, lines: [{ movement: 'burpee', reps: 10 }] };
+const NOTE = { format: 'note', lines: [] };
+
+const problemsOf = (fields) => blockProblems({ ...AMRAP, ...fields }).map(({ field, reason }) => `${field} ${reason}`);
+
+test('a clock that cannot run names its field and the reason', () => {
+  assert.deepEqual(problemsOf({}), []);
+  assert.deepEqual(problemsOf({ capSec: null }), ['capSec missing']);
+  assert.deepEqual(problemsOf({ capSec: 0 }), ['capSec tooShort']);
+  assert.deepEqual(problemsOf({ capSec: LIMITS.blockSec + 1 }), ['capSec tooLong']);
+  assert.deepEqual(problemsOf({ format: 'emom', rounds: 0 }), ['rounds noRounds']);
+  assert.deepEqual(problemsOf({ format: 'emom', rounds: 181 }), ['rounds blockTooLong']);
+});
+
+test('a line needs a movement, and ranges that run upwards', () => {
+  const lines = [{ movement: ' ' }, { movement: 'back squat', pctLow: 80, pctHigh: 70 }];
+  assert.deepEqual(problemsOf({ lines }), ['lines.0.movement missing', 'lines.1.pctHigh lowAboveHigh']);
+});
+
+test('"12:75" is reported as it was written, not as a missing time', () => {
+  const flags = [{ field: 'capSec', raw: '12:75', reason: 'secondsOver59' }];
+  assert.deepEqual(blockProblems({ ...AMRAP, capSec: null, flags }), flags);
+});
+
+test('a workout starts when it has a timed block and all of them are sound', () => {
+  const workouts = [[NOTE, AMRAP], [NOTE], [], [AMRAP, { ...AMRAP, capSec: null }]];
+  assert.deepEqual(
+    workouts.map((blocks) => canStart({ blocks })),
+    [true, false, false, false],
+  );
+});
+
+test('no block that passes has a clock of no length, or one past the limit', () => {
+  const sec = fc.option(fc.oneof(fc.nat(2), fc.nat(600), fc.nat(2 * LIMITS.blockSec)), { freq: 2 });
+  const clock = { capSec: sec, workSec: sec, restSec: sec, everySec: sec, rounds: fc.option(fc.nat(40)) };
+  holds(fc.record({ format: fc.constantFrom(...FORMATS), ...clock }), (fields) => {
+    const block = { ...AMRAP, ...fields };
+    const lengthSec = blockLengthSec(block) ?? 1;
+    return !isPlayable(block) || (lengthSec >= 1 && lengthSec <= LIMITS.blockSec);
+  });
+});
