@@ -1,6 +1,7 @@
 // A text's days, each as `{ dayLabel, source, statements }`, where `source` is its lines as written.
 import { readDayLabel } from './dayLabels.js';
 import { plainLine } from './tokens/rows.js';
+import { withSequences } from './tokens/sequences.js';
 
 const SHORT_WEEKDAY_CHARS = 5;
 const SETS_OFF = /^\s*($|[:,.)|/("-])|^ (amrap|emom|for time|rest|\d)/i;
@@ -17,35 +18,36 @@ function labelOf(line) {
   return { ...label, dayLabel, setOff, rest: after.replace(AFTER_LABEL, '') };
 }
 
-const holdsWork = ({ statements }) => statements.some(({ type, line }) => type === 'line' && !line.doubtful);
+const isWork = ({ type, line }) => type === 'line' && !line.doubtful;
 const isOnlyADate = ({ label }) => label.weekday == null && label.dayNumber == null;
 
 function join(first, second) {
   for (const field of ['source', 'statements']) for (const item of second[field]) first[field].push(item);
+  first.holdsWork ||= second.statements.some(isWork);
 }
 
 function labelledParts(text, read) {
   const parts = [{ label: null, source: [], statements: [] }];
-  for (const written of text.split(/\r\n|[\n\r\u2028\u2029]/)) {
-    const line = plainLine(written);
+  const source = text.split(/\r\n|[\n\r\u2028\u2029]/);
+  withSequences(source.map(plainLine)).forEach((line, index) => {
     const label = line && labelOf(line);
     if (label) parts.push({ label, line, dayLabel: label.dayLabel, source: [], statements: [] });
-    join(parts.at(-1), { source: [written], statements: read(label ? label.rest : line) });
-  }
+    join(parts.at(-1), { source: [source[index]], statements: read(label ? label.rest : line) });
+  });
   return parts;
 }
 
 /** `read(line)` gives a line's statements. */
 export function splitDays(text, read) {
   const [opening, ...parts] = labelledParts(text, read);
-  const days = holdsWork(opening) || parts.length === 0 ? [opening] : [];
+  const days = opening.holdsWork || parts.length === 0 ? [opening] : [];
   for (const part of parts) {
     const last = days.at(-1);
     // A date under its weekday, or a weekday under its date, is the same day.
     const completes = last?.label && last.statements.length === 0 && isOnlyADate(last) !== isOnlyADate(part);
-    const repeats = last?.label?.weekday != null && last.label.weekday === part.label.weekday && !holdsWork(last);
+    const repeats = last?.label?.weekday != null && last.label.weekday === part.label.weekday && !last.holdsWork;
     // A date under a workout with no work after it is when it was posted.
-    const inPassing = last && parts.length === 1 && (!holdsWork(part) || !part.label.setOff);
+    const inPassing = last && parts.length === 1 && (!part.holdsWork || !part.label.setOff);
     if (completes) last.dayLabel += ` ${part.dayLabel}`;
     if (inPassing) part.statements.unshift(...read(`Note: ${part.dayLabel}`));
     if (completes || repeats || inPassing) join(last, part);

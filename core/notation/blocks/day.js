@@ -54,9 +54,14 @@ export function addNote(day, { text, row }) {
 }
 
 export function addLine(day, line) {
-  const { interruption } = day.draft;
+  const { interruption, inner } = day.draft;
   const note = [interruption && `every ${interruption.raw}`, day.remark, line.note].filter(Boolean).join(', ');
-  const placed = Object.assign({}, line, { turn: day.turn, once: /^(buy|cash)/i.test(day.remark), note });
+  const placed = Object.assign({}, line, {
+    turn: day.turn ?? line.turn,
+    inner: line.inner ?? inner,
+    once: /^(buy|cash|start|begin|finish|end)/i.test(day.remark),
+    note,
+  });
   // "Sets 1-4: 2 snatches" is four sets.
   const [first, last] = day.setLabel?.match(/^set\D+(\d+)\D+(\d+)$/i)?.slice(1) ?? [];
   if (last > 0 && last - first >= 0) placed.sets ??= last - first + 1;

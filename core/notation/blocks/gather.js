@@ -22,6 +22,7 @@ function placeName(day, { title, race }) {
 function placeLink(day, statement, next) {
   const { draft } = day;
   Object.assign(day, { linking: true, listing: true });
+  draft.inner = null;
   const isDone = draft.lines.length > 0 && !isClocked(draft) && (repeats(draft) || draft.clock.building);
   if (isNamedLine(next) && isDone) openNextPart(day);
 }
@@ -54,8 +55,13 @@ function nextAfter(statements, index) {
 }
 
 /** "Four AMRAPs in 21 minutes" straight above the first of them only sums them up. */
-const isSummary = ({ lines, rows, notes, restAfter }, next) =>
-  lines.length === 0 && rows.size === 1 && notes.length > 0 && !restAfter && next?.lines.length > 0 && !next.headed;
+const isSummary = ({ lines, rows, notes, title, restAfter }, next) =>
+  lines.length === 0 &&
+  rows.size === 1 &&
+  (notes.length > 0 || title != null) &&
+  !restAfter &&
+  next?.lines.length > 0 &&
+  !next.headed;
 
 /** Under "Scaling" or "Notes" everything is a remark, up to the next part. */
 const endsAside = ({ type, kind }) => type === 'heading' || type === 'name' || kind === 'part';

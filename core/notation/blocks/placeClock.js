@@ -1,7 +1,7 @@
 // A header either adds to the block in hand or begins the next. Coaches write it above or below its lines,
 // so what follows decides.
 import { MINUTE } from '../tokens/times.js';
-import { addNote, isNamedLine, openBlock, openNextPart } from './day.js';
+import { addNote, isNamedLine, isSetRow, openBlock, openNextPart } from './day.js';
 import {
   clashes,
   hasLength,
@@ -12,7 +12,25 @@ import {
   isStrengthWork,
   mergeClock,
   opensBlock,
+  repeats,
 } from './draft.js';
+
+const PLAIN_HEADING = /^(?!(?:\S+ ){6})[a-zà-ÿ][a-zà-ÿ &/'-]+:?$/i;
+const REMARK =
+  /\b(?:you|your|the|each|between|no|keep|use|go|rest|unbroken|weights?|reps?|sets?|rounds?|if|to|with)\b/i;
+
+/** A few plain words straight above a header are its title, and no remark on the block before. */
+function takeHeading(draft, former, { row } = {}) {
+  const isHeading = row && former.notes.at(-1) === row.raw && PLAIN_HEADING.test(row.raw) && !REMARK.test(row.raw);
+  if (draft === former || former.lines.length === 0 || !isHeading) return;
+  draft.title = former.notes.pop().replace(/:$/, '');
+  former.rows.delete(row);
+  draft.rows.add(row);
+}
+
+/** "EMOM 5: 1 @ 80%" under "EMOM 5: 2 @ 70%" is a new clock for the same lift. */
+const goesOnLifting = ({ draft }, { clock }, next) =>
+  isSetRow(next) && draft.lines.at(-1)?.ofSubject && isPaced(draft) && clashes(draft.clock, clock);
 
 function belongsHere({ draft }, { clock, row }, next) {
   const leadsOn = isNamedLine(next) || next?.type === 'clock' || next?.kind === 'end';
@@ -46,7 +64,11 @@ function interrupts({ draft }, { clock }, next) {
 function isInnerRounds({ draft, linking }, { clock }, next) {
   const onlyRounds = clock.rounds != null && !clock.inSets && !clock.format && !clock.total && !isPaced({ clock });
   const inAmrap = draft.clock.format === 'amrap' && draft.clock.total != null && !draft.restAfter;
-  return onlyRounds && inAmrap && isNamedLine(next) && (draft.lines.length === 0 ? !draft.clock.rest : linking);
+  // One run or row is no whole AMRAP.
+  const isOpener = draft.lines.length === 1 && !clock.cap && !isBare(draft.lines[0]) && !draft.lines[0].max;
+  return (
+    onlyRounds && inAmrap && isNamedLine(next) && (draft.lines.length === 0 ? !draft.clock.rest : linking || isOpener)
+  );
 }
 
 /** A time on a row of its own under finished work is somebody's score. */
@@ -71,7 +93,15 @@ function isStation({ draft }, { clock, row }, next) {
   );
 }
 
-export function placeClock(day, statement, next) {
+/** "On a 20 minute clock" above "AMRAP 8" is the length of all the parts together. */
+function leaveOverallClock({ draft }, { clock }) {
+  const isOverall = draft.lines.length === 0 && draft.clock.window && !draft.clock.format && !repeats(draft);
+  if (!isOverall || !clock.format || !(clock.total?.sec < draft.clock.total.sec)) return;
+  draft.notes.push(`${draft.clock.total.raw} in all`);
+  Object.assign(draft.clock, { total: null, window: null });
+}
+
+export function placeClock(day, statement, next, previous) {
   const { clock, title } = statement;
   if (isStation(day, statement, next)) {
     next.line = { ...next.line, max: true, duration: clock.total };
@@ -81,11 +111,16 @@ export function placeClock(day, statement, next) {
   const interrupting = interrupts(day, statement, next);
   if (day.draft.section !== 'untimed' && (interrupting || isInnerRounds(day, statement, next))) {
     if (interrupting) day.draft.interruption = clock.every ?? MINUTE;
+    else day.draft.inner = { rounds: Math.max(clock.rounds, 1) };
     addNote(day, statement);
     day.listing = true;
     return;
   }
-  if (!belongsHere(day, statement, next)) openNextPart(day, clock);
+  leaveOverallClock(day, statement);
+  const former = day.draft;
+  if (goesOnLifting(day, statement, next))
+    openBlock(day, { subject: { movement: former.lines.at(-1).movement, subject: true } });
+  else if (!belongsHere(day, statement, next)) takeHeading(openNextPart(day, clock), former, previous);
   else if (day.draft.lines.length > 0 && clashes(day.draft.clock, clock)) return addNote(day, statement);
 
   const { draft } = day;

@@ -17,7 +17,8 @@ function openPart(day, { label }) {
 /** A buy-in or a cash-out is done once, so beside rounds it is a block of its own on the same clock. */
 function placeEnd(day, { label }) {
   const { draft } = day;
-  if (draft.lines.length > 0 && (repeats(draft) || (isClocked(draft) && /out/i.test(label)))) openNextPart(day);
+  if (draft.lines.length > 0 && (repeats(draft) || (isClocked(draft) && /out|finish|end/i.test(label))))
+    openNextPart(day);
   else if (repeats(draft) && !isClocked(draft)) {
     const { cap, ...rounds } = draft.clock;
     day.afterBuyIn = rounds;
@@ -44,8 +45,9 @@ function placePaired(day, statement, next) {
   day.draft.superset = true;
 }
 
-function placeStamp(day, { label }, next) {
-  if (next?.type === 'clock' && day.draft.lines.length > 0) openBlock(day);
+function placeStamp(day, { label, row }, next) {
+  const headsWork = /^at/i.test(label) && !isClocked(day.draft) && (next?.row !== row || next.type === 'note');
+  if ((next?.type === 'clock' || headsWork) && day.draft.lines.length > 0) openBlock(day);
   if (next?.type === 'line') day.remark = label;
   else addNote(day, { text: label });
 }
@@ -56,6 +58,7 @@ const BY_KIND = {
   end: placeEnd,
   item: placeItem,
   paired: placePaired,
+  joined: (day) => (day.draft.superset = true),
   stamp: placeStamp,
   who: (day, { label }) => (day.remark = label),
   set: (day, { label }) => (day.setLabel = label),

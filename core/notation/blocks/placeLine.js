@@ -131,7 +131,9 @@ export function placeLine(day, statement, next, previous) {
   if (day.draft.section === 'untimed' && line.sets != null && hasLoad(line)) openSection(day, 'strength');
   else if (role === 'subject' ? day.draft.lines.length > 0 : day.draft.restAfter || isNextLift(day, line))
     openBlock(day);
-  addLine(day, role === 'subject' ? { ...line, subject: true, text: statement.text } : line);
+  // "Min 1: 10 burpees + 5 pull-ups" are both that minute's.
+  const turn = previous?.type === 'line' && previous.row === statement.row ? day.draft.lines.at(-1)?.turn : null;
+  addLine(day, role === 'subject' ? { ...line, subject: true, text: statement.text } : turn ? { ...line, turn } : line);
   if (day.afterBuyIn) openBlock(day, { linked: true, clock: day.afterBuyIn });
   day.afterBuyIn = null;
 }

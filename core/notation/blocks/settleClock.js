@@ -9,6 +9,7 @@ const TABATA = { workSec: { raw: '20', sec: 20 }, restSec: { raw: '10', sec: 10 
 
 const EACH_MINUTE = /\b(each|every) minute/i;
 const LONGEST_STATION_SEC = 90;
+const SHORTEST_AMRAP_SEC = 180;
 /** "E3MOM × 18" would last longer than a class, so there 18 is minutes. */
 const LONGEST_LIKELY_EMOM_SEC = 45 * 60;
 
@@ -29,6 +30,10 @@ function isHeavyWork(line, repScheme, { lines, clock }) {
   return lines[0]?.subject === true || (reps <= MOST_HEAVY_REPS && clock.rounds == null && !clock.total && !clock.cap);
 }
 
+/** "7 minutes of burpees" is counted, and not raced. */
+const fillsItsTime = ({ max, duration }, { linked, clock }) =>
+  duration && (max || (duration.sec >= SHORTEST_AMRAP_SEC && !linked && !clock.repScheme));
+
 function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
   const { format, every, work, total, rest, inSets, ladder } = draft.clock;
   const rounds = draft.clock.rounds ?? draft.clock.count;
@@ -43,7 +48,7 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
   if (every || format === 'emom') return 'emom';
   if (!format && draft.turns > 1 && /^(min|odd|even)/i.test(lines[0]?.turn)) return 'emom';
   if (format) return format;
-  if (working.length === 1 && working[0].max && working[0].duration && rounds == null) return 'amrap';
+  if (working.length === 1 && (rounds ?? sets) == null && fillsItsTime(working[0], draft)) return 'amrap';
   if (working.some((line) => line.building)) return 'strength';
   const lifting =
     working.every(isLift) &&
@@ -66,7 +71,8 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
   if (working.every((line) => isLift(line) && line.reps <= 3 && line.loadKg == null) && rounds == null && !draft.linked)
     return 'strength';
   if (sets != null && working.every((line) => line.reps != null || line.max)) return 'strength';
-  const inGym = inSets || sets != null || draft.section === 'strength' || draft.superset;
+  const leadsWithLift = draft.lines[0]?.sets > 1 && draft.lines[0].reps != null && isLift(draft.lines[0]);
+  const inGym = leadsWithLift || inSets || sets != null || draft.section === 'strength' || draft.superset;
   return inGym && !working.some(isCardio) && !draft.linked ? 'strength' : 'fortime';
 }
 
@@ -83,7 +89,9 @@ function emomClock({ clock, turns, slot }, { lines, sets, repScheme, writtenOut 
   const every = clock.every ?? (byStations ? lines[0].duration : MINUTE);
   if (byStations && clock.rest) lines.push({ movement: REST });
   const overfull = sumOf(lines, (line) => line.duration?.sec ?? 0) > every.sec;
-  const cycle = turns > 1 ? turns : (clock.rotate ?? overfull) ? lines.length : 1;
+  // "On the minute × 12 (4 rounds)" of three lines has one a minute.
+  const oneEach = clock.rounds * lines.length * every.sec === clock.total?.sec;
+  const cycle = turns > 1 ? turns : (clock.rotate ?? (overfull || oneEach)) ? lines.length : 1;
   const countIsMinutes =
     clock.format === 'emom' &&
     clock.count * every.sec > LONGEST_LIKELY_EMOM_SEC &&
@@ -102,7 +110,8 @@ function emomClock({ clock, turns, slot }, { lines, sets, repScheme, writtenOut 
       : (counted ?? listed ?? (length && intervalsIn(length, every.sec)));
   return {
     everySec: every,
-    rounds,
+    // "EMOM × 3" above four minutes' work is three times through.
+    rounds: rounds < turns && turns % rounds !== 0 && lines.length === turns ? rounds * turns : rounds,
     capSec: clock.cap,
     restSec: byStations ? null : clock.rest,
     rotate: cycle > 1 || writtenOut,
@@ -131,7 +140,7 @@ function intervalsClock({ clock, turns, slot }, { lines, sets }) {
   return {
     workSec: clock.work,
     restSec: off,
-    rounds: rounds ?? (off ? null : 1),
+    rounds: rounds ?? (turns > 1 ? turns : off ? null : 1),
     rotate,
     capSec: clock.cap,
     unused: clock.off && clock.rest,

@@ -1,28 +1,14 @@
 // A draft's lines as a block holds them: sets and rep schemes move to the block, or are written out line by line.
 import { LIMITS } from '../../limits.js';
-import { findMovement, liftOf, movementKey } from '../../movements/index.js';
 import { PCT_OF_TOP_SET, REST } from '../../records/formats.js';
 import { hasAmount, hasLoad } from '../lines/readLine.js';
-import { isBare, isLift, isPaced } from './draft.js';
-
-const LOAD_FIELDS = ['loadKg', 'loadUnit', 'implements', 'pctLow', 'pctHigh', 'pctOf', 'percents'];
-/** Where a complex doesn't say, its percentage is of the lift that limits it. */
-const LIMITING_LIFTS = ['snatch', 'power snatch', 'clean and jerk', 'clean', 'power clean'];
-
-function withLoadOf(line, other) {
-  const load = Object.fromEntries(
-    LOAD_FIELDS.filter((field) => other[field] != null).map((field) => [field, other[field]]),
-  );
-  return { ...line, ...load, ...(other.alt?.loadKg != null && { alt: { ...line.alt, loadKg: other.alt.loadKg } }) };
-}
+import { times, withClosingLoad, withLoadOf, withOneBar } from './complexes.js';
+import { isBare, isLift, isPaced, repeats } from './draft.js';
 
 const SCHEME_UNITS = [
   ['calories', /^cal(orie)?s?\b[, ]*/i],
   ['distanceM', /^(m|met(er|re)s?)\b[, ]*/i],
 ];
-
-const times = (count, make) =>
-  Array.from({ length: Math.min(count, LIMITS.linesPerBlock + 1) }, (_, index) => make(index));
 
 /** A movement's name above its sets is their title, and its load is theirs. */
 function withoutSubject({ lines, subject, clock }) {
@@ -39,30 +25,35 @@ function withoutSubject({ lines, subject, clock }) {
   );
 }
 
-/** A bare "squat" is an air squat, but nobody builds to a heavy air squat. */
-function withLiftName(line, { clock }) {
-  const lifted = line.pctLow != null || line.building || clock.building || (line.loadKg != null && line.sets != null);
-  return line.movement === 'squat' && lifted ? { ...line, movement: 'back squat' } : line;
+/** Names that mean another movement by how they are measured: nobody builds to a heavy air squat. */
+const MEANT_NAMES = [
+  {
+    written: 'squat',
+    meant: 'back squat',
+    when: (line, clock) =>
+      line.pctLow != null || line.building || clock.building || (line.loadKg != null && line.sets != null),
+  },
+  { written: 'burpee box jump', meant: 'burpee broad jump', when: (line) => line.distanceM != null },
+  { written: 'handstand', meant: 'handstand hold', when: (line) => line.duration != null },
+];
+
+function withMeantName(line, { clock }) {
+  const name = MEANT_NAMES.find(({ written, when }) => line.movement === written && when(line, clock));
+  return name ? { ...line, movement: name.meant } : line;
 }
 
-/** The lines of a complex share one bar. */
-function withOneBar(lines) {
-  const complexes = [];
+/** Rounds inside a block are written out, so that one of its own rounds holds every rep. */
+function withInnerRounds(lines, { clock }) {
+  if (!lines.some((line) => line.inner)) return lines;
+  const runs = [];
   for (const line of lines) {
-    if (line.sameBar && complexes.length > 0) complexes.at(-1).push(line);
-    else complexes.push([line]);
+    if (line.inner && runs.at(-1)?.[0].inner === line.inner) runs.at(-1).push(line);
+    else runs.push([line]);
   }
-  return complexes.flatMap((complex) => {
-    const loaded = complex.findLast(hasLoad);
-    if (complex.length === 1 || !complex.every((line) => findMovement(line.movement)?.barbell)) return complex;
-    const counted = complex.map((line) => (hasAmount(line) ? line : { ...line, reps: 1 }));
-    if (!loaded) return counted;
-    const lifts = complex.map((line) => liftOf(line.movement));
-    const base = loaded.pctOf ?? LIMITING_LIFTS.find((lift) => lifts.includes(lift)) ?? lifts[0];
-    return counted
-      .map((line) => (hasLoad(line) ? line : withLoadOf(line, loaded)))
-      .map((line) => (line.loadKg == null && movementKey(line.movement) !== base ? { ...line, pctOf: base } : line));
-  });
+  if (runs.length === 1 && clock.format === 'amrap') return lines;
+  if (runs.length === 1 && !repeats({ clock })) return lines.map((line) => ({ ...line, sets: line.inner.rounds }));
+  const written = runs.flatMap((run) => times(run[0].inner?.rounds ?? 1, () => run).flat());
+  return written.length > LIMITS.linesPerBlock ? lines : written;
 }
 
 /** A coach writes a movement's load once: "21 thrusters (95/65) … 15 thrusters". */
@@ -115,7 +106,10 @@ function settleSets(lines, draft) {
     return { lines, writtenOut: oneMovement && working.length > 1 && working.every((line) => line.ofSubject) };
   const shared =
     working.length === 1 ||
-    (!oneMovement && new Set(counts).size === 1 && working.every((line) => line.sets != null || line.sameBar));
+    (draft.superset && counts.length === 1 && working[0].sets != null) ||
+    (!oneMovement &&
+      new Set(counts).size === 1 &&
+      working.every((line, index) => line.sets != null || line.sameBar || working[index + 1]?.sameBar));
   if (shared && (isLift(working[0]) || !isPaced(draft) || working.length === 1)) return { lines, sets: counts[0] };
   return { lines: lines.flatMap((line) => times(line.sets ?? 1, () => line)), writtenOut: oneMovement };
 }
@@ -125,9 +119,10 @@ export function settleLines(draft) {
   const { topReps, repScheme } = draft.clock;
   const named = withoutSubject(draft)
     .map((line) => (topReps != null && !repScheme && isBare(line) ? { ...line, reps: topReps } : line))
-    .map((line) => withLiftName(line, draft));
+    .map((line) => withMeantName(line, draft));
   // Where every set is listed, a scheme above them only sums them up.
   const listed = named.length > 1 && named.every((line) => line.ofSubject && line.reps != null);
-  const bySchemes = settleSchemes(withRepeatedLoads(withOneBar(named)), listed ? {} : draft.clock);
+  const loaded = withRepeatedLoads(withClosingLoad(withOneBar(named, draft)));
+  const bySchemes = settleSchemes(withInnerRounds(loaded, draft), listed ? {} : draft.clock);
   return bySchemes.repScheme || bySchemes.writtenOut ? bySchemes : settleSets(bySchemes.lines, draft);
 }

@@ -9,7 +9,7 @@ const HEADER_END = /(?<!\d):|:(?!\d)/;
 const EMPTY_BRACKETS = new RegExp(`\\([${READ} ,]*\\)`, 'g');
 const READ_PARTS = new RegExp(`[${READ} ]+`, 'g');
 const BEFORE_THE_LINES =
-  /^(?:[\s:,./)-]|(?:of|complete|perform|do|each|the following|alternating between|reps|with|for)\b)+/i;
+  /^(?:[\s:,./)-]|(?:of|to|take|spend|complete|perform|do|each|the following|alternating between|reps|with|for)\b)+/i;
 const EXPLAINS = /\b(?:is|are|should|means)\b/i;
 const WORTH_KEEPING = /alternat|quality|each/i;
 

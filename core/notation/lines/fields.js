@@ -9,6 +9,7 @@ const TALLEST_TARGET_M = 7;
 const SHORTEST_UNMARKED_RUN_M = 100;
 const LONGEST_PRIMED_MINUTES = 20;
 const LONGEST_COUNTDOWN = 20;
+const LONGEST_PAUSE_SEC = 10;
 const LIGHTEST_LOAD = 6;
 const MOST_TRAILING_REPS = 40;
 const HIGHEST_BOX_INCHES = 42;
@@ -25,8 +26,20 @@ function paired(field, { values, range }, convert = (value) => value) {
   return { [field]: first, ...(second != null && !range && { alt: { [field]: second } }) };
 }
 
-export function loadFields(token, gymUnit) {
-  const unit = token.unit ?? gymUnit;
+/** Bells and balls come in few sizes, so these tell their own unit: 24/16 is never pounds, nor 53/35 kilograms. */
+const STANDARD_SIZES = {
+  kettlebell: {
+    kg: '32/24 32/20 28/20 24/20 24/16 20/16 20/12 16/12 32 24 16'.split(' '),
+    lb: '72/53 70/55 70/53 70/50 62/44 55/35 53/35 44/26 35/26 70 53'.split(' '),
+  },
+  medicineBall: { kg: ['9/6', '6/4'], lb: ['20/14'] },
+};
+
+const unitBySize = ({ values }, equipment) =>
+  ['kg', 'lb'].find((unit) => STANDARD_SIZES[equipment]?.[unit].includes(values.slice(0, 2).join('/')));
+
+export function loadFields(token, gymUnit, equipment) {
+  const unit = token.unit ?? unitBySize(token, equipment) ?? gymUnit;
   const inKg = (value) => (unit === 'pood' ? value * KG_PER_POOD : toKg(value, unit));
   return {
     ...paired('loadKg', token, inKg),
@@ -62,7 +75,7 @@ function numberFields(token, line, context) {
     !onBox(context) &&
     first >= lightest
   )
-    return loadFields(token, context.unit);
+    return loadFields(token, context.unit, context.movement?.equipment);
   const isAmount =
     token.counted || (!token.aside && (token.leads || context.inSets || (!context.hasAmount && second == null)));
   if (isAmount || (!context.hasAmount && !token.aside && !context.movement?.loadable && !onBox(context))) {
@@ -75,7 +88,7 @@ function numberFields(token, line, context) {
   if (onBox(context) && /jump/.test(context.name)) return heightFields(token, 1);
   if (line.loadKg != null && toTarget(context)) return heightFields(token, 30.48);
   if (first === second && !context.movement?.loadable) return { perSide: true };
-  return context.mayBeLoaded ? loadFields(token, context.unit) : null;
+  return context.mayBeLoaded ? loadFields(token, context.unit, context.movement?.equipment) : null;
 }
 
 function distanceFields(token, line, context) {
@@ -102,14 +115,16 @@ export const FIELDS_OF = {
   number: numberFields,
   distance: distanceFields,
   percent: percentFields,
-  load: (token, line, { unit }) => loadFields(token, unit),
+  load: (token, line, { unit, movement }) => loadFields(token, unit, movement?.equipment),
   height: (token, line, context) =>
     token.leads && token.cm > 1 && !onBox(context) && !/deficit|target/.test(context.name)
       ? { duration: readTime(`${token.values[0]} s`) }
       : heightFields(token, token.cm),
   calories: (token) => paired('calories', token, Math.round),
-  duration: ({ time }) => ({ duration: time }),
+  duration: ({ time, bracketed }, line, { movement }) =>
+    bracketed && movement?.barbell && time.sec <= LONGEST_PAUSE_SEC ? null : { duration: time },
   scheme: ({ values }, line, { hasAmount }) => (hasAmount ? null : { scheme: values }),
+  eachReps: ({ values }) => ({ reps: values[0], eachReps: values }),
   sets: ({ values }) => ({ sets: values[0] }),
   repMax: ({ values }) => ({ reps: values[0], building: true }),
   max: () => ({ max: true }),

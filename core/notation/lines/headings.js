@@ -62,7 +62,17 @@ const LABELS = [
   },
   { kind: 'turn', pattern: pattern`^\d(?:st|nd|rd|th)(?: min(?:ute)?)?${AFTER_LABEL}` },
   { kind: 'who', pattern: pattern`^(?:partners?|athlete|team|p) (?:\d|[a-d])(?: & \d)?: ` },
+  {
+    kind: 'who',
+    // "Partner 1 runs while…" only explains the work.
+    pattern: pattern`^(?:(?:partner|athlete)[ ][a-d1-4]|p[1-4])(?: -)?[ ](?![a-z]+s\b|will|then|and|&)(?=.{3,40}$)`,
+  },
   { kind: 'end', pattern: pattern`^(?:buy|cash)[ -]?(?:in|out)\b(?: with)?[ :.=-]*` },
+  {
+    kind: 'end',
+    pattern: pattern`^(?:start|begin|finish|end) with[ :]+(?:an?[ ])?(?=\d+ (?:m|k|km|cals?|meters?|miles?)\b)|^finish with[ :]+(?=\d)`,
+  },
+  { kind: 'joined', pattern: pattern`^(?:super set(?:ted)?|ss|paired) (?:with|w/)[ :]*` },
   { kind: 'part', pattern: pattern`^(?:part|block|section) (?:\d|[a-f]|i+)\b[ :.)-]*` },
   { kind: 'paired', pattern: pattern`^[a-f][1-4](?:${AFTER_LABEL}|[ ])` },
   {

@@ -12,6 +12,7 @@ const OPENING = new RegExp(
     source`^\(?[\d.]+ ?/ ?[\d.]+ ?(?:kg|lbs?|#)?\)?$`,
     source`^\(?(?:(?:wo)?m[ae]n(?:'?s)?(?! ?maker)|(?:fe)?males?|ladies|rx'?d?|kilos?|kgs?|weights?|loads?|use)\b`,
     source`^[mfw] ?[:-] ?\d`,
+    source`^[a-z -]{2,30} (?:weight|load)s? ?[=:]`,
     source`^\(?(?:barbell|bar|bb|dumbb?ell|db|kettlebell|kb|sandbag|sled|(?:med(?:icine)? ?)?ball|wall ?ball(?=:)|box)s?(?: (?:weight|load|kilo|kg|lb|#)s?)? ?[:=@-]? ?\(?\d`,
   ].join('|'),
   'i',
@@ -20,18 +21,22 @@ const FILLER =
   /^(box|target|rx|rxd|d|s|division|weights?|loads?|use|with|an?|and|the|for|to|on|kilos?|kgs?|of|all|each|x)$/;
 const MOST_WORDS_BESIDE_A_LOAD = 6;
 
+const tellingWords = (text) => wordsOf(text.replace(/'s\b|[^a-z ]/gi, ' ')).filter((word) => !FILLER.test(word));
 const isLoad = (token) => token.kind === 'load' || (token.kind === 'number' && !token.range && !token.counted);
+
+const equipmentIn = (words) =>
+  words.some((word) => word.startsWith('kettlebell')) ? 'kettlebell' : words.includes('ball') ? 'medicineBall' : null;
 
 /** Each load in a text, with the words that say what it is for. */
 function loadsIn(text, unit) {
   return text.split(/,|;| and (?=\D{0,3}\d)/).flatMap((piece) => {
     const { tokens, left } = scan(piece, QUANTITIES);
-    const words = wordsOf(left.replace(/'s\b|[^a-z ]/gi, ' ')).filter((word) => !FILLER.test(word));
+    const words = tellingWords(left);
     const loads = tokens.filter(isLoad);
     const sameUnit = loads.filter((token) => token.unit === loads[0].unit);
     return words.length > MOST_WORDS_BESIDE_A_LOAD
       ? []
-      : sameUnit.map((token) => ({ words, fields: loadFields(token, unit) }));
+      : sameUnit.map((token) => ({ words, fields: loadFields(token, unit, equipmentIn(words)) }));
   });
 }
 
@@ -43,9 +48,11 @@ export function readLoadRow(text, unit) {
   const inKilos = /^\W*([a-z]+ )?(kilos?|kgs?)\b/i.test(rx);
   const [opening, ...sides] = rx.split(SIDE);
   const loads = loadsIn(opening, inKilos ? 'kg' : unit).map((load) => ({ ...load, converted: inKilos }));
+  // In "Snatch weight: men 60, women 40" both loads are the snatch's.
+  const subject = loads.length === 0 && /(weight|load)s? ?[=:]/i.test(opening) ? tellingWords(opening).join(' ') : '';
   for (let index = 0; index < sides.length; index += 2) {
     const side = SECOND_SIDE.test(sides[index]) ? 'second' : 'first';
-    loads.push(...loadsIn(sides[index + 1], unit).map((load) => ({ ...load, side })));
+    loads.push(...loadsIn(`${subject} ${sides[index + 1]}`, unit).map((load) => ({ ...load, side })));
   }
   return loads.length > 0 || inKilos ? loads : null;
 }

@@ -71,12 +71,14 @@ function nameIn(phrase) {
     spelt.some(({ word }, index) => word !== phrase[index]?.word) &&
     (knownPart(plainWords(spelt))?.spelling.length ?? 0) > (knownPart(plainWords(phrase))?.spelling.length ?? 0);
   const all = gains ? spelt : phrase;
+  // "20 partner burpees", where "partner holds a plank" is a sentence.
+  const isCountedTogether = all[0]?.word === 'partner' && all[0].from > 0 && knownPart(plainWords(all))?.from === 1;
   const isManner = ({ word }, index) =>
     word === 'arm' || word === 'leg'
       ? /^(left|right|each|alternating|alternate)$/.test(all[index - 1]?.word)
       : word === 'touch' || word === 'and'
         ? all[index + (word === 'and' ? 1 : 2)]?.word === 'go'
-        : MANNER_WORDS.has(word);
+        : MANNER_WORDS.has(word) || (word === 'partner' && isCountedTogether);
   let words = all.filter((each, index) => !isManner(each, index));
   while (words.length > 0 && LEAD_WORDS.has(words[0].word)) words = words.slice(1);
   const joint = words.findIndex(({ word }) => JOINING_WORDS.has(word));

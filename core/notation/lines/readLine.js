@@ -129,7 +129,12 @@ function isPlausible(line, name, tokens, spare) {
   if (name.known) return plain && name.strangers <= (hasLoad(line) ? 2 : 1);
   // An unknown name with a number after it is as likely an athlete and a score.
   const prescribed = leads || line.sets != null || line.pctLow != null || line.scheme != null;
-  return prescribed && terse && name.name.length > 2 && !(line.reps > MOST_REPS_OF_UNKNOWN);
+  return (
+    prescribed &&
+    terse &&
+    name.name.length > (leads && spare.length === 0 ? 1 : 2) &&
+    !(line.reps > MOST_REPS_OF_UNKNOWN)
+  );
 }
 
 /** One movement, or a set with no movement such as "3 @ 80%", or null. */

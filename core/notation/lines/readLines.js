@@ -4,11 +4,13 @@ import { source } from '../tokens/scan.js';
 import { hasAmount, hasLoad, readLine } from './readLine.js';
 
 const JOINT = new RegExp(
-  source`(?:(?<!\bc ?) ?\+ ?|(?:,? (?:and|&|then) |, ?(?:then )?| [/-] )(?=\d|max\b|amrap\b|:\d)|,? (?:and|&) |, |(?<=[a-z)%]) (?=\d+(?:/\d+)? ?[a-z]{2}|max |amrap |(?:run|row) \d)|(?<=\)) (?=[a-z]{3}))(?![^(]*\))`,
+  source`(?:(?<!\bc ?) ?\+ ?|(?:,? (?:and|&|then) |, ?(?:then )?| (?:[/>→-]|[-=]>) )(?=\d|max\b|amrap\b|:\d)|,? (?:and|&) |, |(?<=[a-z)%])(?<!\) r(?:un|ow)) (?=\d+(?:/\d+)? ?[a-z]{2}|max |amrap |(?:run|row) \d)|(?<=\)) (?=[a-z]{3}))(?![^(]*\))`,
   'gi',
 );
 const UNFINISHED = /\b(or|of|with|x|to|for|every|after|in|at|on|holding)$/i;
 const BRACKETED_SETS = /\((\d+ ?x ?\d[^()]*,[^()]*)\)/i;
+/** In "5 muscle-ups or 5 pull-ups & 5 dips" the dips are part of the other choice. */
+const OTHER_CHOICE = / or \d+ [a-z]/i;
 const AND = /and|&/i;
 const COUNTED = /^(?:[\d:]|max|amrap|run|row)/i;
 const MOST_JOINTS = 24;
@@ -51,7 +53,8 @@ export function readLines(written, unit) {
   joints.forEach(({ 0: joint, index: at }, index) => {
     const piece = pieces.at(-1);
     const from = at + joint.length;
-    if (UNFINISHED.test(text.slice(piece.from, at))) return;
+    const before = text.slice(piece.from, at);
+    if (UNFINISHED.test(before) || (AND.test(joint) && OTHER_CHOICE.test(before))) return;
     const after = read(from, joints[index + 1]?.index);
     if (!after || !areSeparate(read(piece.from, at), after, joint, COUNTED.test(text.slice(from)))) return;
     piece.to = at;

@@ -10,7 +10,7 @@ import { readLines } from './readLines.js';
 const NOTE_MARK = /^note: /i;
 const QUOTED_NAME = /^(?:"([^"]+)"|'([^"]+)')[!:]?(?: ?[-:]? |$|(?=\w))/;
 const ADVICE =
-  /^\(?(?:post|compare|record|if|goal|aim|sub|scale|choose|spend|practice|try|focus|keep|you (?!have)|this|note|target|meta|wear|rx ?\+|scaled|e\.g|i\.e)(?![a-z])/i;
+  /^\(?(?:post|compare|record|if|goal|aim|sub|scale|choose|spend(?!.*\b(?:build|find))|practice|try|focus|keep|you (?!have)|this|note|target|meta|wear|rx ?\+|scaled|e\.g|i\.e)(?![a-z])/i;
 const SCORE_TYPES = [
   ['rounds', /rounds? ?(and|\+|&)|total rounds/i],
   ['time', /time|slowest|fastest/i],
@@ -49,7 +49,11 @@ function readLabelled(text, { readText }) {
   const label = readLabel(text);
   if (!label) return null;
   const rest = readText(label.rest);
-  const saysNothing = rest.length > 0 && rest.every(({ type }) => type === 'note') && label.kind !== 'part';
+  const saysNothing =
+    rest.length > 0 &&
+    rest.every(({ type }) => type === 'note') &&
+    label.kind !== 'part' &&
+    !(label.kind === 'stamp' && /^(complete|perform|do)\b/i.test(label.rest));
   return saysNothing ? [noteOf(text)] : [{ type: 'label', kind: label.kind, label: label.label }, ...rest];
 }
 
@@ -76,6 +80,15 @@ function readBenchmarkRounds(text) {
       { type: 'line', text, line: { movement: name.toLowerCase(), reps: Number(rounds), note: text } },
     ]
   );
+}
+
+/** "5 × (400 m run + 15 burpees)". */
+function readBracketedRounds(text, { unit }) {
+  const [, rounds, work] = /^([1-9]\d?) ?x ?\((.+)\)$/i.exec(text) ?? [];
+  const lines = work ? readLines(work, unit) : [];
+  if (lines.length < 2 || !lines.every((line) => line.movement != null && hasAmount(line))) return null;
+  const inner = { rounds: Number(rounds) };
+  return lines.map((line) => ({ type: 'line', text, line: { ...line, inner } }));
 }
 
 function readLoads(text, { unit }) {
@@ -111,6 +124,7 @@ const READERS = [
   readDeathBy,
   readAdvice,
   readBenchmarkRounds,
+  readBracketedRounds,
   readClockRow,
   readLoads,
   readMovements,

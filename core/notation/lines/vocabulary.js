@@ -8,7 +8,7 @@ export const MANNER_WORDS =
 
 /** Words before a name that say nothing. */
 export const LEAD_WORDS = setOf(
-  'of x m holding do perform complete accumulate then and a an the rep reps for on set sets every',
+  'of x m holding do perform complete accumulate then and a an the rep reps for on set sets every min mins load',
 );
 
 /** A name ends before these, unless the catalogue has them inside it. */

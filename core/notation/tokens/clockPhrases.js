@@ -9,7 +9,7 @@ const GAP = source`[ :=(,-]{0,4}?`;
 const SIGNED_TIME = source`(?:(?<=[ ])-)?${TIME_OR_NUMBER}`;
 const ROUNDS_WORD = source`(?:rounds?|rds?|rnds?|(?:super|giant|working|work|drop)?[ -]?sets?|cycles?|intervals?|circuits?|rondas|tours|runden|series)(?![a-z])\.?`;
 const COUNT = source`(?<![\d.:/#])(\d{1,4})(?: (?:-|to) (\d+))?`;
-const EMOM = source`(?:emotm|emom|otm|every min(?:ute)?(?:,? on the min(?:ute)?)?|on the min(?:ute)?|each minute(?= for))`;
+const EMOM = source`(?:emotm|emom|otmem|otm|every min(?:ute)?(?:,? on the min(?:ute)?)?|on the min(?:ute)?|each minute(?= for))`;
 const AMRAP = source`(?:amraps?|amrep|as much as possible|as many (?:rounds|reps|repetitions|sets)(?: (?:and|&|\+|/) (?:reps|rounds))? as (?:possible|you can)|max(?:imum)? rounds(?: (?:and|&|\+) reps)?)`;
 /** No movement follows, so the number before belongs to the clock. */
 const ALONE = source`(?= (?:$|[^a-z\d .]|\.(?!\d)|[ ]\d|(?:of|to|x|for|with|at|on|alt\w*|each|total|window|clock|running|timer?|continuous|work|build|find|max|as|do|perform|complete|rounds|sets|intervals|ladder|partner)\b))`;
@@ -58,9 +58,10 @@ export const CLOCK_PHRASES = [
     read: () => ({ linked: true, weak: true }),
   },
   {
-    pattern: pattern`\balternat(?:e|ing)(?: between| movements| each minute)?(?=:?$)`,
+    pattern: pattern`\balternat(?:e|ing)(?: between| movements| each minute)?(?=\)?:?$)`,
     read: () => ({ rotate: true, weak: true }),
   },
+  { pattern: pattern`(?<![\d.])\d\d? stations\b`, read: () => ({ rotate: true, weak: true }) },
   { pattern: pattern`^each round:$`, read: () => ({ rotate: false }) },
   {
     pattern: pattern`^strength(?=,)|^(?=\d+ sets?, every)(\d+) sets?`,
@@ -119,6 +120,7 @@ export const CLOCK_PHRASES = [
     pattern: pattern`^work:? (${TIME})(?= (?:$|[,(]|x \d))|(?<=^|^\d+ x )(${TIME}) (?:of )?(?:work|on|hard|fast)(?= (?:$|[,(@]))`,
     read: ([before, after]) => ({ work: readTime(before ?? after) }),
   },
+  { pattern: pattern`\be(${TIME}|(?:30|45|75|90)\b)`, read: ([every]) => ({ every: readTime(every) }) },
   { pattern: pattern`\bevery other minute`, read: () => ({ format: 'emom', every: minutes('2') }) },
   {
     pattern: pattern`(?<![a-z])(?:(?:on )?every (${SIGNED_TIME})(?! (?:reps|rounds?|m\b|meters|cal|st\b|nd\b|rd\b|th\b))(?:,? on the (?:${TIME}|minute))?|(?:on the|each) (?!0?0:00)(${TIME}))`,
@@ -130,6 +132,8 @@ export const CLOCK_PHRASES = [
       format: 'emom',
       ...(alternating && { rotate: true }),
       ...((after ?? before) && { total: minutes(after ?? before) }),
+      // "6 every minute for 10 minutes" begins with its reps.
+      ...(after && before && { topReps: Number(before) }),
     }),
   },
   {
@@ -169,6 +173,7 @@ export const CLOCK_PHRASES = [
     read: ([reps]) => ({ topReps: Number(reps) }),
   },
   { pattern: pattern`\b(?:rounds|sets): (\d+)$`, read: counting },
+  { pattern: pattern`^(\d\d?)r(?=:?$)`, read: counting },
   { pattern: pattern`\brepeat (?:for )?x? (\d+)(?: (?:x|times))?`, read: counting },
   { pattern: pattern`${SCHEME}[ ,-]*(?:\.{2,}|etc\b\.?|and so on)`, read: readLadder },
   {
@@ -191,11 +196,11 @@ export const CLOCK_PHRASES = [
 
 /** Every phrase above holds one of these. Most rows hold none, and are spared the table. */
 export const MAY_SET_CLOCK =
-  /[:'"x]|\d ?(?:[-,] ?\d|[hs]\b|mn|e?m[ot])|min|sec|se[gk]|h(?:ou)?r|ro?u?n?d|set|rep|rest|cap|t\.?c|time|e?m?o?t?om|otm|amr|rft|afap|then|into|foll|for|every|team|group|pa[ir]|death|tabata|inter|heav|top|build|work|find|test|estab|altern|chipper|cycle|circuit|tour|serie|tiempo|much|off/i;
+  /[:'"x]|\be\d|\dr\b|station|\d ?(?:[-,] ?\d|[hs]\b|mn|e?m[ot])|min|sec|se[gk]|h(?:ou)?r|ro?u?n?d|set|rep|rest|cap|t\.?c|time|e?m?o?t?om|otm|amr|rft|afap|then|into|foll|for|every|team|group|pa[ir]|death|tabata|inter|heav|top|build|work|find|test|estab|altern|chipper|cycle|circuit|tour|serie|tiempo|much|off/i;
 
 /** Words that a header may hold beside its phrases without being a sentence. */
 export const HEADER_WORDS = new Set(
-  `a all alternate alternating and as at between clock complete completed continuous do each effort following for format
+  `a all alternate alternating and as ascending at between clock complete completed continuous do each effort following for format
   in interval intervals ladder minute minutes of on partner perform possible quality rep reps round rounds running set
   sets style the then through time timer to total window with wod work workout x`.split(/\s+/),
 );

@@ -101,8 +101,12 @@ export const QUANTITIES = [
   { pattern: pattern`${START}2 x (?=db|kb|dumbb?ell|kettlebell)`, read: () => ({ kind: 'twoWeights' }) },
   { pattern: pattern`${SCHEME}(?: ${REPS_WORD})?`, read: measured('scheme') },
   {
-    pattern: pattern`${START}(\d{1,3})(?:-\d+)? (?:x|\*|sets? (?:of|x)) (?=\d|max)`,
+    pattern: pattern`${START}(\d{1,3})(?:-\d+)? (?:x|\*|sets? (?:of|x)) (?=\d|max|\(\d \+ \d[ +)])`,
     read: ([sets], { input, index }) => (input[index - 1] === '/' ? null : { kind: 'sets', values: [+sets] }),
+  },
+  {
+    pattern: pattern`${START}\d(?: \+ \d)+(?![\d%/.]| [a-z]{2})|\(\d(?: \+ \d)+\)`,
+    read: measured('eachReps', (text) => ({ remark: text })),
   },
   {
     pattern: pattern`${paired(HEIGHT_UNIT)}`,

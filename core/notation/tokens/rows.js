@@ -16,6 +16,7 @@ const SAME_MEANING = [
   [/：/g, ':'],
   [/&amp;/gi, '&'],
   [/&quot;/gi, '"'],
+  [/ ?@calc ?\([^)]{0,60}\)/gi, ''],
   [/\*\*|__|<\/?(?:em|strong|b|i|p|br)>/g, ''],
   [/(\d ?)?([½¼¾])/g, (_, whole = '0', part) => whole.trim() + { '½': '.5', '¼': '.25', '¾': '.75' }[part]],
 ];
@@ -25,7 +26,25 @@ const MORE_NUMBER_WORDS = { fifteen: 15, twenty: 20, thirty: 30, forty: 40, fift
 const NUMBER_WORD = [...NUMBER_WORDS, ...Object.keys(MORE_NUMBER_WORDS)].join('|');
 const valueOfWord = (word) => MORE_NUMBER_WORDS[word.toLowerCase()] ?? NUMBER_WORDS.indexOf(word.toLowerCase()) + 1;
 
+const MOST_STEPS = 30;
+
+/** Every step from a first number to a last, or null where the steps miss it. */
+function stepsTo(first, step, last) {
+  const count = (last - first) / step + 1;
+  if (!Number.isInteger(count) || count < 3 || count > MOST_STEPS) return null;
+  return Array.from({ length: count }, (_, index) => first + step * index).join('-');
+}
+
 const SAME_NUMBER = [
+  // "10-9-8…1" and "10 to 1" leave out their middles.
+  [
+    /\b(\d{1,3})[-,] ?(\d{1,3})(?:[-,] ?\d{1,3})*[-, ]*\.{2,}[-, ]*(?:(?:down |up )?to )?(?:\d{1,3}[-,] ?)*(\d{1,3})\b(?! (?!reps|of|for)[a-z])/gi,
+    (text, first, second, last) => stepsTo(+first, second - first, +last) ?? text,
+  ],
+  [
+    /^(?:(\d\d?) ?(?:down to|to|-) ?1|1 (?:up )?to (\d\d))(?=(?: reps)?(?: of| for time)?:?$)/gi,
+    (text, from, to) => (from ? stepsTo(+from, -1, 1) : stepsTo(1, 1, +to)) ?? text,
+  ],
   [
     new RegExp(
       `\\b(${NUMBER_WORD})(?=[ -](?:rounds?|sets?|min|sec|rep|mile|rft))|(?<=teams? of )(?:${NUMBER_WORD})\\b`,
@@ -53,7 +72,7 @@ const LONGEST_ROW_CHARS = 300;
 
 const applying = (rules) => (text) => rules.reduce((result, [from, to]) => result.replace(from, to), text);
 
-const NEEDS_TIDYING = /[^ -Za-z]| {2}|''|\*\*|[&<]/;
+const NEEDS_TIDYING = /[^ -Za-z]| {2}|''|\*\*|[&<]|@calc/i;
 const tidied = applying(SAME_MEANING);
 const withPlainNumbers = remembered(applying(SAME_NUMBER));
 

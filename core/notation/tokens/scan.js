@@ -1,5 +1,5 @@
-/** Stands in for each character that has been read, so that what is left keeps its place. */
-export const READ = '\uE000';
+/** Stands in for each character that has been read. It is unprintable, and of one byte, which patterns match faster. */
+export const READ = '\x81';
 
 export const source = String.raw;
 

@@ -1,0 +1,38 @@
+// Numbers that mean something only as a run of lines. Alone, "3 - 5 wall walks" and "10-15 min" are ranges.
+const LIST_NUMBER = /^(\d) ?- (?=\S)/;
+const WINDOW =
+  /^\(?(?:min(?:ute)?s? (\d\d?) ?(?:-|to) ?(\d\d?)|(\d\d?) ?(?:-|to) ?(\d\d?) ?min(?:ute)?s?|(\d\d?):00 ?- ?(\d\d?):00)\b[ :)-]*/i;
+const SETS_ITS_OWN_CLOCK = /amrap|e\d?mom|every|for time|round|warm|cool|brief/i;
+
+const nextFilled = (lines, index) => lines.slice(index + 1, index + 4).find(Boolean) ?? '';
+
+/** "1 - 15 cal row" above "2 - 12 burpees" is a numbered list. */
+function withListNumbers(lines) {
+  let last = 0;
+  return lines.map((line, index) => {
+    if (line === '') return line;
+    const number = Number(LIST_NUMBER.exec(line)?.[1]);
+    const listed = number === 1 ? LIST_NUMBER.exec(nextFilled(lines, index))?.[1] === '2' : number === last + 1;
+    last = listed ? number : 0;
+    return listed ? line.replace(LIST_NUMBER, '$1) ') : line;
+  });
+}
+
+/** "0-10 min", and later "10-20 min", are parts of ten minutes each. */
+function withWindows(lines) {
+  let end = null;
+  return lines.map((line, index) => {
+    const match = WINDOW.exec(line);
+    if (!match) return line;
+    const [from, to] = match.slice(1).filter(Boolean).map(Number);
+    if (to <= from || (from !== 0 && from !== end)) return line;
+    end = to;
+    const work = line.slice(match[0].length);
+    if (/^rest$/i.test(work)) return `Rest ${to - from} min`;
+    if (/^(amrap|emom):?$/i.test(work)) return `${to - from} min ${work}`;
+    if (SETS_ITS_OWN_CLOCK.test(`${work} ${nextFilled(lines, index).replace(WINDOW, '')}`)) return line;
+    return `In ${to - from} min: ${work}`.trim();
+  });
+}
+
+export const withSequences = (lines) => withWindows(withListNumbers(lines));
