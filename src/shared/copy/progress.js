@@ -1,7 +1,6 @@
 export const progress = {
   title: 'Progress',
-  movement: 'Movement',
-  movementNamed: 'Movement: {{name}}',
+  movementNamed: 'Movement: {{name}}, {{sessions}}',
   sessions_one: '{{count}} session',
   sessions_other: '{{count}} sessions',
   bestEstimate: 'Best e1RM',

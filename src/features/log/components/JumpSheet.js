@@ -28,7 +28,6 @@ export function JumpSheet({ month: shown, onPick, onClose }) {
           return (
             <Tappable
               key={month}
-              label={[formatDay(`${month}-01`, 'month'), sessions].filter(Boolean).join(', ')}
               onPress={() => onPick(month)}
               style={[surfaceStyles.inset, styles.month, month === shown && styles.shown]}
             >

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Segmented, Tappable, Text } from '@/shared/components';
+import { IconButton, Segmented, Tappable } from '@/shared/components';
 import { colors, layoutStyles, radii, sizes, surfaceStyles, tintedSurface } from '@/shared/theme';
 
 const SCALES = ['week', 'month'];
 
 /** Week or month, the way back to today, and the filter. */
-export const RangeBar = memo(function RangeBar({ scale, showsToday, today, filtering, onScale, onToday, onFilter }) {
+export const RangeBar = memo(function RangeBar({ scale, showsToday, filtering, onScale, onToday, onFilter }) {
   const { t } = useTranslation();
   return (
     <View style={layoutStyles.row}>
@@ -24,10 +24,8 @@ export const RangeBar = memo(function RangeBar({ scale, showsToday, today, filte
         onPress={onToday}
         style={[surfaceStyles.card, styles.round]}
       >
-        <View aria-hidden style={styles.leaf}>
-          <Text variant="caption" color={colors.text} maxFontSizeMultiplier={1}>
-            {Number(today.slice(8))}
-          </Text>
+        <View style={styles.leaf}>
+          <View style={styles.day} />
         </View>
       </Tappable>
       <IconButton
@@ -45,14 +43,15 @@ const centered = { alignItems: 'center', justifyContent: 'center' };
 
 const styles = StyleSheet.create({
   round: { ...centered, width: sizes.target, height: sizes.target, borderRadius: radii.round },
-  // Today's leaf of a desk calendar, as calendar apps draw this button.
+  // A calendar leaf with one day marked, as calendar apps draw this button.
   leaf: {
     ...centered,
-    width: 23,
-    height: 23,
+    width: 20,
+    height: 20,
     borderWidth: 2,
     borderTopWidth: 5,
     borderRadius: 5,
     borderColor: colors.text,
   },
+  day: { width: 6, height: 6, borderRadius: radii.round, backgroundColor: colors.text },
 });

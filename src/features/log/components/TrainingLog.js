@@ -35,7 +35,6 @@ export function TrainingLog() {
         <RangeBar
           scale={range.scale}
           showsToday={holds(range, today)}
-          today={today}
           filtering={isFiltering(filter)}
           onScale={setScale}
           onToday={showToday}

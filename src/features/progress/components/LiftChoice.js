@@ -8,6 +8,7 @@ import { colors } from '@/shared/theme';
 export function LiftChoice({ movement, sessionCount, names, onChange }) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
+  const sessions = t('progress.sessions', { count: sessionCount });
   const pick = (name) => {
     setPicking(false);
     onChange(name);
@@ -16,9 +17,9 @@ export function LiftChoice({ movement, sessionCount, names, onChange }) {
     <>
       <Row
         icon="dumbbell"
-        label={t('progress.movementNamed', { name: movementLabel(movement) })}
+        label={t('progress.movementNamed', { name: movementLabel(movement), sessions })}
         title={movementLabel(movement)}
-        detail={t('progress.sessions', { count: sessionCount })}
+        detail={sessions}
         trailing={<Icon name="chevronDown" color={colors.muted} />}
         onPress={() => setPicking(true)}
       />

@@ -1,0 +1,142 @@
+import { localDay } from '../core/days.js';
+import { FRAN, lifted, logged, scored } from '../core/statistics/testing/logged.js';
+import { generateHistory } from '../server/demo/history.js';
+import { expectAccessible } from './support/accessibility.js';
+import { expect, test } from './support/fixtures.js';
+import { named, saveResult, signInWith } from './support/results.js';
+import { button, field, openTab, shown, tap } from './support/steps.js';
+
+// Half past midnight and half past eleven at night on Monday 6 January 2025: in UTC, Sunday and Tuesday.
+const MONDAY_IN = {
+  'Europe/London': '2025-01-06T09:00:00Z',
+  'Pacific/Kiritimati': '2025-01-06T00:30:00+14:00',
+  'America/Los_Angeles': '2025-01-06T23:30:00-08:00',
+};
+
+const squats = (day, ...sets) => logged(day, lifted('back squat', ...sets));
+const figure = (page, phrase) => page.getByRole('group', { name: new RegExp(`^${phrase}(,|$)`) });
+const dayOf = (page, date) => page.getByRole('button', { name: new RegExp(`day,? ${date}`) });
+
+async function openLog(page, server, records, now) {
+  if (now) await page.clock.install({ time: new Date(now) });
+  await signInWith(page, server, records);
+  await openTab(page, 'Log');
+}
+
+for (const [timezoneId, now] of Object.entries(MONDAY_IN)) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test("Acceptance check 11: the prior week's figures hold only that week's sessions", async ({ page, server }) => {
+      const sessions = [
+        squats('2024-12-29', [140, 1]),
+        squats('2025-01-05', [100, 5], [100, 3]),
+        logged('2025-01-06', lifted('deadlift', [150, 2])),
+      ];
+      await openLog(page, server, { sessions }, now);
+      await expect(figure(page, 'Tonnage: 300 kg')).toBeVisible();
+      await expect(dayOf(page, '6 January 2025, today, 1 session')).toBeVisible();
+
+      await tap(page, 'Previous week');
+      await expect(figure(page, 'Tonnage: 800 kg')).toBeVisible();
+      await expect(figure(page, 'Sessions: 1')).toBeVisible();
+      await expect(shown(page, '100 kg × 5')).toBeVisible();
+      await expect(shown(page, /Deadlift|140 kg/)).toHaveCount(0);
+
+      await named(page, 'radio', 'Month').click();
+      await expect(figure(page, 'Tonnage: 1,100 kg')).toBeVisible();
+      await expect(dayOf(page, '5 January 2025, 1 session')).toBeVisible();
+      await tap(page, 'Previous month');
+      await expect(figure(page, 'Tonnage: 140 kg')).toBeVisible();
+      await tap(page, 'Previous month');
+      await expect(shown(page, 'No sessions in this range.')).toBeVisible();
+    });
+
+    test("the week's first day moves Sunday between weeks", async ({ page, server }) => {
+      const sessions = ['2025-01-04', '2025-01-05', '2025-01-06'].map((day) => squats(day, [100, 5]));
+      await openLog(page, server, { sessions }, now);
+      async function expectWeeks(thisWeek, lastWeek) {
+        await expect(figure(page, `Tonnage: ${thisWeek}`)).toBeVisible();
+        await tap(page, 'Previous week');
+        await expect(figure(page, `Tonnage: ${lastWeek}`)).toBeVisible();
+        await tap(page, 'Back to today');
+      }
+      await expectWeeks('500 kg', '1,000 kg');
+      await openTab(page, 'Settings');
+      await named(page, 'radio', 'Sunday').click();
+      await openTab(page, 'Log');
+      await expectWeeks('1,000 kg', '500 kg');
+    });
+
+    test("yesterday's Fran, logged from the calendar, counts in last week only", async ({ page, server }) => {
+      await openLog(page, server, {}, now);
+      await tap(page, 'Previous week');
+      await dayOf(page, '5 January').click();
+      await tap(page.getByRole('dialog'), 'Log result');
+      await field(page, 'What did you do?').fill('Fran');
+      await page.getByRole('button', { name: /^Fran / }).click();
+      await field(page, 'Time').fill('4:32');
+      await saveResult(page);
+      await tap(page, 'Back');
+      await expect(dayOf(page, '5 January 2025, 1 session, For Time')).toBeVisible();
+      await expect(shown(page, '4:32')).toBeVisible();
+      await tap(page, 'Next week');
+      await expect(shown(page, 'No sessions in this range.')).toBeVisible();
+    });
+  });
+}
+
+test('a swipe, a jump, a filter and a search each find their sessions', async ({ page, server }) => {
+  const sessions = [
+    logged('2022-03-04', scored(FRAN, { timeSec: 272 })),
+    logged('2025-01-03', lifted('back squat', [100, 5]), scored(FRAN, { timeSec: 290 })),
+  ];
+  await openLog(page, server, { sessions }, MONDAY_IN['Europe/London']);
+  await dayOf(page, '7 January').hover();
+  await page.mouse.down();
+  const { x, y } = await dayOf(page, '11 January').boundingBox();
+  await page.mouse.move(x, y + 20, { steps: 8 });
+  await page.mouse.up();
+  await expect(figure(page, 'Tonnage: 2,435 kg')).toBeVisible();
+
+  await tap(page, 'Filter');
+  await named(page, 'radio', 'Strength').click();
+  await tap(page, 'Done');
+  await expect(figure(page, 'Tonnage: 500 kg')).toBeVisible();
+  await tap(page, 'Remove filter: Strength');
+
+  await page.getByRole('button', { name: /jump to a month/ }).click();
+  for (let year = 2024; year > 2022; year -= 1) await tap(page, 'Previous year');
+  await tap(page, 'Mar 1 session');
+  await expect(figure(page, 'Tonnage: 1,935 kg')).toBeVisible();
+
+  await tap(page, 'Search history');
+  await field(page, 'Workout, movement or note').fill('fran');
+  await expect(figure(page, 'Last: 4:50')).toBeVisible();
+  await expect(figure(page, 'Best: 4:32')).toBeVisible();
+});
+
+test('with a year of training, the log, its sheets, search and Progress are accessible', async ({ page, server }) => {
+  await openLog(page, server, generateHistory({ sessions: 300, endDay: localDay(Date.now()) }));
+  await named(page, 'radio', 'Month').click();
+  await tap(page, 'Previous month');
+  await expect(named(page, 'heading', 'Muscles loaded')).toBeVisible();
+  await expectAccessible(page);
+  for (const name of [/day,? 15 /, /jump to a month/, /^Filter$/]) {
+    await page.getByRole('button', { name }).click();
+    await button(page, 'Close').waitFor();
+    await expectAccessible(page);
+    await tap(page, 'Close');
+  }
+  await tap(page, 'Search history');
+  await field(page, 'Workout, movement or note').fill('fran');
+  await expect(shown(page, 'Times done')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Back');
+
+  await openTab(page, 'Progress');
+  await page.getByRole('button', { name: /^Movement: / }).click();
+  await tap(page.getByRole('dialog'), 'Deadlift');
+  await expect(page.getByRole('img', { name: /^e1RM of Deadlift over time/ })).toBeVisible();
+  await expectAccessible(page);
+});

@@ -1,0 +1,32 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { localDay } from '@core/days';
+import { lifted, logged } from '@core/statistics/testing/logged';
+import { deleteSession, saveSession } from '@/state';
+import { renderWithStore } from '@/state/testing/renderWithStore';
+import { LogScreen } from './LogScreen';
+
+const squats = (kg, reps) => logged(localDay(Date.now()), lifted('back squat', [kg, reps]));
+
+test('a typo, its correction and its deletion each show at once in the figures and the PRs', async () => {
+  const [earlier, typo] = [squats(100, 3), squats(150, 5)];
+  const { store } = renderWithStore(<LogScreen />, { sessions: [earlier, typo] });
+  await screen.findByText('175.0 kg');
+  expect(screen.getByLabelText('Tonnage: 1,050 kg')).toBeTruthy();
+
+  await act(async () => store.dispatch(saveSession({ ...squats(100, 5), id: typo.id })));
+  await screen.findByText('116.7 kg');
+  expect(screen.queryByText('175.0 kg')).toBeNull();
+
+  await act(() => store.dispatch(deleteSession(typo.id)));
+  expect(screen.getByLabelText('Tonnage: 300 kg')).toBeTruthy();
+  expect(screen.getByText('110.0 kg')).toBeTruthy();
+  expect(screen.queryByText('116.7 kg')).toBeNull();
+});
+
+test("the month's calendar opens a day, and a session whose workout is gone says so", async () => {
+  renderWithStore(<LogScreen />, { sessions: [{ ...squats(100, 5), workoutId: 'gone' }] });
+  await screen.findByText(/workout removed/);
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Month' })));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /today, 1 session, Strength, 1 PR/ })));
+  expect(screen.getByRole('button', { name: 'Log result' })).toBeTruthy();
+});
