@@ -3,15 +3,23 @@ import { LIMITS } from '../limits.js';
 import { movementLabel } from '../movements/index.js';
 import { isRestLine } from '../records/formats.js';
 import { clockGroups } from '../rounds.js';
+import { estimateLength } from './length.js';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export const blockLetter = (index) => LETTERS[index] ?? String(index + 1);
 
-/** Each block's place among the timed ones, which gives it its letter. Notes have none. */
+/**
+ * Each block's place among the timed ones, which gives it its letter. Notes have none. Where the coach's own letter
+ * is further on, as after a warm-up called A, the count jumps to it.
+ */
 export function timedIndexes(blocks) {
-  let count = 0;
-  return blocks.map((block) => (block.format === 'note' ? null : count++));
+  let last = -1;
+  return blocks.map(({ format, title }) => {
+    if (format === 'note') return null;
+    last = Math.max(last + 1, title?.length === 1 ? LETTERS.indexOf(title.toUpperCase()) : -1);
+    return last;
+  });
 }
 
 /** The movements of some blocks, each once, as they are shown. */
@@ -33,7 +41,10 @@ export function suggestTitle(blocks, formatName) {
   const groups = clockGroups(blocks);
   const isLifting = (group) => group[0].format === 'strength';
   const [lift] = movementsOf(groups.filter(isLifting).flat());
-  const piece = groups.filter((group) => !isLifting(group)).at(-1);
+  // The longest piece is the day's work; a shorter one is a warm-up or a finisher.
+  const minutesOf = (group) => estimateLength(group)?.minutes ?? 0;
+  const pieces = groups.filter((group) => !isLifting(group));
+  const piece = pieces.sort((a, b) => minutesOf(a) - minutesOf(b)).at(-1);
   if (groups.length === 0) return '';
   const title =
     lift && piece ? `${lift} + ${formatName(piece[0].format)}` : nameOfPiece(piece ?? groups.flat(), formatName);

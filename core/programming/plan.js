@@ -1,6 +1,7 @@
 import { daysBetween, shiftDay } from '../days.js';
 import { LIMITS } from '../limits.js';
 import { isTimed } from '../records/formats.js';
+import { clockGroups } from '../rounds.js';
 import { withNewIds } from './blockEdits.js';
 import { withValues } from './lineEdits.js';
 
@@ -28,6 +29,16 @@ function statusOf(workout, session, today) {
   return workout.date < today ? 'missed' : 'planned';
 }
 
+/** Blocks can be started alone: `results` has the latest of each, and `parts` counts them while some are left. */
+function progressOf(workout, finished) {
+  const logged = finished.filter(({ workoutId }) => workoutId === workout.id).flatMap((each) => each.blockResults);
+  const latestOf = new Map(logged.map((result) => [result.blockId, result]));
+  const groups = clockGroups(workout.blocks);
+  const results = groups.map(([block]) => latestOf.get(block.id)).filter(Boolean);
+  const done = results.length;
+  return { results, parts: done > 0 && done < groups.length ? { done, count: groups.length } : null };
+}
+
 function dayStatus(entries, trained) {
   const has = (status) => entries.some((entry) => entry.status === status);
   if (trained || has('done')) return 'done';
@@ -35,7 +46,7 @@ function dayStatus(entries, trained) {
 }
 
 /**
- * Each day of a range as `{ day, status, entries }`, an entry being `{ workout, status, session }`.
+ * Each day of a range as `{ day, status, entries }`, an entry being `{ workout, status, session, results, parts }`.
  * A workout is `done` once it has a finished session, on whatever day, and `missed` once its day has passed without one.
  */
 export function planOfDays({ from, to, workouts, sessions, today }) {
@@ -46,7 +57,12 @@ export function planOfDays({ from, to, workouts, sessions, today }) {
       .filter((workout) => workout.date === day)
       .map((workout) => {
         const session = latestOf.get(workout.id);
-        return { workout, session, status: statusOf(workout, session, today) };
+        return {
+          workout,
+          session,
+          status: statusOf(workout, session, today),
+          ...(session && progressOf(workout, finished)),
+        };
       });
     const trained = finished.some((session) => session.day === day);
     return { day, entries, status: dayStatus(entries, trained) };

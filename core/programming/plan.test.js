@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { parseWorkoutText } from '../notation/index.js';
 import { workoutOfDraft } from './drafts.js';
 import { estimateLength } from './length.js';
-import { suggestTitle } from './outline.js';
+import { blockLetter, suggestTitle, timedIndexes } from './outline.js';
+import { partTitle } from './partTitle.js';
 import { copyWorkouts, moveWorkouts, newWorkout, planOfDays } from './plan.js';
 
 const blocksOf = (text) => parseWorkoutText(text)[0].blocks;
@@ -14,7 +15,7 @@ test('a week shows what is done, missed and planned, and a rest day is never mis
   const [early, skipped, abandoned, due] = ['03', '04', '05', '07'].map((day) => workoutOn(`2025-03-${day}`));
   const rest = newWorkout({ date: '2025-03-06', blocks: [{ format: 'note', note: 'Rest', lines: [] }] }, randomUUID);
   const sessions = [
-    { workoutId: early.id, day: '2025-03-02', state: 'finished' },
+    { workoutId: early.id, day: '2025-03-02', state: 'finished', blockResults: [] },
     { workoutId: abandoned.id, day: '2025-03-05', state: 'abandoned' },
   ];
   const workouts = [early, skipped, abandoned, rest, due];
@@ -61,5 +62,35 @@ test('an unnamed day is called after its work', () => {
   const titleOf = (text) => suggestTitle(blocksOf(text), (format) => format.toUpperCase());
   assert.equal(titleOf('Back squat 5x5\n\nAMRAP 12\n10 burpees'), 'Back squat + AMRAP');
   assert.equal(titleOf('AMRAP 12\n10 burpees\n10 GHD sit-ups'), 'Burpee & GHD sit-up');
+  assert.equal(titleOf('Back squat 5x5\n\nAMRAP 12\n10 burpees\n\nEMOM 4\n10 sit-ups'), 'Back squat + AMRAP');
   assert.equal(titleOf('EMOM 10\n12 cal row'), 'Row EMOM');
+});
+
+test('blocks done one at a time add up to the whole day', () => {
+  const workout = workoutOn('2025-03-03', 'Back squat 5x5\n\nAMRAP 12\n10 burpees');
+  const day = workout.date;
+  const [lift, piece] = workout.blocks.map(({ id }) => ({
+    workoutId: workout.id,
+    day,
+    state: 'finished',
+    blockResults: [{ blockId: id }],
+  }));
+  const partsAfter = (...sessions) =>
+    planOfDays({ from: day, to: day, today: day, workouts: [workout], sessions })[0].entries[0].parts;
+  assert.deepEqual(partsAfter(lift, lift), { done: 1, count: 2 });
+  assert.equal(partsAfter(lift, piece), null);
+});
+
+test('blocks keep the letters that the coach gave them, and a letter is not a name', () => {
+  const blocks = [
+    { format: 'note', title: 'Warm-up' },
+    { format: 'strength', title: 'B' },
+    { format: 'amrap', title: 'Metcon' },
+  ];
+  assert.deepEqual(timedIndexes(blocks).slice(1).map(blockLetter), ['B', 'C']);
+  assert.deepEqual(
+    blocks.map((block) => partTitle([block])),
+    ['Warm-up', undefined, 'Metcon'],
+  );
+  assert.equal(partTitle([{ title: 'DT' }]), 'DT');
 });

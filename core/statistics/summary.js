@@ -1,5 +1,6 @@
 // What the device keeps of every session so that PRs, attempts and search never read whole months. Names stay as
 // written and nothing here depends on the athlete, so a change of maxes or movement names needs no rebuild.
+import { partTitle } from '../programming/partTitle.js';
 import { isRestLine } from '../records/formats.js';
 import { heaviestSet } from '../scores/compare.js';
 import { prescriptionKey } from '../scores/prescriptionKey.js';
@@ -7,7 +8,7 @@ import { isFinished, resultsWithBlocks } from './sessionResults.js';
 import { byHeaviest, estimatedMaxKg, isLifted } from './sets.js';
 
 /** Raise it when a summary of the same session would come out differently: stored ones are then rebuilt. */
-export const SUMMARY_VERSION = 1;
+export const SUMMARY_VERSION = 2;
 
 const SEARCHED_NOTE_CHARS = 280;
 
@@ -41,7 +42,7 @@ function summarizeResult({ result, group, format }) {
   return withoutBlanks({
     key: group.length > 0 ? prescriptionKey(group) : null,
     format,
-    title: group.find((block) => block.title)?.title,
+    title: partTitle(group),
     movements: [...new Set(done.map((item) => item.movement))],
     team: group.some((block) => block.teamSize > 1) || null,
     scoreType: result.scoreType,

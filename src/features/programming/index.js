@@ -1,2 +1,2 @@
-export { BlockCard } from './components/BlockCard';
+export { BlockCards } from './components/BlockCards';
 export { useAssignWeek, useOpenEditor } from './hooks/useOpenEditor';

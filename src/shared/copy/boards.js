@@ -37,4 +37,5 @@ export const boards = {
   linkHint: 'Paste the link that a gym-mate sent, or the whole message.',
   notALink: 'That is not a link to a shared workout. It should end in /s/ and a code.',
   open: 'Open',
+  openCopied: 'Use the copied link',
 };

@@ -48,6 +48,7 @@ export const programming = {
     title: 'Plates for each side',
     perSide: '{{plates}} a side',
     onBar: '{{plates}} · {{bar}} {{unit}} bar',
+    onBarMaking: '{{plates}} · {{bar}} {{unit}} bar · makes {{total}}\u00a0{{unit}}',
     emptyBar: 'Empty bar',
     tooLight: 'Lighter than the bar',
     name: 'Plates for {{movement}}: {{plates}}',

@@ -144,6 +144,7 @@ export const results = {
     workoutRemoved: 'workout removed',
     unfinished: 'Not finished',
     capped: 'Capped',
+    inAll: '{{reps}} in all',
     completed: 'Completed',
     score: 'Score',
     tonnage: 'Tonnage',

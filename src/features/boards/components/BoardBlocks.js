@@ -1,7 +1,7 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { rankBlock } from '@core/boards/ranking';
 import { clockGroups } from '@core/rounds';
-import { BlockCard } from '@/features/programming';
+import { BlockCards } from '@/features/programming';
 import { formatColors } from '@/shared/theme';
 import { useAccount, useProfile } from '@/state';
 import { RemoveAthleteSheet } from './RemoveAthleteSheet';
@@ -21,10 +21,10 @@ export function BoardBlocks({ board, onChanged }) {
   };
   return (
     <>
-      {blocks.map((block, index) => (
-        <Fragment key={block.id}>
-          <BlockCard block={block} index={index} />
-          {leaderOf.has(block) && (
+      <BlockCards
+        blocks={blocks}
+        renderAfter={(block) =>
+          leaderOf.has(block) && (
             <Standings
               standings={rankBlock(board, leaderOf.get(block).id)}
               accent={formatColors[block.format]}
@@ -33,9 +33,9 @@ export function BoardBlocks({ board, onChanged }) {
               canRemove={(athleteId) => viewerId === board.ownerId || viewerId === athleteId}
               onRemove={setRemoving}
             />
-          )}
-        </Fragment>
-      ))}
+          )
+        }
+      />
       {removing && <RemoveAthleteSheet shareId={board.shareId} athlete={removing} onClose={close} />}
     </>
   );

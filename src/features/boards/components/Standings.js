@@ -1,37 +1,39 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatScore } from '@core/scores/index';
-import { Disc, IconButton, Row, Text } from '@/shared/components';
+import { Disc, IconButton, Row, Section, Text } from '@/shared/components';
 import { colors, layoutStyles, space } from '@/shared/theme';
 
 export function Standings({ standings, accent, unit, viewerId, canRemove, onRemove }) {
   const { t } = useTranslation();
   if (standings.length === 0) return <Text variant="small">{t('boards.nobody')}</Text>;
   return (
-    <View role="list" aria-label={t('boards.standings')} style={layoutStyles.stack}>
-      {standings.map(({ userId, displayName: name, rank, entry }) => (
-        <Row
-          key={userId}
-          role="listitem"
-          leading={<Disc size={32} label={rank ?? '–'} color={rank === 1 ? accent : colors.muted} />}
-          title={userId === viewerId ? t('boards.you', { name }) : name}
-          detail={t(entry ? (entry.rx ? 'boards.rx' : 'boards.scaled') : 'boards.noResult')}
-          value={entry && formatScore(entry, unit)}
-          trailing={
-            canRemove(userId) && (
-              <IconButton
-                plain
-                icon="x"
-                color={colors.muted}
-                style={styles.remove}
-                label={t('boards.remove', { name })}
-                onPress={() => onRemove({ userId, name })}
-              />
-            )
-          }
-        />
-      ))}
-    </View>
+    <Section title={t('boards.standings')}>
+      <View role="list" aria-label={t('boards.standings')} style={layoutStyles.stack}>
+        {standings.map(({ userId, displayName: name, rank, entry }) => (
+          <Row
+            key={userId}
+            role="listitem"
+            leading={<Disc size={32} label={rank ?? '–'} color={rank === 1 ? accent : colors.muted} />}
+            title={userId === viewerId ? t('boards.you', { name }) : name}
+            detail={t(entry ? (entry.rx ? 'boards.rx' : 'boards.scaled') : 'boards.noResult')}
+            value={entry && formatScore(entry, unit)}
+            trailing={
+              canRemove(userId) && (
+                <IconButton
+                  plain
+                  icon="x"
+                  color={colors.muted}
+                  style={styles.remove}
+                  label={t('boards.remove', { name })}
+                  onPress={() => onRemove({ userId, name })}
+                />
+              )
+            }
+          />
+        ))}
+      </View>
+    </Section>
   );
 }
 

@@ -1,3 +1,4 @@
+import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shareIdIn } from '@core/boards/links';
@@ -8,11 +9,14 @@ export function OpenLinkScreen({ navigation }) {
   const [text, setText] = useState('');
   const [refused, setRefused] = useState(false);
 
-  function open() {
-    const shareId = shareIdIn(text);
+  function openLinkIn(message) {
+    const shareId = shareIdIn(message);
     if (shareId) navigation.replace('SharedBoard', { shareId });
     else setRefused(true);
   }
+
+  const open = () => openLinkIn(text);
+  const openCopied = async () => openLinkIn(await Clipboard.getStringAsync().catch(() => ''));
 
   function edit(next) {
     setText(next);
@@ -34,6 +38,7 @@ export function OpenLinkScreen({ navigation }) {
         onChangeText={edit}
         onSubmitEditing={open}
       />
+      <Button compact variant="secondary" icon="clipboardPaste" label={t('boards.openCopied')} onPress={openCopied} />
     </Page>
   );
 }

@@ -9,6 +9,7 @@ import { DaySheet } from './DaySheet';
 import { EmptyRange } from './EmptyRange';
 import { ActiveFilters, FilterSheet } from './FilterSheet';
 import { JumpSheet } from './JumpSheet';
+import { LogResultButton } from './LogResultButton';
 import { RangeBar } from './RangeBar';
 import { TonnageChart } from './RangeCharts';
 import { RangeFigures } from './RangeFigures';
@@ -57,6 +58,7 @@ export function TrainingLog() {
         ) : (
           <>
             <RangeFigures log={log} unit={unit} />
+            <LogResultButton compact variant="secondary" range={range} today={today} />
             {range.scale === 'week' && <TonnageChart work={log.work} range={range} weekStart={weekStart} unit={unit} />}
           </>
         )}

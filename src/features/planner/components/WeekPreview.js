@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BlockCard } from '@/features/programming';
+import { BlockCards } from '@/features/programming';
 import { Section } from '@/shared/components';
 import { formatDay } from '@/shared/copy/dates';
 
@@ -7,9 +7,7 @@ export function WeekPreview({ week }) {
   const { t } = useTranslation();
   return week.map(({ date, title, blocks }) => (
     <Section key={date} title={t('planner.dayHeading', { day: formatDay(date), title })}>
-      {blocks.map((block, index) => (
-        <BlockCard key={block.id} block={block} index={index} />
-      ))}
+      <BlockCards blocks={blocks} />
     </Section>
   ));
 }

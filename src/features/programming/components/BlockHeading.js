@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { formatClock } from '@core/clock';
 import { writeBlockHeader } from '@core/notation/write';
 import { blockLetter } from '@core/programming/outline';
+import { raceOf } from '@core/programming/race';
 import { isTimed } from '@core/records/formats';
 import { Disc, Text } from '@/shared/components';
 import { formatColors, layoutStyles, space } from '@/shared/theme';
 
 function remarksOn(block, index, t) {
+  const race = block.format === 'racesim' && raceOf(block);
   return [
+    race && t(`timer.divisions.${race.division}`),
     block.linked && index > 0 && t('programming.block.linked'),
     block.rotate && block.lines.length > 1 && t('programming.block.inTurn'),
     block.teamSize > 1 && t('programming.block.team', { count: block.teamSize }),
@@ -35,12 +38,14 @@ export function BlockHeading({ block, index, style, children }) {
   const { t } = useTranslation();
   const accent = formatColors[block.format];
   const timed = isTimed(block);
+  const letter = blockLetter(index ?? 0);
+  const hasTitle = timed && Boolean(block.title) && block.title.toUpperCase() !== letter;
   const remarks = timed ? remarksOn(block, index, t) : [];
   return (
     <View style={[styles.heading, style]}>
-      <Disc size={36} color={accent} {...(timed ? { label: blockLetter(index ?? 0) } : { icon: 'fileText' })} />
+      <Disc size={36} color={accent} {...(timed ? { label: letter } : { icon: 'fileText' })} />
       <View style={layoutStyles.fill}>
-        {timed && block.title ? <Text variant="label">{block.title}</Text> : null}
+        {hasTitle && <Text variant="label">{block.title}</Text>}
         {timed ? (
           <Clock header={writeBlockHeader(block)} accent={accent} />
         ) : (

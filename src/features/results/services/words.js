@@ -4,6 +4,7 @@ import { movementLabel } from '@core/movements/index';
 import { writeBlockHeader } from '@core/notation/write';
 import { formatNumber, sumOf } from '@core/numbers';
 import { movementsOf } from '@core/programming/outline';
+import { isPartLetter } from '@core/programming/partTitle';
 import { measureOf, setsByMovement } from '@core/scores/movementSets';
 import { raceLegs } from '@core/scores/raceLegs';
 import { scoredBlocks } from '@core/scores/scoreType';
@@ -13,8 +14,6 @@ import { i18n } from '@/shared/copy';
 import { formatColors } from '@/shared/theme';
 
 const NAMED_MOVEMENTS = 3;
-// "A" or "B1" orders the parts, and names none of them.
-const PART_LETTER_CHARS = 2;
 
 const mainBlock = (group) => scoredBlocks(group)[0];
 
@@ -35,7 +34,7 @@ export function describePart({ group, result }) {
   const ownTitle = group.find((each) => each.title)?.title;
   const [title, detail] = block.format === 'strength' && movements ? [movements, header] : [header, movements];
   if (!ownTitle) return { title, detail };
-  if (ownTitle.length <= PART_LETTER_CHARS) return { title: `${ownTitle} · ${title}`, detail };
+  if (isPartLetter(ownTitle)) return { title: `${ownTitle} · ${title}`, detail };
   const movementsBeyondTitle = movements.toLowerCase() !== ownTitle.toLowerCase() && movements;
   return { title: ownTitle, detail: [header, movementsBeyondTitle].filter(Boolean).join(' · ') };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { writeBlockHeader } from '@core/notation/write';
+import { partTitle } from '@core/programming/partTitle';
 import { clockOf } from '@core/records/formats';
 import { keepScreenAwake } from '@/platform/keepAwake';
 import { Text } from '@/shared/components';
@@ -36,7 +37,7 @@ function useHeading({ block, segment }) {
   const { t } = useTranslation();
   const runTitle = useMoment(({ run }) => run && titleOfRun(run));
   const count = useMoment(({ stage }) => stage?.play.groups.length);
-  const title = block.title || runTitle;
+  const title = partTitle([block]) ?? runTitle;
   const header = writeBlockHeader(block);
   const place = count > 1 && t('timer.blockOf', { number: segment.groupIndex + 1, count });
   return { title, detail: [place, header !== title && header].filter(Boolean).join(' · ') };

@@ -3,6 +3,7 @@ import { formatClock } from '@core/clock';
 import { isRunLeg } from '@core/hyrox';
 import { movementLabel } from '@core/movements/index';
 import { writeBlockHeader, writeLineParts } from '@core/notation/write';
+import { partTitle } from '@core/programming/partTitle';
 import { workLines } from '@core/scores/work';
 import { nextSetOf } from '@core/timer/sets';
 import { formatWeightRange } from '@core/units';
@@ -12,7 +13,7 @@ const phase = (key, values) => i18n.t(`timer.phase.${key}`, values);
 
 export function nameOfBlock(block) {
   const lift = block.format === 'strength' && workLines(block.lines)[0];
-  return block.title || (lift ? movementLabel(lift.movement) : writeBlockHeader(block));
+  return partTitle([block]) ?? (lift ? movementLabel(lift.movement) : writeBlockHeader(block));
 }
 
 export const titleOfRun = (run) => run.workoutSnapshot.title || i18n.t('common.untitled');

@@ -6,9 +6,11 @@ import { estimateLength } from '@core/programming/length';
 import { movementsOf } from '@core/programming/outline';
 import { blockProblems } from '@core/records/blockProblems';
 import { isTimed, leadFormat } from '@core/records/formats';
+import { formatScore } from '@core/scores/format';
 import { Badge, Card, Disc, Icon, Text } from '@/shared/components';
 import { formatDay } from '@/shared/copy/dates';
 import { colors, formatColors, layoutStyles, radii, space } from '@/shared/theme';
+import { useProfile } from '@/state';
 
 const BLOCKS_PREVIEWED = 4;
 const STATUS_LOOKS = {
@@ -39,21 +41,30 @@ function BlockPreviews({ blocks }) {
   );
 }
 
-function Facts({ workout, status }) {
+function Facts({ entry: { workout, status, results = [], parts } }) {
   const { t } = useTranslation();
-  const length = estimateLength(workout.blocks);
+  const { unit } = useProfile();
+  const length = status !== 'done' && estimateLength(workout.blocks);
   const flagged = workout.blocks.some((block) => blockProblems(block).length > 0);
   return (
     <View style={layoutStyles.wrap}>
-      {STATUS_LOOKS[status] && <Badge label={t(`today.status.${status}`)} {...STATUS_LOOKS[status]} />}
+      {STATUS_LOOKS[status] && (
+        <Badge label={parts ? t('today.partsDone', parts) : t(`today.status.${status}`)} {...STATUS_LOOKS[status]} />
+      )}
       {flagged && <Badge label={t('today.needsFix')} icon="circleAlert" color={colors.bad} />}
       {length && <Text variant="small">{t(length.exact ? 'today.minutes' : 'today.aboutMinutes', length)}</Text>}
+      {results.length > 0 && (
+        <Text variant="small" color={colors.text}>
+          {results.map((result) => formatScore(result, unit)).join(' · ')}
+        </Text>
+      )}
     </View>
   );
 }
 
 /** A planned workout, which opens its Detail. `large` previews the blocks; `dated` leads with its weekday. */
-export function WorkoutCard({ entry: { workout, status }, large, dated, style }) {
+export function WorkoutCard({ entry, large, dated, style }) {
+  const { workout, status } = entry;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const accent = formatColors[leadFormat(workout.blocks)];
@@ -76,7 +87,7 @@ export function WorkoutCard({ entry: { workout, status }, large, dated, style })
               {movements}
             </Text>
           )}
-          <Facts workout={workout} status={status} />
+          <Facts entry={entry} />
         </View>
         <Icon name="chevronRight" size={18} color={colors.muted} />
       </View>

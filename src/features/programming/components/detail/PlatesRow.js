@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { BARS, barLoadsBetween, HEAVIEST_BAR_KG, PLATES, platesPerSide } from '@core/programming/plates';
-import { formatWeight } from '@core/units';
+import { formatWeight, weightIn } from '@core/units';
 import { Field, Icon, Row, Segmented, Sheet, Tappable, Text } from '@/shared/components';
 import { colors, formatColors, layoutStyles, sizes } from '@/shared/theme';
 import { setLocal, useLocal } from '@/state';
@@ -76,7 +76,14 @@ export function PlatesRow({ movement, load, unit }) {
   const bar = BARS[unit][barIndex];
   const loading = platesPerSide(load.kg, unit, bar);
   if (load.kg > HEAVIEST_BAR_KG) return null;
-  const plates = t('programming.plates.onBar', { plates: platesInWords(loading, t), bar, unit });
+  // 43 kg cannot be made of plates, so the row says what these come to.
+  const wording = loading && loading.total !== weightIn(load.kg, unit) ? 'onBarMaking' : 'onBar';
+  const plates = t(`programming.plates.${wording}`, {
+    plates: platesInWords(loading, t),
+    bar,
+    unit,
+    total: loading?.total,
+  });
   return (
     <>
       <Tappable

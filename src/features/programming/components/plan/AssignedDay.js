@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { writeBlockHeader } from '@core/notation/write';
-import { movementsOf, timedIndexes } from '@core/programming/outline';
+import { movementsOf } from '@core/programming/outline';
 import { blockProblems } from '@core/records/blockProblems';
 import { isTimed, leadFormat } from '@core/records/formats';
 import { BoardPhoto } from '@/features/photos';
@@ -11,11 +11,10 @@ import { formatDay } from '@/shared/copy/dates';
 import { DayField } from '@/shared/inputs';
 import { colors, formatColors, layoutStyles, sizes, space } from '@/shared/theme';
 import { useWorkoutsBetween } from '@/state';
-import { BlockCard } from '../BlockCard';
+import { BlockCards } from '../BlockCards';
 
 function BlocksPreview({ name, workout: { blocks, imageUrl } }) {
   const [open, setOpen] = useState(false);
-  const indexes = timedIndexes(blocks);
   const timed = blocks.filter(isTimed);
   return (
     <>
@@ -34,9 +33,7 @@ function BlocksPreview({ name, workout: { blocks, imageUrl } }) {
         <Sheet title={name} onClose={() => setOpen(false)}>
           <BoardPhoto imageUrl={imageUrl} />
           <View tabIndex={0} style={layoutStyles.stack}>
-            {blocks.map((block, at) => (
-              <BlockCard key={block.id} block={block} index={indexes[at]} />
-            ))}
+            <BlockCards blocks={blocks} />
           </View>
         </Sheet>
       )}

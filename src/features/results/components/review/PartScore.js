@@ -57,7 +57,9 @@ function scoreWords({ group, result }, athlete, t) {
   if (result.capped) return [t('results.review.capped'), inReps(result.extraReps)];
   if (scoreValue(result) == null) return [t('results.review.completed')];
   const score = formatScore(result, athlete.unit);
-  if (result.scoreType === 'rounds') return [score, inReps(totalReps(group, result, athlete))];
+  // Beside "3 rounds", a bare "48 reps" would read as the reps after them.
+  const reps = result.scoreType === 'rounds' && inReps(totalReps(group, result, athlete));
+  if (reps) return [score, t('results.review.inAll', { reps })];
   const topReps = result.scoreType === 'load' && heaviestSet(result.sets)?.reps;
   return [score, topReps ? `× ${topReps}` : null];
 }

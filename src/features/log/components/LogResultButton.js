@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/components';
+
+/** Logs a result on the latest day of a range that has come. */
+export function LogResultButton({ range, today, ...look }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const day = range.to < today ? range.to : today;
+  return (
+    <Button
+      {...look}
+      icon="plus"
+      label={t('log.logResult')}
+      onPress={() => navigation.navigate('LogResult', { day })}
+    />
+  );
+}
