@@ -5,10 +5,12 @@ const config = getDefaultConfig(__dirname);
 // Metro keeps whatever a package re-exports. The app uses none of these parts, and on the web they would add a third
 // to the first download. Each row is the package that imports, and what it is given an empty module for.
 const UNUSED_ON_THE_WEB = {
-  zod: /(locales\/index|json-schema[\w-]*|serialize|compile)\.js$/,
-  'react-i18next': /Trans(WithoutContext)?\.js$/,
+  zod: /(locales\/index|json-schema[\w-]*|serialize|compile|coerce|deep-partial)\.js$/,
+  'react-i18next': /\/(\w*Trans\w*(?<!useTranslation)|\w+SSR)\.js$/,
   'react-native-web': /\/Animated(Flat|Section)List$/,
-  'react-native-svg': /^\.\/(xml|deprecated)$/,
+  'react-native-svg': /\/(xml|deprecated|SvgTouchableMixin|transform)$/,
+  'react-native-paper': /\/v2\/\w+Theme$/,
+  '@react-navigation/bottom-tabs': /^react-native-screens$/,
   'react-native-gesture-handler': /^react-native-reanimated$/,
   '@react-navigation/elements':
     /\/(Header|HeaderBackButton|HeaderBackground|HeaderButton|HeaderTitle|Button)\.js$|\.png$/,

@@ -1,6 +1,6 @@
-import { registerRootComponent } from 'expo';
 import '@/platform/validation';
 import '@/shared/copy';
+import { mountApp } from '@/platform/mount';
 import { createAppStore, startApp } from '@/state';
 import { App } from './App';
 
@@ -8,4 +8,4 @@ import { App } from './App';
 const store = createAppStore();
 store.dispatch(startApp());
 
-registerRootComponent(() => <App store={store} />);
+mountApp(() => <App store={store} />);

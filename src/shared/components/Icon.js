@@ -58,6 +58,7 @@ import zap from 'lucide-react-native/icons/zap';
 import zapOff from 'lucide-react-native/icons/zap-off';
 import zoomIn from 'lucide-react-native/icons/zoom-in';
 import zoomOut from 'lucide-react-native/icons/zoom-out';
+import { memo } from 'react';
 import { colors } from '@/shared/theme';
 
 const GLYPHS = {
@@ -124,7 +125,7 @@ const GLYPHS = {
 };
 
 /** Decoration only: the control around an icon carries the name. */
-export function Icon({ name, size = 22, color = colors.text }) {
+export const Icon = memo(function Icon({ name, size = 22, color = colors.text }) {
   const Glyph = GLYPHS[name];
   return <Glyph size={size} color={color} aria-hidden />;
-}
+});

@@ -1,25 +1,27 @@
-import { daysApart } from '@core/days';
+import { daysApart, weekdayOf } from '@core/days';
 import { i18n } from './index';
 
+// Intl is slow to start and words a date differently on each OS, so dates are put together here.
 const STYLES = {
-  weekday: { weekday: 'long' },
-  weekdayShort: { weekday: 'short' },
-  short: { day: 'numeric', month: 'short' },
-  medium: { weekday: 'short', day: 'numeric', month: 'short' },
-  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
-  long: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
-  month: { month: 'long', year: 'numeric' },
-  monthShort: { month: 'short' },
+  weekday: ({ weekday }) => weekday,
+  weekdayShort: ({ weekday }) => brief(weekday),
+  short: ({ date, month }) => `${date} ${brief(month)}`,
+  medium: ({ weekday, date, month }) => `${brief(weekday)} ${date} ${brief(month)}`,
+  withYear: ({ date, month, year }) => `${date} ${brief(month)} ${year}`,
+  long: ({ weekday, date, month, year }) => `${weekday}, ${date} ${month} ${year}`,
+  month: ({ month, year }) => `${month} ${year}`,
+  monthShort: ({ month }) => brief(month),
 };
+const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const MONTHS = 'January February March April May June July August September October November December'.split(' ');
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 
-// Making a formatter is slow, and a calendar asks for dozens of dates.
-const formatters = {};
+const brief = (name) => name.slice(0, 3);
 
 /** The month is always a word, so 1/2 is never read the wrong way round. */
 export function formatDay(day, style = 'medium') {
-  formatters[style] ??= new Intl.DateTimeFormat('en-GB', { ...STYLES[style], timeZone: 'UTC' });
-  return formatters[style].format(new Date(`${day}T12:00:00Z`));
+  const [year, month, date] = day.split('-').map(Number);
+  return STYLES[style]({ year, date, month: MONTHS[month - 1], weekday: WEEKDAYS[weekdayOf(day)] });
 }
 
 /** "Today", "Yesterday", "Tomorrow" or the date, with its year when that is another. */
