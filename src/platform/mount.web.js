@@ -1,4 +1,5 @@
-// Expo's own entry would bring its native-module runtime into the first download.
+// Expo's own entry would bring its native-module runtime into the first download. Only its chunk loader is needed.
+import 'expo/src/async-require';
 import { AppRegistry } from 'react-native';
 
 export function mountApp(Root) {
