@@ -28,11 +28,14 @@ export function movementsOf(blocks) {
   return [...new Set(worked.map((line) => movementLabel(line.movement)))];
 }
 
+const midSentence = (name) => name.replace(/^.(?=[a-z])/, (letter) => letter.toLowerCase());
+
 function nameOfPiece(group, formatName) {
   const [first, second] = movementsOf(group);
   const { format } = group[0];
   if (!first || format === 'racesim') return formatName(format);
-  if (second) return `${first} & ${second.replace(/^.(?=[a-z])/, (letter) => letter.toLowerCase())}`;
+  if (second) return `${first} & ${midSentence(second)}`;
+  if (format === 'deathby') return `${formatName(format)} ${midSentence(first)}`;
   return format === 'strength' ? first : `${first} ${formatName(format)}`;
 }
 

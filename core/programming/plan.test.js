@@ -63,6 +63,7 @@ test('an unnamed day is called after its work', () => {
   assert.equal(titleOf('Back squat 5x5\n\nAMRAP 12\n10 burpees'), 'Back squat + AMRAP');
   assert.equal(titleOf('AMRAP 12\n10 burpees\n10 GHD sit-ups'), 'Burpee & GHD sit-up');
   assert.equal(titleOf('Back squat 5x5\n\nAMRAP 12\n10 burpees\n\nEMOM 4\n10 sit-ups'), 'Back squat + AMRAP');
+  assert.equal(titleOf('Death by burpees'), 'DEATHBY burpee');
   assert.equal(titleOf('EMOM 10\n12 cal row'), 'Row EMOM');
 });
 

@@ -48,7 +48,8 @@ export const repsInSets = (sets) => sumOf(sets, (set) => (set.reps || set.calori
 
 /**
  * The BlockResult of a group of blocks on one clock, with the sets that its score and prescription imply.
- * `score` holds whatever is known of `{ timeSec, rounds, extraReps, capped, splitsSec, intervalReps, sets }`.
+ * `score` holds whatever is known of `{ timeSec, rounds, extraReps, capped, splitsSec, intervalReps, sets }`,
+ * and `bySplit` where the splits came from Split alone, so that they need not be rounds.
  * `earlierSets` are those of the day's earlier blocks, for loads such as "90% of today's top set".
  */
 export function prefillResult(group, score, athlete, earlierSets = []) {
@@ -61,6 +62,7 @@ export function prefillResult(group, score, athlete, earlierSets = []) {
     ...fields,
     ...(bySets && scoreType === 'reps' && { extraReps: repsInSets(sets) || null }),
     splitsSec: score.splitsSec ?? [],
+    ...(score.bySplit && { bySplit: true }),
     sets,
     rx: score.rx ?? true,
   };

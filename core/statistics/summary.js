@@ -52,6 +52,7 @@ function summarizeResult({ result, group, format }) {
     extraReps: result.extraReps,
     capped: result.capped || null,
     splitsSec: result.splitsSec,
+    bySplit: result.bySplit,
     sets: heaviest && [withoutBlanks(heaviest)],
     lifts: notableSets(sets),
   });

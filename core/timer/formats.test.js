@@ -155,6 +155,12 @@ test('each round is compared with the same round of the best attempt, whatever s
   assert.equal(fran.tap(215, 'round').at(216).scene.leadSec, -10);
 });
 
+test('an athlete who marks the rounds with Split is told their lead too', () => {
+  const best = train([FRAN]).taps('split', 110, 205).tap(270, 'finish').result();
+  assert.equal(train([FRAN], { best }).tap(104, 'split').at(105).scene.leadSec, 6);
+  assert.equal(train([FRAN], { best }).tap(115, 'round').at(116).scene.leadSec, -5);
+});
+
 test('a clock that was forgotten stops after 3 hours, and logs no time', () => {
   const forgotten = train([BURPEES, CINDY]).tap(200, 'split');
   assert.equal(forgotten.at(9 * 3600).scene.kind, 'over');

@@ -42,7 +42,9 @@ export function leadSec(laps, best) {
   const last = laps.at(-1);
   if (!last || !best) return null;
   const byRounds = !runsOnIntervals(last.segment.block) && hasRoundSplits(best, last.segment.attempt.group);
-  if (byRounds && last.type !== 'round') return null;
-  const count = byRounds ? laps.filter((lap) => lap.type === 'round').length : laps.length;
+  // An athlete who marked the rounds with Split last time is doing so again.
+  const marksRound = (lap) => lap.type === 'round' || (best.bySplit && laps.every(({ type }) => type === 'split'));
+  if (byRounds && !marksRound(last)) return null;
+  const count = byRounds ? laps.filter(marksRound).length : laps.length;
   return count > best.splitsSec.length ? null : Math.round(sumOf(best.splitsSec.slice(0, count))) - last.totalSec;
 }

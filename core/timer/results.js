@@ -55,6 +55,7 @@ function scoreOf(attempt, athlete) {
     rounds: forgotten && !counted.every(countsByHand) ? null : sumOf(counted, (block) => roundsDone(segments, block)),
     // The time of the whole is no split.
     splitsSec: laps.length === 1 && laps[0].type === 'finish' ? [] : laps.map((lap) => lap.sec),
+    bySplit: laps.some((lap) => lap.type === 'split') && !laps.some((lap) => lap.type === 'round'),
     intervalReps: intervalRepsOf(attempt, athlete),
   };
 }
