@@ -2,7 +2,11 @@
 import { phone, resetPhone } from '@/features/timer/testing/phone';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { Modal } from 'react-native';
 import { aMax, aSession, aWorkout } from '@core/testing/sampleRecords';
+import { newRun } from '@core/timer/run';
+import { CINDY, workoutOf } from '@core/timer/testing/blocks';
+import { storeRun } from '@/features/timer/services/storedRun';
 import { createAppStore, saveMax, saveSession, saveWorkouts, signedIn, startApp, updateProfile } from '@/state';
 import { fakeKeyValue, fakeNetwork, fakeSecrets } from '@/storage/testing/fakeDevice';
 import { App } from './App';
@@ -44,6 +48,14 @@ async function tap(name) {
 
 async function openTab(name) {
   fireEvent.press(screen.getByLabelText(name));
+  await wait();
+  expectNoFault();
+}
+
+async function openLink(path) {
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  act(() => onLink({ url: `workouttimerlog://${path}` }));
+  await wait();
   await wait();
   expectNoFault();
 }
@@ -125,14 +137,29 @@ test.each(Object.entries({ ...TAB_ROUTES, ...ATHLETE_ROUTES, SharedBoard: ENTRY_
     await launch({
       saves: [saveWorkouts([aWorkout('planned', TODAY)]), saveSession(aSession('logged', '2025-01-07'))],
     });
-    const [, onLink] = Linking.addEventListener.mock.lastCall;
-    act(() => onLink({ url: `workouttimerlog://${path.replace(/:(\w+)/, (_match, id) => IDS[id])}` }));
-    await wait();
-    await wait();
-    expectNoFault();
+    await openLink(path.replace(/:(\w+)/, (_match, id) => IDS[id]));
     expect(openRoutes()).toContain(name);
   },
 );
+
+test('a phone that killed the app mid-workout opens on the running timer', async () => {
+  const run = newRun(workoutOf(CINDY), { id: 'run', now: Date.now() - 60_000 });
+  await launch({ saves: [storeRun(run)] });
+  await tap('Round+');
+  expect(phone.scheduled.size).toBeGreaterThan(0);
+});
+
+test('a movement is swapped in a sheet of its own, since iOS cannot close two at once', async () => {
+  await launch({ saves: [saveSession(aSession('logged'))] });
+  await openLink('session/logged');
+  await tap('Edit');
+  await tap('Options for Back squat');
+  await tap(/^Swap/);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  type('Search movements', 'front squat');
+  await tap('Front squat');
+  expect(screen.getByRole('button', { name: 'Options for Front squat' })).toBeOnTheScreen();
+});
 
 test('a new phone starts at Sign-in', async () => {
   await launch({ profile: null });

@@ -1,7 +1,7 @@
 import { formatNumber, roundTo } from './numbers.js';
 
 export const UNITS = ['kg', 'lb'];
-export const KG_PER_LB = 0.45359237;
+const KG_PER_LB = 0.45359237;
 /** The smallest jump that a pair of ordinary plates makes. */
 export const BAR_STEP = { kg: 2.5, lb: 5 };
 

@@ -9,7 +9,7 @@ export function placeOf(path) {
 
 export const lineFieldPath = (lineIndex, field) => `lines.${lineIndex}.${field}`;
 
-export function withFlags(block, flags) {
+function withFlags(block, flags) {
   const { flags: _old, ...rest } = block;
   return flags.length > 0 ? { ...rest, flags } : rest;
 }

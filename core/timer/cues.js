@@ -86,7 +86,7 @@ function endingOf(stage, before) {
 }
 
 /** The cue that opens a segment, without its key and time; null where it opens in silence. */
-export function openingCue(stage, segment) {
+function openingCue(stage, segment) {
   const { kind } = segment;
   const before = stage.play.segments[segment.index - 1];
   if (kind === 'leadIn') return { phrase: phrase('change', [word('getReady'), ...nextParts(stage, segment, 'first')]) };

@@ -10,7 +10,7 @@ const INSTALLED_APPS = [
 ];
 
 /** A Chromium or Chrome on this computer, or undefined, which makes Playwright use its own. */
-export function findBrowser() {
+function findBrowser() {
   const onPath = COMMANDS.flatMap((command) =>
     process.env.PATH.split(delimiter).map((folder) => join(folder, command)),
   );

@@ -4,7 +4,7 @@ import { userOfToken } from './tokens.js';
 
 export const bearerTokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-export const notSignedIn = () =>
+const notSignedIn = () =>
   new ApiError(401, 'unauthorized', 'Sign in to do that.', { headers: { 'www-authenticate': 'Bearer' } });
 
 /** An onRequest hook. It sets `request.user`, whose `tier` is the one in force now. */

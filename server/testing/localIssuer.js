@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
 
-export const CLIENT_ID = 'gym.apps.googleusercontent.com';
+const CLIENT_ID = 'gym.apps.googleusercontent.com';
 const KEY_ID = 'local';
 const PERSON = { sub: '1001', email: 'athlete@example.com', email_verified: true, name: 'Google Athlete' };
 

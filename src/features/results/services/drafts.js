@@ -2,7 +2,7 @@ import { finishedSession } from '@core/scores/draft';
 import { selectAthlete, selectLocal, setLocal } from '@/state';
 import { storeSession } from './sessions';
 
-export const DRAFTS = 'resultDrafts';
+const DRAFTS = 'resultDrafts';
 
 const draftsIn = (state) => selectLocal(state, DRAFTS) ?? {};
 

@@ -11,7 +11,7 @@ const PAUSE_MS = 250;
 /** An engine that never reports the end of a phrase must not silence the rest. */
 const PATIENCE = 2;
 
-export const speakingMs = (sentence) =>
+const speakingMs = (sentence) =>
   sentence.replace(/\d/g, 'x'.repeat(LETTERS_PER_DIGIT)).length * MS_PER_LETTER + PAUSE_MS;
 
 function fitted(sentences, roomMs) {

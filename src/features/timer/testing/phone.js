@@ -47,8 +47,6 @@ jest.mock('@/platform/soundFiles', () => ({
   SOUND_FILES: Object.fromEntries(['countdown', 'work', 'rest', 'finish', 'tap'].map((name) => [name, name])),
 }));
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async (mode) => mockPhone.audioModes.push(mode),
   setIsAudioActiveAsync: async (active) => (mockPhone.audioActive = active),
