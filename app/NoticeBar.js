@@ -6,9 +6,9 @@ import { Button, IconButton, Text } from '@/shared/components';
 import { colors, layoutStyles, radii, sizes, space } from '@/shared/theme';
 import { dismissNotice, useNotice } from '@/state';
 
-const SHOWN_MS = 8000;
-// Clears the tab bar and a screen's main button.
-const BOTTOM_PX = 84;
+const SHOWN_MS = { withAction: 8000, plain: 4000 };
+// Clears the tab bar with a main button above it.
+const BOTTOM_PX = 144;
 
 export function NoticeBar() {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function NoticeBar() {
     <Snackbar
       key={notice.id}
       visible
-      duration={notice.sticky ? Infinity : SHOWN_MS}
+      duration={notice.sticky ? Infinity : SHOWN_MS[notice.action ? 'withAction' : 'plain']}
       onDismiss={dismiss}
       wrapperStyle={styles.layer}
       style={styles.bar}

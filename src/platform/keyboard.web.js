@@ -2,7 +2,7 @@
 import { ScrollView } from 'react-native';
 
 export { Fragment as KeyboardProvider } from 'react';
-export { View as KeyboardAvoidingView } from 'react-native';
+export { View as KeyboardAvoidingView, View as KeyboardStickyView } from 'react-native';
 
 // A page with nothing to press must still scroll by keyboard.
 export const KeyboardAwareScrollView = (props) => <ScrollView tabIndex={0} {...props} />;

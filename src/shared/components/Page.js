@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAwareScrollView } from '@/platform/keyboard';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard';
 import { colors, layoutStyles, sizes, space } from '@/shared/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
 // The title is pinned, so at the largest text sizes it would take the room that the content needs.
 const TITLE_FONT_SCALE = 1.2;
-const KEYBOARD_CLEARANCE = space.xl;
+// Room below a focused field for its error, and for the main button, which rides above the keyboard.
+const KEYBOARD_CLEARANCE = { plain: space.xl, withFooter: space.xl + sizes.button + 2 * space.ms };
 
 function BackButton({ onPress }) {
   const { t } = useTranslation();
@@ -24,13 +25,19 @@ function BackButton({ onPress }) {
 export function Page({ title, root, onBack, actions, footer, scroll = true, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   const homeBar = root ? 0 : insets.bottom;
+  const footerPadding = Math.max(homeBar, space.ms);
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={[styles.column, styles.header, root && !title && styles.bare]}>
         {!root && <BackButton onPress={onBack} />}
         <View style={layoutStyles.fill}>
           {title ? (
-            <Text variant={root ? 'display' : 'heading'} role="heading" numberOfLines={2} maxFontSizeMultiplier={TITLE_FONT_SCALE}>
+            <Text
+              variant={root ? 'display' : 'heading'}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={TITLE_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : null}
@@ -40,7 +47,7 @@ export function Page({ title, root, onBack, actions, footer, scroll = true, scro
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={KEYBOARD_CLEARANCE}
+          bottomOffset={KEYBOARD_CLEARANCE[footer ? 'withFooter' : 'plain']}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           contentContainerStyle={[styles.column, styles.content, { paddingBottom: space.lg + (footer ? 0 : homeBar) }]}
@@ -53,9 +60,12 @@ export function Page({ title, root, onBack, actions, footer, scroll = true, scro
         </View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(homeBar, space.ms) }]}>
+        <KeyboardStickyView
+          offset={{ opened: footerPadding - space.ms }}
+          style={[styles.footer, { paddingBottom: footerPadding }]}
+        >
           <View style={[styles.column, layoutStyles.stack]}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       ) : null}
     </View>
   );
@@ -67,5 +77,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 72, paddingVertical: space.sm },
   bare: { minHeight: space.lg },
   content: { gap: space.md },
-  footer: { paddingTop: space.ms, borderTopWidth: 1, borderColor: colors.border },
+  footer: { paddingTop: space.ms, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
 });
