@@ -1,4 +1,6 @@
 // A text's days, each as `{ dayLabel, source, statements }`, where `source` is its lines as written.
+import { findBenchmark } from '../benchmarks.js';
+import { remembered } from '../movements/remembered.js';
 import { readDayLabel } from './dayLabels.js';
 import { plainLine } from './tokens/rows.js';
 import { withSequences } from './tokens/sequences.js';
@@ -7,7 +9,7 @@ const SHORT_WEEKDAY_CHARS = 5;
 const SETS_OFF = /^\s*($|[:,.)|/("-])|^ (amrap|emom|for time|rest|\d)/i;
 const AFTER_LABEL = /^[\s:,.)|/-]*/;
 
-function labelOf(line) {
+const labelOf = remembered((line) => {
   const label = readDayLabel(line.replace(/^\(/, ' '));
   if (!label) return null;
   const after = line.slice(label.length);
@@ -16,13 +18,15 @@ function labelOf(line) {
   if (label.length <= SHORT_WEEKDAY_CHARS && label.dayNumber == null && !setOff) return null;
   const dayLabel = line.slice(0, label.length).replace(/^\(|\.$/g, '');
   return { ...label, dayLabel, setOff, rest: after.replace(AFTER_LABEL, '') };
-}
+});
 
-const isWork = ({ type, line }) => type === 'line' && !line.doubtful;
+const isWork = ({ type, line, title, text }) =>
+  (type === 'line' && !line.doubtful) || findBenchmark(title ?? text ?? '') != null;
 const isOnlyADate = ({ label }) => label.weekday == null && label.dayNumber == null;
 
 function join(first, second) {
-  for (const field of ['source', 'statements']) for (const item of second[field]) first[field].push(item);
+  for (const line of second.source) first.source.push(line);
+  for (const statement of second.statements) first.statements.push(statement);
   first.holdsWork ||= second.statements.some(isWork);
 }
 

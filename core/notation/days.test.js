@@ -82,7 +82,7 @@ test('a minute with two movements keeps its label, since only single lines can t
   assert.equal(block.rotate, undefined);
   assert.deepEqual(
     block.lines.map((line) => line.note),
-    ['Odd', undefined, 'Even'],
+    ['Odd', 'Odd', 'Even'],
   );
 });
 

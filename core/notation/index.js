@@ -20,10 +20,17 @@ export function parseWorkoutText(text, { unit = 'kg' } = {}) {
 
   const statementsOf = rowReader(unit);
   const read = (line) => (line === '' ? [] : rowsOf(line).flatMap(statementsOf));
+  // Days that say the same are read once.
+  const days = new Map();
+  const readDay = (statements) => {
+    const key = statements.map(({ row }) => row.raw).join('\n');
+    if (!days.has(key)) days.set(key, readBlocks(statements, read));
+    return days.get(key);
+  };
   return splitDays(text, read).map(({ dayLabel, source, statements }) => ({
     dayLabel,
     sourceText: source.join('\n').trim(),
     ...(statements.some(({ unread }) => unread) && { problem: { reason: 'tooManyRows', limit: MOST_DIFFERENT_ROWS } }),
-    ...readBlocks(statements, read),
+    ...readDay(statements),
   }));
 }

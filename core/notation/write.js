@@ -1,6 +1,6 @@
 // Records as a coach would write them. What is written here, the parser reads back as the same record.
 import { formatClock } from '../clock.js';
-import { movementLabel } from '../movements/index.js';
+import { findMovement, movementLabel } from '../movements/index.js';
 import { roundTo } from '../numbers.js';
 import { clockOf, PCT_OF_BODY_WEIGHT } from '../records/formats.js';
 import { weightIn } from '../units.js';
@@ -123,6 +123,11 @@ const mightSeemToRotate = ({ format, rotate, lines }) =>
   lines.length > 1 &&
   (format === 'intervals' || (format === 'emom' && lines.some((line) => line.durationSec)));
 
+function mightSeemToShareABar({ lines }) {
+  const lifts = lines.filter((line) => findMovement(line.movement)?.barbell);
+  return lifts.length > 1 && lifts.filter(writeLoad).length === 1;
+}
+
 export function writeBlock(block) {
   const title = block.title && `"${block.title}"`;
   if (block.format === 'note')
@@ -133,6 +138,7 @@ export function writeBlock(block) {
       joined([block.linked && 'Then', writeBlockHeader(block)], ', '),
       block.teamSize > 1 && `Teams of ${block.teamSize}`,
       mightSeemToRotate(block) && 'Each round:',
+      mightSeemToShareABar(block) && 'Loads as written:',
       ...block.lines.map((line) => writeLine(line, block)),
       block.scoreType && `Score: ${SCORE_WORDS[block.scoreType]}`,
       writeNote(block.note),

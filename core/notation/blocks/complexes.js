@@ -45,6 +45,7 @@ function isUnmarkedComplex(lines, { turns, superset, clock }) {
     !turns &&
     !superset &&
     !clock.rotate &&
+    !clock.ownLoads &&
     !clock.building &&
     lines.length > 1 &&
     lines.every(isPart) &&
@@ -78,9 +79,9 @@ export function withOneBar(written, draft) {
 }
 
 /** A block's only pair of barbell loads, at the end of a run of barbell lifts, is for the whole run. */
-export function withClosingLoad(lines) {
+export function withClosingLoad(lines, { clock }) {
   const loaded = lines.filter((line) => isBarbell(line) && hasLoad(line));
-  if (loaded.length !== 1 || loaded[0].alt?.loadKg == null || loaded[0].turn) return lines;
+  if (clock.ownLoads || loaded.length !== 1 || loaded[0].alt?.loadKg == null || loaded[0].turn) return lines;
   const last = lines.indexOf(loaded[0]);
   const before = lines.slice(0, last).findLastIndex((line) => !isBarbell(line));
   return lines.map((line, index) => (index > before && index < last ? withLoadOf(line, loaded[0]) : line));

@@ -110,8 +110,7 @@ function emomClock({ clock, turns, slot }, { lines, sets, repScheme, writtenOut 
       : (counted ?? listed ?? (length && intervalsIn(length, every.sec)));
   return {
     everySec: every,
-    // "EMOM × 3" above four minutes' work is three times through.
-    rounds: rounds < turns && turns % rounds !== 0 && lines.length === turns ? rounds * turns : rounds,
+    rounds,
     capSec: clock.cap,
     restSec: byStations ? null : clock.rest,
     rotate: cycle > 1 || writtenOut,

@@ -122,7 +122,7 @@ export function settleLines(draft) {
     .map((line) => withMeantName(line, draft));
   // Where every set is listed, a scheme above them only sums them up.
   const listed = named.length > 1 && named.every((line) => line.ofSubject && line.reps != null);
-  const loaded = withRepeatedLoads(withClosingLoad(withOneBar(named, draft)));
+  const loaded = withRepeatedLoads(withClosingLoad(withOneBar(named, draft), draft));
   const bySchemes = settleSchemes(withInnerRounds(loaded, draft), listed ? {} : draft.clock);
   return bySchemes.repScheme || bySchemes.writtenOut ? bySchemes : settleSets(bySchemes.lines, draft);
 }

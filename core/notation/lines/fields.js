@@ -22,8 +22,9 @@ const isHeld = ({ name }) => /hold|plank|hang$|sit$/.test(name);
 
 /** The first value, and the second of a pair as `alt`. */
 function paired(field, { values, range }, convert = (value) => value) {
-  const [first, second] = values.map(convert);
-  return { [field]: first, ...(second != null && !range && { alt: { [field]: second } }) };
+  const fields = { [field]: convert(values[0]) };
+  if (values.length > 1 && !range) fields.alt = { [field]: convert(values[1]) };
+  return fields;
 }
 
 /** Bells and balls come in few sizes, so these tell their own unit: 24/16 is never pounds, nor 53/35 kilograms. */

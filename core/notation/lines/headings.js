@@ -58,7 +58,7 @@ const LABELS = [
   { kind: 'turn', pattern: pattern`^(?:on )?(?:odd|even)s?\b(?: (?:min(?:ute)?s?|rounds?)\b)?[ :.)=-]*` },
   {
     kind: 'turn',
-    pattern: pattern`^(?:min(?:ute)?s?\.?|m|station) \d\d?(?: [-,&/] \d\d?(?= [:,&/)]))*(?:${AFTER_LABEL}|[ ])`,
+    pattern: pattern`^(?:min(?:ute)?s?\.?|m|station) \d\d?(?! (?:kg|lb|#))(?: [-,&/] \d\d?(?= [:,&/)]))*(?:${AFTER_LABEL}|[ ])`,
   },
   { kind: 'turn', pattern: pattern`^\d(?:st|nd|rd|th)(?: min(?:ute)?)?${AFTER_LABEL}` },
   { kind: 'who', pattern: pattern`^(?:partners?|athlete|team|p) (?:\d|[a-d])(?: & \d)?: ` },

@@ -4,14 +4,15 @@ import { QUANTITIES } from '../tokens/quantities.js';
 import { scan, source } from '../tokens/scan.js';
 import { loadFields } from './fields.js';
 
-const SIDE = /(♀|♂|\b(?:wo)?m[ae]n(?:'?s)?\b|\b(?:fe)?males?\b|\bladies\b|(?<![^ ])[mfw](?= ?[:-] ?\d))/i;
+const SIDE =
+  /(♀|♂|\b(?:wo)?m[ae]n(?:'?s)?\b|\b(?:fe)?males?\b|\bladies\b|(?<![^ ])[mfw](?= ?[:-] ?\d)|(?<![^ ]|\d )[mfw](?= \d))/i;
 const SECOND_SIDE = /^(♀|w|f|l)/i;
 const OPENING = new RegExp(
   [
     source`^\(?[♀♂@]`,
     source`^\(?[\d.]+ ?/ ?[\d.]+ ?(?:kg|lbs?|#)?\)?$`,
     source`^\(?(?:(?:wo)?m[ae]n(?:'?s)?(?! ?maker)|(?:fe)?males?|ladies|rx'?d?|kilos?|kgs?|weights?|loads?|use)\b`,
-    source`^[mfw] ?[:-] ?\d`,
+    source`^[mfw](?: ?[:-] ?| )\d`,
     source`^[a-z -]{2,30} (?:weight|load)s? ?[=:]`,
     source`^\(?(?:barbell|bar|bb|dumbb?ell|db|kettlebell|kb|sandbag|sled|(?:med(?:icine)? ?)?ball|wall ?ball(?=:)|box)s?(?: (?:weight|load|kilo|kg|lb|#)s?)? ?[:=@-]? ?\(?\d`,
   ].join('|'),

@@ -10,6 +10,7 @@ const LOST_BREAK = new RegExp(
     source`(?<=[A-Za-z]{2}[a-wyzA-WYZ]|OH|RM|DU|[Uu]p|\)|[a-z]\.)(?=${AMOUNT_AND_WORD})`,
     source`(?<=[A-Z]{3}|\dRM|%|\d[-:]\d\d?)(?=[A-Z][a-z]{2})`,
     source`(?<=[A-Za-z)]{2}:)(?=[A-Z][a-z]{2}|\d+ (?![Mm]in|MIN|[Ss]ec|SEC|kg|lb|KG|LB)[A-Za-z])`,
+    source`(?<=[Tt]eams of [2-4])(?=[1-9]\d{2,3} ?m\b)`,
     source`(?<=%)(?=\d+ (?:reps?|x|@))|(?<=\bof)(?=[A-Z][a-z]{2})`,
     source`(?<=[a-z)])(?=\*[A-Z ])|(?<=\d|kg)(?=Women|Men\b)`,
   ].join('|'),

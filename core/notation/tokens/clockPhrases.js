@@ -62,6 +62,7 @@ export const CLOCK_PHRASES = [
     read: () => ({ rotate: true, weak: true }),
   },
   { pattern: pattern`(?<![\d.])\d\d? stations\b`, read: () => ({ rotate: true, weak: true }) },
+  { pattern: pattern`^loads as written:$`, read: () => ({ ownLoads: true }) },
   { pattern: pattern`^each round:$`, read: () => ({ rotate: false }) },
   {
     pattern: pattern`^strength(?=,)|^(?=\d+ sets?, every)(\d+) sets?`,
@@ -181,7 +182,7 @@ export const CLOCK_PHRASES = [
     read: (_, [text]) => ({ repScheme: numbersIn(text), weak: true }),
   },
   {
-    pattern: pattern`(?:^(?:in|within|on an?|with an?|you have)|\b(?:within|in(?= ${TIME} to\b))) (${TIME})(?: (?:running )?(?:clock|timer|window))?`,
+    pattern: pattern`(?:^(?:in|within|on an?|with an?|you have)|\b(?:within|in(?= ${TIME} to\b)|in(?= \d+-${TIME}))) (?:\d+-)?(${TIME})(?: (?:running )?(?:clock|timer|window))?`,
     read: ([time]) => ({ total: minutes(time), window: true }),
   },
   {

@@ -76,13 +76,19 @@ const NEEDS_TIDYING = /[^ -Za-z]| {2}|''|\*\*|[&<]|@calc/i;
 const tidied = applying(SAME_MEANING);
 const withPlainNumbers = remembered(applying(SAME_NUMBER));
 
-export const plainLine = (line) => (NEEDS_TIDYING.test(line) ? tidied(line) : line).replace(BULLET, '').trim();
+/** One curly quote makes a whole text two bytes a character, and every pattern is then compiled for both widths. */
+const narrowed = (line) => line.split('').join('');
+
+export const plainLine = (line) =>
+  narrowed((NEEDS_TIDYING.test(line) ? tidied(line) : line).replace(BULLET, '').trim());
 
 const rowOf = (raw) => ({ raw, text: raw.length > LONGEST_ROW_CHARS ? '' : withPlainNumbers(raw) });
 
-/** One line's rows, as `{ raw, text }`: `raw` is for notes, and `text` has its numbers in one form. */
-export const rowsOf = (line) =>
+const piecesOf = remembered((line) =>
   (/^note: /i.test(line) ? [line] : splitAtBreaks(line))
     .map((piece) => piece.replace(BULLET, '').trim())
-    .filter((raw) => /[^\s,:|_=-]/.test(raw))
-    .map(rowOf);
+    .filter((raw) => /[^\s,:|_=-]/.test(raw)),
+);
+
+/** One line's rows, as `{ raw, text }`: `raw` is for notes, and `text` has its numbers in one form. */
+export const rowsOf = (line) => piecesOf(line).map(rowOf);
