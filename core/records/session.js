@@ -23,6 +23,9 @@ export const blockResultSchema = z.looseObject({
   rounds: count.nullish(),
   extraReps: count.nullish(),
   capped: z.boolean().nullish(),
+  intervalReps: z.array(count).nullish(),
+  // Set where every split came from the Split button, so that they need not be rounds.
+  bySplit: z.boolean().nullish(),
   splitsSec: z.array(amount).default(() => []),
   sets: z.array(setSchema).default(() => []),
   rx: z.boolean(),

@@ -10,7 +10,6 @@ import { loadSession, selectLocal } from '@/state';
 import { renderWithStore } from '@/state/testing/renderWithStore';
 import { LogResultScreen, ResultEntryScreen, SessionReviewScreen } from './screens';
 
-
 const Stack = createNativeStackNavigator();
 const SCREENS = { LogResult: LogResultScreen, ResultEntry: ResultEntryScreen, SessionReview: SessionReviewScreen };
 const Elsewhere = ({ route }) => <Text>{`${route.name} ${JSON.stringify(route.params)}`}</Text>;

@@ -3,7 +3,6 @@ import { selectMaxes } from '@/state';
 import { renderWithStore } from '@/state/testing/renderWithStore';
 import { MaxesScreen } from './MaxesScreen';
 
-
 const squat = (id, oneRmKg, day) => ({
   id,
   movement: 'back squat',

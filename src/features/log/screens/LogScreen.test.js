@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { localDay } from '@core/days';
 import { lifted, logged } from '@core/statistics/testing/logged';
 import { deleteSession, saveSession } from '@/state';
@@ -28,5 +29,5 @@ test("the month's calendar opens a day, and a session whose workout is gone says
   await screen.findByText(/workout removed/);
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Month' })));
   await act(async () => fireEvent.press(screen.getByRole('button', { name: /today, 1 session, Strength, 1 PR/ })));
-  expect(screen.getByRole('button', { name: 'Log result' })).toBeTruthy();
+  expect(within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name: 'Log result' })).toBeTruthy();
 });

@@ -110,6 +110,8 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async (tag) => mockPhone.awake.delete(tag),
 }));
 
+// jest-expo passes for Expo Go, which has no Live Activities.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('@expo/ui/swift-ui', () => ({}));
 jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
 jest.mock('expo-widgets', () => ({
