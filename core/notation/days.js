@@ -2,6 +2,7 @@
 import { findBenchmark } from '../benchmarks.js';
 import { remembered } from '../movements/remembered.js';
 import { readDayLabel } from './dayLabels.js';
+import { withNeighbours } from './tokens/neighbours.js';
 import { plainLine } from './tokens/rows.js';
 import { withSequences } from './tokens/sequences.js';
 
@@ -33,7 +34,7 @@ function join(first, second) {
 function labelledParts(text, read) {
   const parts = [{ label: null, source: [], statements: [] }];
   const source = text.split(/\r\n|[\n\r\u2028\u2029]/);
-  withSequences(source.map(plainLine)).forEach((line, index) => {
+  withSequences(withNeighbours(source.map(plainLine))).forEach((line, index) => {
     const label = line && labelOf(line);
     if (label) parts.push({ label, line, dayLabel: label.dayLabel, source: [], statements: [] });
     join(parts.at(-1), { source: [source[index]], statements: read(label ? label.rest : line) });

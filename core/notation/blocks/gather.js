@@ -39,12 +39,13 @@ const BY_TYPE = {
   loads: (day, { loads }) => applyLoads(day.drafts, loads),
   score: (day, { scoreType }) => (day.draft.clock.scoreType ??= scoreType),
   note: addNote,
+  remark: addNote,
 };
 
 function isTelling({ type, kind, line }) {
   if (type === 'label') return kind === 'part' || kind === 'end';
   if (type === 'line') return line.movement == null ? hasAmount(line) : !line.doubtful || hasLoad(line);
-  return !['note', 'score', 'loads'].includes(type);
+  return !['note', 'remark', 'score', 'loads'].includes(type);
 }
 
 /** What a statement is judged by: the next one for a label, and otherwise the next that is more than a remark. */

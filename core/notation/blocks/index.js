@@ -2,6 +2,7 @@
 import { findBenchmark } from '../../benchmarks.js';
 import { LIMITS } from '../../limits.js';
 import { isTimed } from '../../records/formats.js';
+import { withFirstChoices } from './choices.js';
 import { finishDraft, noteBlock } from './finish.js';
 import { gatherDrafts } from './gather.js';
 import { asRace, raceNamed } from './race.js';
@@ -81,7 +82,7 @@ function numbered(blocks) {
 
 /** `{ title, blocks, problem? }`. `read(line)` gives a line's statements. */
 export function readBlocks(written, read) {
-  const statements = withBenchmarks(written, read);
+  const statements = withBenchmarks(withFirstChoices(written), read);
   const topTitle = plainTitle(statements);
   const drafts = gatherDrafts(topTitle ? statements.slice(1) : statements);
   const text = written.map(({ row }) => row.raw).join('\n');

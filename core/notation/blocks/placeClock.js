@@ -54,6 +54,7 @@ function interrupts({ draft }, { clock }, next) {
   const isPlainTask = !opensBlock(draft.clock) && !isStrengthWork(draft) && isNamedLine(next);
   return (
     recurs &&
+    !clock.stations &&
     !draft.restAfter &&
     draft.lines.length > 0 &&
     (['fortime', 'amrap'].includes(draft.clock.format) || isPlainTask)

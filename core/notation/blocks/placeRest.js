@@ -18,6 +18,7 @@ function scopeOf(day, { scope, time }, next) {
     !repeatsThis &&
     (next?.type === 'link' || next?.kind === 'part' || isNamedLine(next) || opensBlock(next?.clock ?? {}));
   if (moreLines || (!moreParts && draft.lines.some((line) => line.movement === REST))) return 'line';
+  if (draft.clock.stations && !draft.clock.rest && !moreParts) return 'rounds';
   if (draft.clock.work && !draft.clock.off && !draft.clock.rest) return 'rounds';
   if (draft.clock.rest || isPaced(draft) || next?.type === 'link') return 'parts';
   if (next != null && !repeatsThis && time.sec > LONGEST_REST_BETWEEN_SETS_SEC) return 'parts';
@@ -31,6 +32,8 @@ export function placeRest(day, statement, next) {
   const before = day.drafts.slice(-DRAFTS_LOOKED_BACK).findLast((draft) => draft.lines.length > 0);
   if (scope === 'line') addLine(day, { movement: REST, duration: time });
   else if (scope === 'rounds' && !day.draft.clock.rest) day.draft.clock.rest = time;
+  else if (scope === 'movements' && day.draft.clock.stations)
+    Object.assign(day.draft.clock, { work: day.draft.clock.every, off: time, every: null, stations: null });
   else if (scope === 'parts' && before && !before.restAfter) before.restAfter = time;
   else addNote(day, statement);
 }

@@ -3,12 +3,14 @@ import { findMovement } from '../../movements/index.js';
 import { sumOf } from '../../numbers.js';
 import { REST } from '../../records/formats.js';
 import { MINUTE } from '../tokens/times.js';
+import { times } from './complexes.js';
 import { isLift, MOST_HEAVY_REPS } from './draft.js';
 
 const TABATA = { workSec: { raw: '20', sec: 20 }, restSec: { raw: '10', sec: 10 }, rounds: 8 };
 
 const EACH_MINUTE = /\b(each|every) minute/i;
 const LONGEST_STATION_SEC = 90;
+const MOST_REST_SLOTS = 5;
 const SHORTEST_AMRAP_SEC = 180;
 /** "E3MOM × 18" would last longer than a class, so there 18 is minutes. */
 const LONGEST_LIKELY_EMOM_SEC = 45 * 60;
@@ -84,6 +86,21 @@ function intervalsIn(total, eachSec, lastRestSec = 0) {
   return count >= 1 ? count : { raw: total.raw, reason: 'tooShort' };
 }
 
+/** "1:00 at each station". A rest between rounds takes its turns too, where it lasts a whole number of them. */
+function stationsClock({ clock, turns }, { lines }) {
+  const slots = clock.rest?.sec / clock.every.sec;
+  const restSlots = Number.isInteger(slots) && slots <= MOST_REST_SLOTS ? slots : 0;
+  const cycle = (turns > 1 ? turns : lines.length) + restSlots;
+  lines.push(...times(restSlots, () => ({ movement: REST })));
+  return {
+    everySec: clock.every,
+    rounds: clock.total ? intervalsIn(clock.total, clock.every.sec) : (clock.rounds ?? clock.count ?? 1) * cycle,
+    capSec: clock.cap,
+    rotate: true,
+    unused: restSlots === 0 && clock.rest,
+  };
+}
+
 function emomClock({ clock, turns, slot }, { lines, sets, repScheme, writtenOut }) {
   const byStations = !clock.every && clock.format !== 'emom' && !turns;
   const every = clock.every ?? (byStations ? lines[0].duration : MINUTE);
@@ -108,9 +125,11 @@ function emomClock({ clock, turns, slot }, { lines, sets, repScheme, writtenOut 
     : writtenOut
       ? listed
       : (counted ?? listed ?? (length && intervalsIn(length, every.sec)));
+  // "EMOM × 3" would never reach the fourth of four listed minutes, so it counts times through them.
+  const countsCycles = clock.mayCountCycles && rounds < turns;
   return {
     everySec: every,
-    rounds,
+    rounds: countsCycles ? rounds * turns : rounds,
     capSec: clock.cap,
     restSec: byStations ? null : clock.rest,
     rotate: cycle > 1 || writtenOut,
@@ -171,7 +190,7 @@ const CLOCKS = {
     capSec: clock.total ?? clock.cap ?? (clock.format ? slot : lines[0].duration),
     unused: clock.rest,
   }),
-  emom: emomClock,
+  emom: (draft, settled) => (draft.clock.stations ? stationsClock : emomClock)(draft, settled),
   intervals: intervalsClock,
   tabata: tabataClock,
   deathby: ({ clock }) => ({ everySec: clock.every ?? MINUTE, capSec: clock.cap ?? clock.total }),

@@ -43,7 +43,8 @@ function loadsIn(text, unit) {
 
 /** `[{ side, words, fields }]`, or null for any other row. `side` is 'second' for the women's load. */
 export function readLoadRow(text, unit) {
-  if (!OPENING.test(text) || text.includes('%') || /^\(?rx ?\+|vest|^\D*(scaled|option)/i.test(text)) return null;
+  if (!OPENING.test(text) || text.includes('%') || /^\(?rx ?\+|vest|^\D*(scaled|option)|^[^(,]*\(scaled\)/i.test(text))
+    return null;
   if (/^box/i.test(text)) return [];
   const rx = text.replace(/\b(scaled|rx ?\+|intermediate|beginner).*/i, '');
   const inKilos = /^\W*([a-z]+ )?(kilos?|kgs?)\b/i.test(rx);

@@ -11,11 +11,13 @@ const LOST_BREAK = new RegExp(
     source`(?<=[A-Z]{3}|\dRM|%|\d[-:]\d\d?)(?=[A-Z][a-z]{2})`,
     source`(?<=[A-Za-z)]{2}:)(?=[A-Z][a-z]{2}|\d+ (?![Mm]in|MIN|[Ss]ec|SEC|kg|lb|KG|LB)[A-Za-z])`,
     source`(?<=[Tt]eams of [2-4])(?=[1-9]\d{2,3} ?m\b)`,
+    source`(?<=[a-z])(?=immediately followed)|(?<=followed by)(?=\d)`,
     source`(?<=%)(?=\d+ (?:reps?|x|@))|(?<=\bof)(?=[A-Z][a-z]{2})`,
     source`(?<=[a-z)])(?=\*[A-Z ])|(?<=\d|kg)(?=Women|Men\b)`,
   ].join('|'),
 );
 const TAKES_A_NUMBER = /\b(?:amrap|e\d?mom|otm|cap|min|every|rest|for|set|day|part|rpe)$/i;
+const FINISHED_REST = /^\d+ (?:sec|min)[a-z]* rest$/i;
 const BRAND_START = /\b(?:cross|you|sugar|comp|wod)$/i;
 
 const ABBREVIATED =
@@ -32,7 +34,7 @@ const PLAIN_BREAK = new RegExp(
 function isOneWord(before, after) {
   const [end, start] = [/[a-z]*$/i.exec(before.slice(-20))[0], /^[a-z]*/i.exec(after)[0]];
   if (end === '') return false;
-  if (start === '') return TAKES_A_NUMBER.test(end);
+  if (start === '') return TAKES_A_NUMBER.test(end) && !FINISHED_REST.test(before);
   const joined = findMovement(end + start);
   return BRAND_START.test(end) || (joined != null && joined.variantOf == null) || /^(erg|bike|dyne)$/i.test(start);
 }

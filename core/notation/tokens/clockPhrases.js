@@ -1,5 +1,5 @@
 // The phrases that set a clock. Each gives some of these fields, and blocks/settleClock.js makes sense of the whole:
-// format, cap, total, every, work, off (times); rounds, count; repScheme, ladder; topReps; teamSize; rest; linked.
+// format, cap, total, every, work, off (times); rounds, count; repScheme, ladder; topReps; teamSize; stations; rest; linked.
 // A `weak` phrase could as well be part of a movement's line, so it counts only beside another or alone.
 import { numbersIn, SCHEME } from './quantities.js';
 import { pattern, READ, source } from './scan.js';
@@ -14,6 +14,7 @@ const AMRAP = source`(?:amraps?|amrep|as much as possible|as many (?:rounds|reps
 /** No movement follows, so the number before belongs to the clock. */
 const ALONE = source`(?= (?:$|[^a-z\d .]|\.(?!\d)|[ ]\d|(?:of|to|x|for|with|at|on|alt\w*|each|total|window|clock|running|timer?|continuous|work|build|find|max|as|do|perform|complete|rounds|sets|intervals|ladder|partner)\b))`;
 const BETWEEN = source`(?: (?:rest )?(between|b/w|b/t|btwn?|after(?= (?:each|every))|each|per|entre|before the next part)(?: (?:each|every|the|all))?(?: ([a-z]+))?)?`;
+const AT_EACH_STATION = source`(?<!(?:rest|every)\D{0,5}|[\d:])(?:amrap )?(${TIME})(?: amrap| of work| work)? (?:(?:at|on|for|of) )?(?:each|per) (?:station|movement|exercise)\b`;
 const TOP_REPS = { single: 1, double: 2, triple: 3 };
 
 const minutes = (text) => readTime(text, inMinutes);
@@ -94,6 +95,13 @@ export const CLOCK_PHRASES = [
     read: ([work, off]) => ({ work: readTime(work), off: readTime(off) }),
   },
   {
+    pattern: pattern`${AT_EACH_STATION}(?:[ ,/]*(?:with )?(${TIME}) (?:rest|off|transition)(?=\)?:?$))?`,
+    read: ([time, off]) => ({
+      rotate: true,
+      ...(off ? { work: readTime(time), off: readTime(off) } : { every: readTime(time), stations: true }),
+    }),
+  },
+  {
     pattern: pattern`\b(alternating )?(tabatas?|intervals?(?=${GAP}\d+\D{0,4}/))(?: intervals?)?(?:${GAP}(${TIME_OR_NUMBER}) / (${TIME_OR_NUMBER}))?`,
     read: ([alternating, name, work, off]) => ({
       ...(/^t/i.test(name) && { format: 'tabata' }),
@@ -129,8 +137,9 @@ export const CLOCK_PHRASES = [
   },
   {
     pattern: pattern`(?:(?<![\d:.])(\d+) )?(?<![a-z])(alternating )?${EMOM}(?:(?:${GAP}|(?= x))(?:(?:x|for|in|of) )?(${SIGNED_TIME})(?:${ALONE}|(?<=(?:x|for) \d+(?: min\w*)?)\b)(?! ${ROUNDS_WORD})|(?![a-wyz]))`,
-    read: ([before, alternating, after]) => ({
+    read: ([before, alternating, after], [text]) => ({
       format: 'emom',
+      ...(/x ?\d+$/i.test(text) && { mayCountCycles: true }),
       ...(alternating && { rotate: true }),
       ...((after ?? before) && { total: minutes(after ?? before) }),
       // "6 every minute for 10 minutes" begins with its reps.

@@ -68,7 +68,11 @@ const measured =
 
 const PERCENT_BASE = source`(?: (?:of|from) (?:(?:your|the|a)\b)?)? (?:(?:today'?s?|heaviest|heavy|top|above|that|last|previous|work(?:ing|out))\b(?: (?:set|single|double|triple|weight|lift|load|${MAX_OF}|\d\b))*|body[ -]?weight|bw\b|${MAX_OF})`;
 
+const TIER = source`(?:scaled|intermediate|beginners?)`;
+const TIER_LOAD = source`${WEIGHT}${WEIGHT_UNIT}?(?: / ${WEIGHT}${WEIGHT_UNIT}?)?`;
+
 export const QUANTITIES = [
+  { pattern: pattern`\b${TIER} [:=@]? ${TIER_LOAD}(?= (?:$|[),;]|rx))|${START}${TIER_LOAD} \(${TIER}\)`, read: remark },
   {
     pattern: pattern`\btempo:? @? [\dx][-:.]?[\dx][-:.]?[\dx][-:.]?[\dx]\b|\b[2-6][0-3]x[0-2]\b(?: tempo)?`,
     read: remark,

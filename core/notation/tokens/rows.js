@@ -1,7 +1,7 @@
 // Text as it is pasted, typed or recognised in a photo, made into plain rows.
 import { remembered } from '../../movements/remembered.js';
 import { splitAtBreaks } from './breaks.js';
-import { READ } from './scan.js';
+import { READ, source } from './scan.js';
 
 const SAME_MEANING = [
   [/[\u200B-\u200F\u2060\uFEFF\u00AD]|\uFE0F/g, ''],
@@ -35,6 +35,10 @@ function stepsTo(first, step, last) {
   return Array.from({ length: count }, (_, index) => first + step * index).join('-');
 }
 
+const sideLoad = (names) => source`(?:${names}) ?[:=]? ?(\d+(?:\.\d+)?)( ?(?:kgs?|lbs?|#))?`;
+const [MENS_LOAD, WOMENS_LOAD] = ['m|men|male|♂', 'f|w|women|female|♀'].map(sideLoad);
+const bothSides = (first, second) => new RegExp(source`(?:\(|(?<![^ ]|\d ))${first} ?[/,]? ?${second}(?:\)|$)`, 'gi');
+
 const SAME_NUMBER = [
   // "10-9-8…1" and "10 to 1" leave out their middles.
   [
@@ -64,6 +68,9 @@ const SAME_NUMBER = [
     ' ',
   ],
   [/(?<=\d ?)[i1]bs?\b/gi, 'lb'],
+  // "M 75 / F 45" is a pair, whichever comes first.
+  [bothSides(MENS_LOAD, WOMENS_LOAD), (_, men, unit, women, lastUnit) => `(${men}/${women}${unit ?? lastUnit ?? ''})`],
+  [bothSides(WOMENS_LOAD, MENS_LOAD), (_, women, unit, men, lastUnit) => `(${men}/${women}${unit ?? lastUnit ?? ''})`],
 ];
 
 const BULLET =

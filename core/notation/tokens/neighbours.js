@@ -1,0 +1,27 @@
+// Lines that can be read only beside their neighbours. Each rule keeps the number of lines.
+const MINUTE_SPAN = /^(?:min(?:ute)?s?\.? ?)?(\d\d?) ?- ?(\d\d?)(?: ?min(?:ute)?s?)?(?:[:.)] ?| (?:- )?)(?=\S)/i;
+const LEADING_COLON = /^: /;
+
+/** "0-1 6 snatches", "1-2 8 burpees": spans that count on from zero are minutes, and no ranges of reps. */
+function withMinuteLabels(lines) {
+  const labelled = [...lines];
+  let run = [];
+  lines.forEach((line, index) => {
+    const [span, from, to] = MINUTE_SPAN.exec(line) ?? [];
+    if (line === '') return;
+    if (Number(from) !== run.length) run = [];
+    if (Number(from) !== run.length || to - from !== 1) return;
+    run.push({ index, text: `Min ${to}: ${line.slice(span.length)}` });
+    if (run.length > 1) for (const minute of run.slice(-2)) labelled[minute.index] = minute.text;
+  });
+  return labelled;
+}
+
+/** Text copied from a web page breaks after a bold word: "Time cap", then ": 12 minutes". */
+const withColonsJoined = (lines) =>
+  lines.map((line, index) => {
+    if (LEADING_COLON.test(line)) return lines[index - 1] && !LEADING_COLON.test(lines[index - 1]) ? '' : line;
+    return line && LEADING_COLON.test(lines[index + 1] ?? '') ? line + lines[index + 1] : line;
+  });
+
+export const withNeighbours = (lines) => withMinuteLabels(withColonsJoined(lines));
