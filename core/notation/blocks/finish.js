@@ -5,6 +5,7 @@ import { REST } from '../../records/formats.js';
 import { isBare, isClocked, opensBlock } from './draft.js';
 import { settleClock } from './settleClock.js';
 import { settleLines } from './settleLines.js';
+import { withClockOfLines } from './timedLines.js';
 
 const LINE_FIELDS = [
   'movement',
@@ -100,7 +101,7 @@ function withPossibleRounds(block) {
 
 /** A draft's block, without `id` and `order`. What is no timed work becomes a note that holds its rows. */
 export function finishDraft(draft) {
-  const settled = settleLines(withDeathByLadder(draft));
+  const settled = settleLines(withClockOfLines(withDeathByLadder(draft)));
   draft.tooManyLines = settled.lines.length > LIMITS.linesPerBlock;
   if (isUntimed(draft, settled.lines) || draft.tooManyLines) return noteBlock(draft.title, draft.rows);
 

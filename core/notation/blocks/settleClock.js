@@ -1,7 +1,7 @@
 // A draft's clock phrases as a format and its fields. Times are still as read: `{ raw, sec }` or `{ raw, reason }`.
 import { findMovement } from '../../movements/index.js';
 import { sumOf } from '../../numbers.js';
-import { REST } from '../../records/formats.js';
+import { PCT_OF_BODY_WEIGHT, REST } from '../../records/formats.js';
 import { MINUTE } from '../tokens/times.js';
 import { times } from './complexes.js';
 import { isLift, MOST_HEAVY_REPS } from './draft.js';
@@ -52,6 +52,9 @@ function formatOf(draft, { lines, sets, repScheme, writtenOut }) {
   if (format) return format;
   if (working.length === 1 && (rounds ?? sets) == null && fillsItsTime(working[0], draft)) return 'amrap';
   if (working.some((line) => line.building)) return 'strength';
+  // Several lifts at shares of body weight, down one rep scheme, are raced.
+  if (repScheme && !oneMovement && !inSets && working.every((line) => line.pctOf === PCT_OF_BODY_WEIGHT))
+    return 'fortime';
   const lifting =
     working.every(isLift) &&
     (sets != null ||

@@ -7,6 +7,17 @@ const MOST_STATEMENTS = 200;
 const isStamp = (statement) => statement.type === 'label' && /^\d+:\d\d$/.test(statement.label);
 const asNote = ({ row, text }) => ({ type: 'note', row, text });
 
+/** The sets in runs of one pace, as `{ sec, from, count }`. A set lasts until the next, and the last as the one before. */
+function runsOf(starts) {
+  const runs = [];
+  starts.forEach((start, from) => {
+    const sec = from + 1 < starts.length ? starts[from + 1] - start : runs.at(-1).sec;
+    if (runs.at(-1)?.sec === sec) runs.at(-1).count += 1;
+    else runs.push({ sec, from, count: 1 });
+  });
+  return runs.every(({ sec, count }) => sec > 0 && count > 1) ? runs : [{ ...runs[0], count: starts.length }];
+}
+
 function tidied(section) {
   const stamps = section.filter(isStamp);
   const subject = section.find((statement) => statement.line?.movement != null);
@@ -15,10 +26,9 @@ function tidied(section) {
   if (stamps.length < 2 || !subject || namesMovements || (subject.line.reps != null && !subject.line.sets))
     return section;
 
-  const [first, second] = stamps.map(({ label }) => parseClock(label).value);
-  if (!(second > first)) return section;
+  const runs = runsOf(stamps.map(({ label }) => parseClock(label).value));
+  if (!(runs[0].sec > 0)) return section;
   const last = section.findLastIndex(({ row }) => stamped.has(row));
-  const clock = { format: 'emom', every: { raw: stamps[1].label, sec: second - first }, count: stamps.length };
   const planned = section.find(({ line }) => line?.sets)?.line.reps;
   const sets = stamps.map(({ row }) => {
     const set = section.find((statement) => statement.row === row && statement.line)?.line ?? { reps: planned };
@@ -27,10 +37,17 @@ function tidied(section) {
   const cues = section.slice(0, last).filter((statement) => !stamped.has(statement.row) && statement !== subject);
   return [
     ...cues.map((statement) => (['heading', 'name'].includes(statement.type) ? statement : asNote(statement))),
-    { type: 'clock', clock, row: subject.row, title: subject.text },
-    ...(sets.every(({ line }) => line.reps == null)
-      ? [{ ...subject, line: { movement: subject.line.movement } }]
-      : sets),
+    ...runs.flatMap(({ sec, from, count }) => [
+      {
+        type: 'clock',
+        clock: { format: 'emom', every: { raw: `${sec} s`, sec }, count },
+        row: subject.row,
+        title: subject.text,
+      },
+      ...(sets.every(({ line }) => line.reps == null)
+        ? [{ ...subject, line: { movement: subject.line.movement } }]
+        : sets.slice(from, from + count)),
+    ]),
     ...section.slice(last + 1),
   ];
 }
