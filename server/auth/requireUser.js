@@ -7,12 +7,12 @@ export const bearerTokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.header
 const notSignedIn = () =>
   new ApiError(401, 'unauthorized', 'Sign in to do that.', { headers: { 'www-authenticate': 'Bearer' } });
 
-/** An onRequest hook. It sets `request.user`, whose `tier` is the one in force now. */
-export async function requireUser(request, reply) {
+/** An onRequest hook for calls open to all. With a good token it sets `request.user`, whose `tier` is the one in force now. */
+export async function recognizeUser(request, reply) {
   const { db, now } = request.server;
   const token = bearerTokenOf(request);
   const user = token && (await userOfToken(db, token));
-  if (!user) throw notSignedIn();
+  if (!user) return;
   reply.header('cache-control', 'no-store');
   const { id, email, displayName, createdAt, passwordHash } = user;
   request.user = {
@@ -23,4 +23,10 @@ export async function requireUser(request, reply) {
     hasPassword: passwordHash != null,
     ...entitlementOf(user, now()),
   };
+}
+
+/** An onRequest hook that also refuses everyone else. */
+export async function requireUser(request, reply) {
+  await recognizeUser(request, reply);
+  if (!request.user) throw notSignedIn();
 }

@@ -6,6 +6,7 @@ import {
   sharedBoardSchema,
   sharedWorkoutSchema,
 } from '../../core/records/board.js';
+import { recognizeUser } from '../auth/requireUser.js';
 import { ApiError } from '../errors.js';
 import { createShare, findShare, joinBoard, peopleOf, postEntry, removeFromBoard } from './boards.js';
 
@@ -34,6 +35,8 @@ export async function shareRoutes(app) {
   app.get(
     '/shares/:id',
     {
+      // Athletes behind one gym's address then each have their own rate limit.
+      onRequest: recognizeUser,
       schema: {
         summary: 'The workout and its board, for anyone who has the link',
         params: boardParams,

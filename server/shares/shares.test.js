@@ -104,3 +104,12 @@ test('markup in a name or a title comes back as the same text, labelled as JSON'
   assert.match(headers.get('content-type'), /^application\/json/);
   assert.equal(headers.get('x-content-type-options'), 'nosniff');
 });
+
+test('a signed-in reader of a board is limited by account, not by the gym’s address', async (context) => {
+  const { server, guest, path } = await boardOfTwo(context);
+  const limitFor = async (token) => (await server.call('GET', path, { token })).headers.get('x-ratelimit-limit');
+  assert.deepEqual(
+    [await limitFor(guest.token), await limitFor(), await limitFor('expired')],
+    ['3000', '1200', '1200'],
+  );
+});
